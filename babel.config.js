@@ -1,0 +1,5 @@
+module.exports = {
+  presets: ['babel-preset-expo'],
+  // Jest's modules are CommonJS, where `import()` does not work.
+  env: { test: { plugins: ['@babel/plugin-transform-dynamic-import'] } },
+};
