@@ -1,0 +1,3 @@
+export * from './measure';
+export * from './plane';
+export * from './validity';

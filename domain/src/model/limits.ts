@@ -1,0 +1,16 @@
+/** Sizes above any real use. Input past them is refused. */
+export const limits = {
+  nameLength: 200,
+  textLength: 4000,
+  pointsPerBlock: 10_000,
+  blocksPerOrder: 1000,
+  photosPerRecord: 20,
+  plotsPerBlock: 1000,
+  changesPerBatch: 500,
+  assignmentsPerPlanChange: 2000,
+  outagesPerResource: 200,
+  contractorsPerCustomer: 100,
+  quantity: 10_000_000,
+  bodyBytes: 4 * 1024 * 1024,
+  photoBytes: 15 * 1024 * 1024,
+} as const;

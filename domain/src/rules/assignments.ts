@@ -1,0 +1,106 @@
+import { dequal } from 'dequal';
+import { isPlanner } from '../access/actor';
+import { hasReached } from '../model/enums';
+import { assignmentFields } from '../model/inputs';
+import { newAssignment, planEdit, type NewAssignment } from '../model/payloads';
+import type { Assignment } from '../model/records';
+import { fieldRefusal, parseOrRefuse, refusal } from '../model/refusal';
+import { planAround } from '../planning/planChange';
+import {
+  addToHistory,
+  allow,
+  creating,
+  find,
+  merge,
+  subjectId,
+  type Context,
+  type Rules,
+} from './context';
+import { checkLive } from './orderMoves';
+
+const placeOf = ({
+  resourceName,
+  start,
+  end,
+}: Pick<Assignment, 'resourceName' | 'start' | 'end'>) => ({ resourceName, start, end });
+
+const nextSequence = ({ records }: Context, resourceId: string) =>
+  records
+    .where('assignment', 'resourceId', resourceId)
+    .reduce((next, { sequence }) => Math.max(next, sequence + 1), 1);
+
+function save(context: Context, input: NewAssignment) {
+  const { records } = context;
+  const before = records.get('assignment', input.id);
+  const resource = records.get('resource', input.resourceId);
+  const block = find(context, 'block', before?.blockId ?? input.blockId);
+  allow(isPlanner(context.actor));
+  const order = find(context, 'order', block.orderId);
+  checkLive(order);
+  if (!resource) throw refusal('not_found');
+  if (resource.id !== before?.resourceId) {
+    if (resource.status === 'inactive') throw fieldRefusal('resourceId', 'resource_inactive');
+    if (resource.module !== order.workType) throw fieldRefusal('resourceId', 'resource_module');
+    if (hasReached(block.state, 'done')) throw refusal('block_finished');
+  }
+  const assignment = {
+    ...input,
+    blockId: block.id,
+    orderId: order.id,
+    resourceName: resource.name,
+    sequence: input.sequence ?? before?.sequence ?? nextSequence(context, resource.id),
+  };
+  if (block.state === 'open') records.put('block', { ...block, state: 'assigned' });
+  if (!before || !dequal(placeOf(before), placeOf(assignment))) {
+    addToHistory(context, before ? 'moved' : 'assigned', assignment, placeOf(assignment));
+  }
+  return records.put('assignment', assignment);
+}
+
+function remove(context: Context, id: string) {
+  const { records } = context;
+  const assignment = find(context, 'assignment', id);
+  allow(isPlanner(context.actor));
+  const block = find(context, 'block', assignment.blockId);
+  const wasLast = records.where('assignment', 'blockId', block.id).length === 1;
+  if (wasLast && block.state === 'assigned') records.put('block', { ...block, state: 'open' });
+  addToHistory(context, 'unassigned', assignment, placeOf(assignment));
+  return records.remove('assignment', id);
+}
+
+export const assignmentRules: Rules = {
+  create: creating('assignment', newAssignment, save),
+  update(context, change) {
+    const assignment = find(context, 'assignment', subjectId(change));
+    allow(isPlanner(context.actor));
+    return save(context, merge(context, 'assignment', assignment, assignmentFields, change));
+  },
+  delete: (context, change) => remove(context, subjectId(change)),
+};
+
+/** Tries every step before refusing, so that a server can load the records of all of them at once. */
+function runAll(steps: (() => unknown)[]) {
+  const failures: unknown[] = [];
+  for (const step of steps) {
+    try {
+      step();
+    } catch (failure) {
+      failures.push(failure);
+    }
+  }
+  if (failures.length > 0) throw failures[0];
+}
+
+export const planRules: Rules = {
+  update(context, { payload, base }) {
+    allow(isPlanner(context.actor));
+    const edit = parseOrRefuse(planEdit, payload);
+    if (base && !dequal(base.assignments, planAround(context.records, edit)))
+      throw refusal('conflict');
+    runAll([
+      ...(edit.put ?? []).map((input) => () => save(context, input)),
+      ...(edit.remove ?? []).map((id) => () => remove(context, id)),
+    ]);
+    return undefined;
+  },
+};

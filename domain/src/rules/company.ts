@@ -1,0 +1,46 @@
+import { isAdmin, isCustomer } from '../access/actor';
+import { rolesOf } from '../model/enums';
+import { companyFields, managedCustomerFields, userFields } from '../model/inputs';
+import type { User } from '../model/records';
+import { fieldRefusal, refusal } from '../model/refusal';
+import { allow, find, merge, subjectId, type Context, type Rules } from './context';
+
+export const companyRules: Rules = {
+  update(context, change) {
+    const { actor, records } = context;
+    const company = find(context, 'company', subjectId(change));
+    allow(isAdmin(actor) && (company.managedBy ?? company.id) === actor.companyId);
+    const fields = company.managedBy ? managedCustomerFields : companyFields;
+    return records.put('company', {
+      ...company,
+      ...merge(context, 'company', company, fields, change),
+    });
+  },
+};
+
+export function replaceLinkCode(context: Context, companyId: string, linkCode: string) {
+  const company = find(context, 'company', companyId);
+  allow(isCustomer(context.actor) && company.id === context.actor.companyId);
+  return context.records.put('company', { ...company, linkCode });
+}
+
+const isActiveAdmin = (user: User) => user.role === 'admin' && user.status === 'active';
+
+export const userRules: Rules = {
+  update(context, change) {
+    const { actor, records } = context;
+    const user = find(context, 'user', subjectId(change));
+    const changesAccess = ['role', 'status', 'modules'].some((field) => field in change.payload);
+    allow(isAdmin(actor) || (user.id === actor.id && !changesAccess));
+    const edited = merge(context, 'user', user, userFields, change);
+    if (!rolesOf[actor.kind].includes(edited.role))
+      throw fieldRefusal('role', 'role_not_available');
+    const saved = records.put('user', {
+      ...edited,
+      modules: edited.role === 'field' ? edited.modules : null,
+    });
+    if (!records.where('user', 'companyId', user.companyId).some(isActiveAdmin))
+      throw refusal('last_admin');
+    return saved;
+  },
+};

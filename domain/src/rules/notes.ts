@@ -1,0 +1,27 @@
+import { noteFields } from '../model/inputs';
+import { newNote } from '../model/payloads';
+import { refusal } from '../model/refusal';
+import { authorship, creating, merge, type Context, type Rules } from './context';
+import { deleteEntry, entryToCorrect, orderForEntry, withPhotosAttached } from './entries';
+
+function checkOpenForNotes(context: Context, blockId: string) {
+  if (orderForEntry(context, blockId).status === 'rejected') throw refusal('order_rejected');
+}
+
+export const noteRules: Rules = {
+  create: creating('note', newNote, (context, input) => {
+    checkOpenForNotes(context, input.blockId);
+    return context.records.put('note', {
+      ...withPhotosAttached(context, 'note', input),
+      ...authorship(context),
+      receivedAt: context.now,
+    });
+  }),
+  update(context, change) {
+    const note = entryToCorrect(context, 'note', change);
+    checkOpenForNotes(context, note.blockId);
+    const edited = merge(context, 'note', note, noteFields, change);
+    return context.records.put('note', withPhotosAttached(context, 'note', edited));
+  },
+  delete: deleteEntry('note'),
+};

@@ -1,0 +1,49 @@
+import { isPlanner } from '../access/actor';
+import { hasReached } from '../model/enums';
+import { resourceFields } from '../model/inputs';
+import { newResource } from '../model/payloads';
+import type { Change } from '../model/protocol';
+import type { Assignment } from '../model/records';
+import { fieldRefusal, refusal } from '../model/refusal';
+import { allow, creating, find, merge, subjectId, type Context, type Rules } from './context';
+
+export const isFutureAssignment = (assignment: Assignment, today: string) =>
+  assignment.end >= today;
+
+function resourceToEdit(context: Context, change: Change) {
+  const resource = find(context, 'resource', subjectId(change));
+  allow(isPlanner(context.actor));
+  return { resource, assignments: context.records.where('assignment', 'resourceId', resource.id) };
+}
+
+export const resourceRules: Rules = {
+  create: creating('resource', newResource, ({ actor, records }, input) => {
+    allow(isPlanner(actor));
+    return records.put('resource', {
+      ...input,
+      status: input.status ?? 'active',
+      companyId: actor.companyId,
+    });
+  }),
+
+  update(context, change) {
+    const { records } = context;
+    const { resource, assignments } = resourceToEdit(context, change);
+    const edited = { ...resource, ...merge(context, 'resource', resource, resourceFields, change) };
+    if (edited.module !== resource.module) {
+      const blocks = assignments.flatMap(({ blockId }) => records.get('block', blockId) ?? []);
+      if (blocks.some((block) => !hasReached(block.state, 'done')))
+        throw fieldRefusal('module', 'resource_has_work');
+    }
+    for (const assignment of assignments)
+      records.put('assignment', { ...assignment, resourceName: edited.name });
+    return records.put('resource', edited);
+  },
+
+  delete(context, change) {
+    const { resource, assignments } = resourceToEdit(context, change);
+    if (assignments.some((assignment) => isFutureAssignment(assignment, context.today)))
+      throw refusal('resource_has_work');
+    return context.records.remove('resource', resource.id);
+  },
+};
