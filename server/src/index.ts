@@ -1,0 +1,2 @@
+export { createServer, type ServerOptions } from './createServer';
+export type { IdentityProvider } from './runtime';

@@ -1,0 +1,88 @@
+import { RecordSet, type Entity, type FieldOf, type Records } from '@standmark/domain';
+import type { Database } from '../db/connection';
+import { selectRecords } from '../db/records';
+
+const WHOLE_TABLE = '';
+
+/**
+ * A space's records for the domain's synchronous functions. A look-up that has not been loaded
+ * finds nothing and is noted; `settle` loads what was noted and runs the function again, until it
+ * asks for nothing new. So no list of what each rule reads has to be kept beside the rule.
+ */
+export class SpaceRecords implements Records {
+  private readonly loaded = new RecordSet();
+  private readonly asked = new Set<string>();
+  private readonly unused = new Set<string>();
+  private wanted = new Map<string, { entity: Entity; field: string; values: string[] }>();
+
+  /** A customer's photo waits in `homeSpaceId` until a plot or note lists it. */
+  constructor(
+    private readonly db: Database,
+    private readonly spaceId: string,
+    private readonly homeSpaceId = spaceId,
+  ) {}
+
+  get<E extends Entity>(entity: E, id: string | undefined) {
+    const record = this.loaded.get(entity, id);
+    if (!record && id && !this.unused.has(id)) this.want(entity, 'id', id);
+    return record;
+  }
+
+  where<E extends Entity>(entity: E, field: FieldOf<E>, value: string) {
+    this.want(entity, field, value);
+    return this.loaded.where(entity, field, value);
+  }
+
+  all<E extends Entity>(entity: E) {
+    this.want(entity, WHOLE_TABLE, '');
+    return this.loaded.all(entity);
+  }
+
+  /** An id that needs no look-up. */
+  newId() {
+    const id = crypto.randomUUID();
+    this.unused.add(id);
+    return id;
+  }
+
+  /** The result of a pure function, or what it throws, once all that it reads is loaded. */
+  async settle<Result>(compute: () => Result): Promise<Result> {
+    for (;;) {
+      try {
+        const result = compute();
+        if (this.wanted.size === 0) return result;
+      } catch (error) {
+        if (this.wanted.size === 0) throw error;
+      }
+      await this.loadWanted();
+    }
+  }
+
+  private want(entity: Entity, field: string, value: string) {
+    const column = `${entity}.${field}`;
+    if (this.asked.has(`${column}=${value}`)) return;
+    this.asked.add(`${column}=${value}`);
+    const lookUp = this.wanted.get(column) ?? { entity, field, values: [] };
+    lookUp.values.push(value);
+    this.wanted.set(column, lookUp);
+  }
+
+  private async loadWanted() {
+    const lookUps = this.wanted.values();
+    this.wanted = new Map();
+    for (const { entity, ...filter } of lookUps) {
+      for (const spaceId of new Set([
+        entity === 'photo' ? this.homeSpaceId : this.spaceId,
+        this.spaceId,
+      ])) {
+        const records = await selectRecords(
+          this.db,
+          spaceId,
+          entity,
+          filter.field === WHOLE_TABLE ? undefined : filter,
+        );
+        for (const record of records) this.loaded.set(entity, record.id, record);
+      }
+    }
+  }
+}

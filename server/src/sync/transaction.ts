@@ -1,0 +1,57 @@
+import { copyCustomer, type Tagged } from '@standmark/domain';
+import type { Database } from '../db/connection';
+import { contractorsOf, lockSpace } from '../db/spaces';
+import type { Runtime } from '../runtime';
+import { SpaceWriter } from './spaceWriter';
+
+export interface Transaction {
+  db: Database;
+  /** Locks a space. To rule out deadlocks, open a customer's before its contractors'. */
+  open(spaceId: string, homeSpaceId?: string): Promise<SpaceWriter>;
+}
+
+/** When a customer edits its company, each of its contractors' copies follows. */
+async function updateCopies({ db, open }: Transaction, writer: SpaceWriter) {
+  for (const { entity, record } of await writer.read((records) => records.writes())) {
+    if (entity !== 'company' || record?.id !== writer.space.id || record.kind !== 'customer')
+      continue;
+    for (const contractorId of await contractorsOf(db, record.id)) {
+      await (await open(contractorId)).edit((records) => copyCustomer(records, record));
+    }
+  }
+}
+
+/** The one way to write records. No file or network I/O belongs inside `work`. */
+export async function transact<Body>(
+  runtime: Runtime,
+  work: (transaction: Transaction) => Promise<Body>,
+): Promise<Tagged<Body>> {
+  const writers = new Map<string, SpaceWriter>();
+  const changed: string[] = [];
+  const body = await runtime.db.transaction(async (db) => {
+    const transaction: Transaction = {
+      db,
+      async open(spaceId, homeSpaceId) {
+        const writer =
+          writers.get(spaceId) ??
+          new SpaceWriter(
+            db,
+            await lockSpace(db, spaceId),
+            runtime.clock().toISOString(),
+            homeSpaceId,
+          );
+        writers.set(spaceId, writer);
+        return writer;
+      },
+    };
+    const result = await work(transaction);
+    for (const writer of writers.values()) await updateCopies(transaction, writer);
+    for (const [spaceId, writer] of writers) if (await writer.store()) changed.push(spaceId);
+    return result;
+  });
+  for (const spaceId of changed) runtime.live.announce(spaceId);
+  const tags = [...writers].map(
+    ([id, { space }]) => [id, { version: space.version, tag: space.tag }] as const,
+  );
+  return { body, tags: Object.fromEntries(tags) };
+}
