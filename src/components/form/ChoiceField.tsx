@@ -1,0 +1,37 @@
+import { useController, type FieldValues } from 'react-hook-form';
+import { Choices, toggled, type ChoicesProps } from '@components/shared/Choices';
+import { Field, type Bound, type FieldLook } from './Field';
+
+type Props<Value> = FieldLook &
+  Pick<ChoicesProps<Value>, 'options' | 'look'> & {
+    multiple?: boolean;
+    onChosen?: (value: Value) => void;
+  };
+
+export function ChoiceField<Fields extends FieldValues, Output, Value extends string | number>({
+  control,
+  name,
+  options,
+  look,
+  multiple,
+  onChosen,
+  ...frame
+}: Bound<Fields, Output> & Props<Value>) {
+  const { field, fieldState } = useController({ control, name });
+  const list: Value[] = field.value ?? [];
+  function choose(value: Value) {
+    field.onChange(multiple ? toggled(list, value) : value);
+    onChosen?.(value);
+  }
+  return (
+    <Field {...frame} error={fieldState.error?.message}>
+      <Choices<Value>
+        label={frame.label}
+        options={options}
+        look={look}
+        chosen={multiple ? list : field.value}
+        onChoose={choose}
+      />
+    </Field>
+  );
+}

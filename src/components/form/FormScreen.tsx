@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next';
+import { Banner, ProblemBanner } from '@components/shared/Banner';
+import { Button } from '@components/shared/Button';
+import { Screen, type ScreenProps } from '@components/shared/Screen';
+import type { FormStatus } from '@hooks/useEntryForm';
+
+interface Submitting {
+  form: FormStatus;
+  submitLabel: string;
+}
+
+/** The foot of a form, on a screen or in a sheet. */
+export function SubmitBar({ form, submitLabel }: Submitting) {
+  return (
+    <>
+      <ProblemBanner error={form.error} />
+      <Button icon="check" label={submitLabel} busy={form.isSaving} onPress={form.submit} />
+    </>
+  );
+}
+
+export function FormScreen({ form, submitLabel, children, ...screen }: ScreenProps & Submitting) {
+  const { t } = useTranslation();
+  return (
+    <Screen {...screen} footer={<SubmitBar form={form} submitLabel={submitLabel} />}>
+      {form.isRestored && (
+        <Banner
+          message={t('draftRestored')}
+          action={{ label: t('action.startOver'), onPress: form.startOver }}
+        />
+      )}
+      {children}
+    </Screen>
+  );
+}

@@ -1,0 +1,41 @@
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '@theme/tokens';
+import { Column } from './Layout';
+
+interface Props<Item> extends Pick<FlashListProps<Item>, 'getItemType'> {
+  items: readonly Item[];
+  renderItem: (item: Item) => ReactElement;
+  /** Scrolls with the list. */
+  header?: ReactNode;
+  empty?: ReactElement;
+}
+
+/** A long list that mounts only what is in view. Put it in a `Screen` with `scroll={false}`. */
+export function CardList<Item extends { id: string }>({
+  items,
+  renderItem,
+  header,
+  empty,
+  getItemType,
+}: Props<Item>) {
+  return (
+    <FlashList
+      data={items}
+      keyExtractor={({ id }) => id}
+      getItemType={getItemType}
+      renderItem={({ item }) => <View style={styles.item}>{renderItem(item)}</View>}
+      ListHeaderComponent={header ? <Column style={styles.item}>{header}</Column> : null}
+      ListEmptyComponent={<View style={styles.item}>{empty}</View>}
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingBottom: spacing.md },
+  item: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+});

@@ -1,0 +1,47 @@
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { spacing, type Space } from '@theme/tokens';
+
+interface Props extends ViewProps {
+  gap?: Space | 'none';
+  /** Takes the room that its siblings leave. */
+  grow?: boolean;
+}
+
+const gapOf = (gap: Space | 'none') => ({ gap: gap === 'none' ? 0 : spacing[gap] });
+
+export function Column({ gap = 'md', grow, style, ...props }: Props) {
+  return <View {...props} style={[gapOf(gap), grow && styles.grow, style]} />;
+}
+
+export function Row({
+  gap = 'sm',
+  grow,
+  wrap,
+  spread,
+  top,
+  style,
+  ...props
+}: Props & { wrap?: boolean; spread?: boolean; top?: boolean }) {
+  return (
+    <View
+      {...props}
+      style={[
+        styles.row,
+        gapOf(gap),
+        grow && styles.grow,
+        wrap && styles.wrap,
+        spread && styles.spread,
+        top && styles.top,
+        style,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  grow: { flex: 1, minWidth: 0 },
+  wrap: { flexWrap: 'wrap' },
+  spread: { justifyContent: 'space-between' },
+  top: { alignItems: 'flex-start' },
+});

@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { IconName } from '@theme/looks';
+import { sizes, spacing, type Tone } from '@theme/tokens';
+import { Icon, IconDisc } from './Icon';
+import { Column } from './Layout';
+import { Tappable } from './Tappable';
+import { Text } from './Text';
+
+interface Props {
+  title: string;
+  subtitle?: string;
+  icon?: IconName;
+  tone?: Tone;
+  /** At the row's end. With `onPress` it must not be pressable itself. */
+  aside?: ReactNode;
+  onPress?: () => unknown;
+}
+
+export function ListRow({ title, subtitle, icon, tone, aside, onPress }: Props) {
+  const content = (
+    <>
+      {icon && <IconDisc icon={icon} tone={tone} />}
+      <Column gap="none" grow>
+        <Text variant="strong">{title}</Text>
+        {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
+      </Column>
+      {aside}
+      {onPress && <Icon name="chevron-right" ink="secondary" />}
+    </>
+  );
+  return onPress ? (
+    <Tappable onPress={onPress} style={styles.row}>
+      {content}
+    </Tappable>
+  ) : (
+    <View style={styles.row}>{content}</View>
+  );
+}
+
+/** Joins the parts of a subtitle, leaving out the missing ones. */
+export const dotted = (...parts: (string | false | undefined)[]) =>
+  parts.filter(Boolean).join(' · ');
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: sizes.target,
+    paddingVertical: spacing.sm + 2,
+  },
+});

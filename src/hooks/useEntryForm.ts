@@ -1,0 +1,96 @@
+import { useEffect, useState } from 'react';
+import { set, useForm, type DefaultValues, type FieldErrors, type Path } from 'react-hook-form';
+import type { z } from 'zod';
+import { Refusal, refusal } from '@standmark/domain';
+import { fromTyped, toTyped, type Typed } from './typedValues';
+import { useAction } from './useAction';
+import { keep, kept } from './useKept';
+
+interface Options<Schema extends z.ZodObject, Seen> {
+  /** The domain's schema for these fields. */
+  schema: Schema;
+  /** Values to start from, as a record or a payload has them. */
+  initial: object;
+  /** The record being edited. `onSubmit` gets it as it was when the typing began. */
+  seen?: Seen;
+  /** With a key, what is typed survives leaving, a reload or a kill, until it is saved. */
+  draftKey?: string;
+  onSubmit(values: z.output<Schema>, seen?: Seen): Promise<unknown>;
+  /** Runs when `onSubmit` has succeeded and the draft is gone: the place to navigate. */
+  onDone?(values: z.output<Schema>): void;
+}
+
+/** A form on one of the domain's schemas. A refusal's messages land beside their fields. */
+export function useEntryForm<Schema extends z.ZodObject, Seen = never>(
+  options: Options<Schema, Seen>,
+) {
+  const { schema, initial, draftKey, onSubmit, onDone } = options;
+  type Fields = Typed<z.input<Schema>>;
+  type Draft = { seen?: Seen; typed?: Fields };
+  const [draft, setDraft] = useState<Draft>(
+    () => (draftKey && kept<Draft>(draftKey)) || { seen: options.seen },
+  );
+  const { seen } = draft;
+  const action = useAction();
+
+  const form = useForm<Fields, unknown, z.output<Schema>>({
+    defaultValues: (draft.typed ?? toTyped(schema, initial)) as DefaultValues<Fields>,
+    resolver(typed) {
+      const { values, problems } = fromTyped(schema, typed);
+      if (!problems) return { values, errors: {} };
+      const errors: FieldErrors<Fields> = {};
+      for (const [path, message] of Object.entries(problems))
+        set(errors, path, { type: 'rule', message });
+      return { values: {}, errors };
+    },
+  });
+
+  const { subscribe } = form;
+  useEffect(() => {
+    if (!draftKey) return undefined;
+    return subscribe({
+      formState: { values: true },
+      callback: ({ name, values }) => void (name && keep(draftKey, { seen, typed: values })),
+    });
+  }, [draftKey, seen, subscribe]);
+
+  async function submitValid(values: z.output<Schema>) {
+    try {
+      await onSubmit(values, seen);
+    } catch (error) {
+      const fields = error instanceof Refusal ? Object.entries(error.body.fields ?? {}) : [];
+      for (const [path, message] of fields) form.setError(path as Path<Fields>, { message });
+      throw fields.length > 0 && fields.every(([path]) => path in schema.shape)
+        ? refusal('invalid')
+        : error;
+    }
+    if (draftKey) await keep(draftKey, undefined);
+    onDone?.(values);
+  }
+
+  async function submit() {
+    let isInvalid = false;
+    await form.handleSubmit(submitValid, () => (isInvalid = true))();
+    if (isInvalid) throw refusal('invalid');
+  }
+
+  return {
+    ...form,
+    submit: () => action.run(submit),
+    isSaving: action.isBusy,
+    /** For a banner: what went wrong with the last submit. */
+    error: action.error,
+    isRestored: draft.typed !== undefined,
+    startOver() {
+      setDraft({ seen: options.seen });
+      form.reset(toTyped(schema, initial) as Fields);
+      if (draftKey) void keep(draftKey, undefined);
+    },
+  };
+}
+
+/** The part of a form that `FormScreen` shows. */
+export type FormStatus = Pick<
+  ReturnType<typeof useEntryForm>,
+  'submit' | 'isSaving' | 'error' | 'isRestored' | 'startOver'
+>;

@@ -1,0 +1,53 @@
+import { useState } from 'react';
+import type { z } from 'zod';
+import { changes, type Entity, type RecordOf } from '@standmark/domain';
+import { newId } from '@store/services';
+import { refusedChange, save } from '@store/workspace';
+import { useEntryForm } from './useEntryForm';
+import { useRecords } from './useRecords';
+
+interface Options<E extends Entity, Schema extends z.ZodObject> {
+  entity: E;
+  schema: Schema;
+  /** The record to edit. Without it the form makes a new one. */
+  recordId?: string;
+  /** A change under "Not sent" to start from and to replace. */
+  fixChangeId?: string;
+  /** A new record's first values. */
+  defaults?: Partial<z.input<Schema>>;
+  /** A new record's fixed values, such as its block. They also tell its draft from others'. */
+  parent?: Record<string, string>;
+  onSaved(id: string, values: z.output<Schema>): void;
+}
+
+/** A form that creates or edits one record, or mends a refused change to one. */
+export function useRecordForm<E extends Entity, Schema extends z.ZodObject>({
+  entity,
+  schema,
+  recordId,
+  fixChangeId,
+  defaults,
+  parent = {},
+  onSaved,
+}: Options<E, Schema>) {
+  const [refused] = useState(() => refusedChange(fixChangeId));
+  // Fixed while the form is open, so that saving twice cannot make two records.
+  const [id] = useState(() => recordId ?? String(refused?.payload.id ?? newId()));
+  const record = useRecords().get(entity, id);
+  const form = useEntryForm<Schema, RecordOf<E>>({
+    schema,
+    initial: { ...(record ?? defaults), ...refused?.payload },
+    seen: record,
+    draftKey: ['draft', entity, fixChangeId ?? recordId ?? Object.values(parent)].join(':'),
+    async onSubmit(values, seen) {
+      await save(
+        seen
+          ? changes.update(entity, seen, values)
+          : { entity, op: 'create', payload: { ...values, ...parent, id } },
+        fixChangeId,
+      );
+    },
+    onDone: (values) => onSaved(id, values),
+  });
+  return { ...form, id, record };
+}

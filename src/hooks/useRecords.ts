@@ -1,0 +1,52 @@
+import { useMemo, useState, useSyncExternalStore } from 'react';
+import { actorOf, keyOf, type Entity, type Records } from '@standmark/domain';
+import { replica, useWorkspace } from '@store/workspace';
+
+/** Gives the same reader until an entity that was read through it changes. */
+function trackReads() {
+  const { view } = replica();
+  const seen = new Map<Entity, number | undefined>();
+  const reading = (entity: Entity) => {
+    if (!seen.has(entity)) seen.set(entity, view.revisions[entity]);
+    return view.records;
+  };
+  const newReader = (): Records => ({
+    get: (entity, id) => reading(entity).get(entity, id),
+    where: (entity, field, value) => reading(entity).where(entity, field, value),
+    all: (entity) => reading(entity).all(entity),
+  });
+  let reader = newReader();
+  return () => {
+    for (const [entity, revision] of seen) {
+      if (revision === view.revisions[entity]) continue;
+      seen.set(entity, view.revisions[entity]);
+      reader = newReader();
+    }
+    return reader;
+  };
+}
+
+/**
+ * The user's records, unsent changes included. The component renders again, with a new value, only
+ * when a kind of record that it has read changes; so the value suits a `useMemo` dependency.
+ */
+export function useRecords() {
+  const [currentReader] = useState(trackReads);
+  return useSyncExternalStore(useWorkspace.subscribe, currentReader);
+}
+
+/** The signed-in user, their company, and what they may do. */
+export function useMember() {
+  const records = useRecords();
+  return useMemo(() => {
+    const user = records.get('user', replica().userId);
+    const company = records.get('company', user?.companyId);
+    if (!user || !company) throw new Error('The first sync has not finished');
+    return { user, company, actor: actorOf(user, company) };
+  }, [records]);
+}
+
+export const useActor = () => useMember().actor;
+
+export const useIsPending = (entity: Entity, id: string) =>
+  useWorkspace(() => replica().view.pendingKeys.has(keyOf({ entity, id })));

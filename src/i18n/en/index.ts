@@ -1,0 +1,16 @@
+export { block } from './block';
+export { common } from './common';
+export { imports } from './imports';
+export { map } from './map';
+export { more } from './more';
+export { news } from './news';
+export { onboarding } from './onboarding';
+export { orders } from './orders';
+export { photos } from './photos';
+export { plan } from './plan';
+export { plot } from './plot';
+export { quality } from './quality';
+export { reports } from './reports';
+export { resources } from './resources';
+export { rules } from './rules';
+export { sync } from './sync';

@@ -1,0 +1,77 @@
+import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
+import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
+import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
+import Feather from '@expo/vector-icons/Feather';
+import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useState } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Backdrop } from '@components/shared/Backdrop';
+import { Breakdown, ErrorBoundary } from '@components/shared/ErrorBoundary';
+import { KeyboardProvider } from '@components/shared/Keyboard';
+import { SheetHost } from '@components/shared/Sheet';
+import { problemText } from '@hooks/problemText';
+import { FirstSyncScreen } from '@screens/Onboarding/FirstSyncScreen';
+import { SignInScreen, type IdentityControl } from '@screens/Onboarding/SignInScreen';
+import { WelcomeScreen } from '@screens/Onboarding/WelcomeScreen';
+import type { Services } from '@services/services';
+import { companyOf, start, useSession } from '@store/session';
+import { useWorkspace } from '@store/workspace';
+import { Tabs } from './Tabs';
+
+void SplashScreen.preventAutoHideAsync();
+
+interface Props {
+  services: Services;
+  identity: IdentityControl;
+}
+
+function Stage({ identity }: Pick<Props, 'identity'>) {
+  const session = useSession((state) => state.session);
+  const isReady = useWorkspace((state) => state.isReady);
+  if (!session) return <SignInScreen identity={identity} />;
+  if (!companyOf(session)) return <WelcomeScreen user={session.user} />;
+  return isReady ? <Tabs key={session.token} /> : <FirstSyncScreen />;
+}
+
+/** The whole app, on the services and the way of signing in that an entry point hands it. */
+export function Root({ services, identity }: Props) {
+  const [hasFonts, fontError] = useFonts({
+    Inter_400Regular,
+    Inter_600SemiBold,
+    Inter_700Bold,
+    ...Feather.font,
+  });
+  const [failure, setFailure] = useState<unknown>();
+  const isLoading = useSession((state) => state.isLoading && !failure) || !(hasFonts || fontError);
+
+  useEffect(() => {
+    if (!failure) start(services).catch(setFailure);
+  }, [services, failure]);
+  useEffect(() => {
+    if (!isLoading) SplashScreen.hide();
+  }, [isLoading]);
+
+  const content = failure ? (
+    <Breakdown hint={problemText(failure)} onRetry={() => setFailure(undefined)} />
+  ) : (
+    <Stage identity={identity} />
+  );
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <KeyboardProvider>
+          <Backdrop>
+            <StatusBar style="dark" />
+            <ErrorBoundary>
+              {!isLoading && content}
+              <SheetHost />
+            </ErrorBoundary>
+          </Backdrop>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,126 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '@components/shared/Icon';
+import { Row } from '@components/shared/Layout';
+import { Logo } from '@components/shared/Logo';
+import { Tappable } from '@components/shared/Tappable';
+import { Text } from '@components/shared/Text';
+import { useIsWide } from '@hooks/useIsWide';
+import { colors, radii, sizes, spacing, tones } from '@theme/tokens';
+import { routes, tabs } from './routes';
+import type { TabSpec } from './routes/types';
+
+const useNoCount = () => 0;
+
+function TabItem({
+  tab,
+  isActive,
+  onPress,
+}: {
+  tab: TabSpec;
+  isActive: boolean;
+  onPress: () => void;
+}) {
+  const { t } = useTranslation();
+  const isWide = useIsWide();
+  const { name, icon, useCount = useNoCount } = tab;
+  const count = useCount();
+  const ink = isActive ? 'accent' : 'secondary';
+  return (
+    <Tappable
+      role="tab"
+      aria-selected={isActive}
+      onPress={onPress}
+      style={isWide ? [styles.sideItem, isActive && styles.active] : styles.bottomItem}
+    >
+      <Icon name={icon} size={22} ink={ink} />
+      <Text
+        variant={isWide ? 'strong' : isActive ? 'label' : 'caption'}
+        ink={ink}
+        numberOfLines={1}
+      >
+        {t(`tab.${name}`)}
+      </Text>
+      {count > 0 && (
+        <View style={[styles.count, isWide ? styles.countAtEnd : styles.countOnIcon]}>
+          <Text variant="label" ink="inverse">
+            {count}
+          </Text>
+        </View>
+      )}
+    </Tappable>
+  );
+}
+
+/** Along the foot of a phone, or a side bar on a wide screen. */
+export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+  const { t } = useTranslation();
+  const isWide = useIsWide();
+  const active = state.routes[state.index];
+  const isInForm = active && routes[getFocusedRouteNameFromRoute(active) ?? '']?.isForm;
+  if (isInForm && !isWide) return <View style={{ height: insets.bottom }} />;
+
+  const items = state.routes.map((route) => {
+    const tab = tabs.find(({ name }) => name === route.name);
+    function open() {
+      // The active tab's stack hears this, and returns to its first screen.
+      navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+      if (route !== active) navigation.navigate(route.name);
+    }
+    return tab && <TabItem key={route.key} tab={tab} isActive={route === active} onPress={open} />;
+  });
+
+  return (
+    <View
+      role="navigation"
+      aria-label={t('mainNavigation')}
+      style={
+        isWide
+          ? [styles.sideBar, { paddingTop: insets.top }]
+          : [styles.bottomBar, { paddingBottom: insets.bottom }]
+      }
+    >
+      {isWide && (
+        <Row style={styles.brand}>
+          <Logo size={32} />
+          <Text variant="heading" ink="accent">
+            {t('appName')}
+          </Text>
+        </Row>
+      )}
+      <View role="tablist" style={isWide ? styles.sideItems : styles.bottomItems}>
+        {items}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bottomBar: { backgroundColor: colors.surface, borderTopWidth: 1, borderTopColor: colors.line },
+  bottomItems: { flexDirection: 'row' },
+  bottomItem: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: spacing.sm },
+  sideBar: { width: sizes.sideBar, paddingHorizontal: spacing.md, backgroundColor: colors.frosted },
+  brand: { paddingVertical: spacing.xl, paddingHorizontal: spacing.sm },
+  sideItems: { gap: spacing.xs },
+  sideItem: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: sizes.target,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radii.pill,
+  },
+  active: { backgroundColor: tones.accent.tint },
+  count: {
+    minWidth: 20,
+    alignItems: 'center',
+    paddingHorizontal: 5,
+    paddingVertical: 1,
+    borderRadius: radii.pill,
+    backgroundColor: tones.warning.ink,
+  },
+  countAtEnd: { marginLeft: 'auto' },
+  countOnIcon: { position: 'absolute', top: 2, left: '56%' },
+});

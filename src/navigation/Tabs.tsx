@@ -1,0 +1,51 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { enableScreens } from 'react-native-screens';
+import { dotted } from '@components/shared/ListRow';
+import { Notices } from '@components/status/Notices';
+import { useIsWide } from '@hooks/useIsWide';
+import { useActor } from '@hooks/useRecords';
+import { navigationRef } from '@services/navigator';
+import { linking } from './linking';
+import { tabs } from './routes';
+import { TabBar } from './TabBar';
+import { TabStack } from './TabStack';
+
+// Off by default on the web, where the transparent tabs would then show through each other.
+enableScreens();
+
+const Tab = createBottomTabNavigator();
+const seeThrough = {
+  ...DefaultTheme,
+  colors: { ...DefaultTheme.colors, background: 'transparent' },
+};
+
+export function Tabs() {
+  const { t } = useTranslation();
+  const actor = useActor();
+  const isWide = useIsWide();
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={seeThrough}
+      linking={linking}
+      documentTitle={{ formatter: (options) => dotted(options?.title, t('appName')) }}
+    >
+      <Notices />
+      <Tab.Navigator
+        backBehavior="history"
+        tabBar={(props) => <TabBar {...props} />}
+        screenOptions={{ headerShown: false, tabBarPosition: isWide ? 'left' : 'bottom' }}
+      >
+        {tabs
+          .filter(({ isFor }) => isFor(actor))
+          .map((tab) => (
+            <Tab.Screen key={tab.name} name={tab.name}>
+              {() => <TabStack tab={tab} />}
+            </Tab.Screen>
+          ))}
+      </Tab.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,35 @@
+import type { Storage } from '@services/device';
+import { keysStartingWith, readManyJson, removeKeys, writeJson } from './jsonStorage';
+
+const PREFIX = 'kept:';
+
+/** Small things that stay on this device: half-filled forms and what a screen remembers. */
+export class KeptValues {
+  private values = new Map<string, unknown>();
+
+  constructor(private readonly storage: Storage) {}
+
+  async load() {
+    this.values = await readManyJson(this.storage, await keysStartingWith(this.storage, PREFIX));
+  }
+
+  get<Value>(key: string) {
+    return this.values.get(PREFIX + key) as Value | undefined;
+  }
+
+  set(key: string, value: unknown) {
+    if (value === undefined) return this.remove([PREFIX + key]);
+    this.values.set(PREFIX + key, value);
+    return writeJson(this.storage, { [PREFIX + key]: value });
+  }
+
+  /** Whether any value refers to this id, as a half-filled form does to its photos. */
+  mentions(id: string) {
+    return [...this.values.values()].some((value) => JSON.stringify(value).includes(id));
+  }
+
+  private remove(keys: string[]) {
+    for (const key of keys) this.values.delete(key);
+    return removeKeys(this.storage, keys);
+  }
+}

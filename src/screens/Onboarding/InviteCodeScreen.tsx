@@ -1,0 +1,32 @@
+import { useTranslation } from 'react-i18next';
+import { inviteCodeFields } from '@standmark/domain';
+import { FormScreen } from '@components/form/FormScreen';
+import { TextField } from '@components/form/TextField';
+import { Card } from '@components/shared/Card';
+import { useEntryForm } from '@hooks/useEntryForm';
+import { changeMembership } from '@store/session';
+
+export function InviteCodeScreen({ onBack }: { onBack: () => void }) {
+  const { t } = useTranslation('onboarding');
+  const form = useEntryForm({
+    schema: inviteCodeFields,
+    initial: {},
+    onSubmit: ({ code }) => changeMembership((api) => api.redeemInvite(code)),
+  });
+  return (
+    <FormScreen title={t('join.title')} onBack={onBack} form={form} submitLabel={t('join.submit')}>
+      <Card>
+        <TextField
+          control={form.control}
+          name="code"
+          label={t('join.code')}
+          hint={t('join.codeHint')}
+          autoFocus
+          autoCapitalize="characters"
+          autoCorrect={false}
+          onSubmitEditing={form.submit}
+        />
+      </Card>
+    </FormScreen>
+  );
+}

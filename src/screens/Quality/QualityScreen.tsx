@@ -1,0 +1,7 @@
+import { useTranslation } from 'react-i18next';
+import { TabScreen } from '@components/status/TabScreen';
+
+export function QualityScreen() {
+  const { t } = useTranslation();
+  return <TabScreen title={t('tab.Quality')} />;
+}

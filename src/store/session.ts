@@ -1,0 +1,114 @@
+import { Mutex } from 'async-mutex';
+import { create } from 'zustand';
+import { Refusal, refusal } from '@standmark/domain';
+import { readSession, writeSession } from '@repositories/sessionRepository';
+import type { Session, SessionApi } from '@services/api';
+import type { Services } from '@services/services';
+import { addNotice } from './notices';
+import { provideServices, services } from './services';
+import { closeWorkspace, openWorkspace, replica, syncNow } from './workspace';
+
+interface SessionState {
+  isLoading: boolean;
+  session?: Session;
+  /** Why the server ended the last session. */
+  endedBy?: Refusal;
+}
+
+export const useSession = create<SessionState>(() => ({ isLoading: true }));
+
+/** The company that the session works in. A deactivated user has none. */
+export const companyOf = (session?: Session) =>
+  (session?.user.status === 'active' && session.user.companyId) || undefined;
+
+const switching = new Mutex();
+const sessionStorage = () => services().openStorage('standmark');
+
+async function enter(session: Session | undefined, endedBy?: Refusal) {
+  closeWorkspace();
+  const companyId = companyOf(session);
+  if (session && companyId)
+    await openWorkspace(session.token, session.user.id, companyId, endSession);
+  useSession.setState({ isLoading: false, session, endedBy });
+}
+
+/** Whoever leaves takes their cache along. Their unsent work stays for their return. */
+const switchTo = (session: Session | undefined, endedBy?: Refusal) =>
+  switching.runExclusive(async () => {
+    const left = companyOf(useSession.getState().session) ? replica() : undefined;
+    await writeSession(sessionStorage(), session);
+    await enter(session, endedBy);
+    services().instances.announce();
+    await left?.clearCache();
+  });
+
+function endSession(reason: Refusal) {
+  switchTo(undefined, reason).catch(addNotice);
+}
+
+/** Follows what another tab has done: signed in or out, saved or synced. */
+const followStorage = () =>
+  switching.runExclusive(async () => {
+    const stored = await readSession(sessionStorage());
+    const { session, isLoading } = useSession.getState();
+    const isSame =
+      !isLoading && stored?.token === session?.token && companyOf(stored) === companyOf(session);
+    if (!isSame) await enter(stored);
+    else if (companyOf(session)) await replica().reload();
+  });
+
+export async function start(given: Services) {
+  provideServices(given);
+  useSession.setState({ isLoading: true, session: undefined });
+  given.instances.onAnnounce(() => void followStorage().catch(addNotice));
+  await followStorage();
+}
+
+export async function signIn(idToken: string) {
+  await switchTo(await services().api.signIn(idToken));
+}
+
+export async function signOut() {
+  const { session } = useSession.getState();
+  await switchTo(undefined);
+  // Without a signal the token is forgotten here, and runs out on the server.
+  if (session)
+    services()
+      .api.withToken(session.token)
+      .signOut()
+      .catch(() => {});
+}
+
+/** A call that needs a connection. A 401 ends the session. */
+export async function online<Result>(call: (api: SessionApi, token: string) => Promise<Result>) {
+  const token = useSession.getState().session?.token;
+  if (!token) throw refusal('signed_out');
+  try {
+    return await call(services().api.withToken(token), token);
+  } catch (error) {
+    if (
+      error instanceof Refusal &&
+      error.status === 401 &&
+      token === useSession.getState().session?.token
+    )
+      endSession(error);
+    throw error;
+  }
+}
+
+/** An online call that changes records. It resolves once they have been pulled. */
+export async function changeOnline<Result>(call: (api: SessionApi) => Promise<Result>) {
+  const result = await online(call);
+  await syncNow();
+  return result;
+}
+
+/** Founds, joins or leaves a company, and carries on as the person that the server then knows. */
+export const changeMembership = (call: (api: SessionApi) => Promise<unknown>) =>
+  online(async (api, token) => {
+    await call(api).catch((error: unknown) => {
+      // The first try went through, and only its reply was lost.
+      if (!(error instanceof Refusal && error.body.code === 'already_member')) throw error;
+    });
+    await switchTo({ token, user: await api.me() });
+  });

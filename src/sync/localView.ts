@@ -1,0 +1,112 @@
+import { format } from 'date-fns/format';
+import {
+  actorOf,
+  applyChange,
+  keyOf,
+  modules,
+  Overlay,
+  refusal,
+  removeWithChildren,
+  type Change,
+  type Entity,
+  type Outcome,
+  type Records,
+} from '@standmark/domain';
+import type { PendingChange } from '@repositories/outbox';
+import { isPending } from './queue';
+
+export const localDay = (date: Date) => format(date, 'yyyy-MM-dd');
+
+const signatureOf = (entry: PendingChange) => `${entry.change.id}:${isPending(entry)}`;
+
+/**
+ * What screens read: the server's records with this device's unsent changes laid over them. So a
+ * pull never hides unsent work, and a refused change undoes itself.
+ */
+export class LocalView {
+  records: Overlay;
+  /** Raised for an entity whenever its records may have changed. */
+  revisions: Partial<Record<Entity, number>> = {};
+  /** The keys of the records that hold something unsent. */
+  pendingKeys = new Set<string>();
+  private applied: string[] = [];
+  private overlaid = new Set<Entity>();
+
+  constructor(
+    private readonly cached: Records,
+    private readonly userId: string,
+    private readonly clock: () => Date,
+  ) {
+    this.records = new Overlay(cached);
+  }
+
+  get actor() {
+    const user = this.records.get('user', this.userId);
+    const company = this.records.get('company', user?.companyId);
+    return user && company && actorOf(user, company);
+  }
+
+  /** What the rules make of a change on this device. */
+  attempt(change: Change): Outcome {
+    const { actor } = this;
+    if (!actor) return { refusal: refusal('no_company') };
+    const now = change.madeAt ?? this.clock().toISOString();
+    let count = 0;
+    return applyChange(
+      this.records,
+      { actor, now, today: localDay(this.clock()), newId: () => `${change.id}:${count++}` },
+      change,
+    );
+  }
+
+  update(outbox: readonly PendingChange[], changedInCache: ReadonlySet<Entity>) {
+    const entries = outbox.filter((entry) => isPending(entry) || entry.state === 'sent');
+    const signatures = entries.map(signatureOf);
+    const changed = new Set(changedInCache);
+    const onlyGrew =
+      changed.size === 0 &&
+      this.applied.every((signature, index) => signature === signatures[index]);
+    if (!onlyGrew) {
+      this.overlaid.forEach((entity) => changed.add(entity));
+      this.records = new Overlay(this.cached);
+      this.pendingKeys = new Set();
+      this.overlaid = new Set();
+    }
+    const written = entries
+      .slice(onlyGrew ? this.applied.length : 0)
+      .flatMap((entry) => this.layOver(entry));
+    for (const { entity } of [...written, ...this.hideSwitchedOffWork()]) {
+      this.overlaid.add(entity);
+      changed.add(entity);
+    }
+    this.applied = signatures;
+    for (const entity of changed)
+      this.revisions = { ...this.revisions, [entity]: (this.revisions[entity] ?? 0) + 1 };
+  }
+
+  private layOver(entry: PendingChange) {
+    const { change } = entry;
+    const outcome = entry.state === 'settled' ? undefined : this.attempt(change);
+    const writes = !outcome || outcome.refusal ? [] : outcome.writes;
+    this.records.apply(writes);
+    if (isPending(entry)) {
+      this.pendingKeys.add(`${change.entity}:${String(change.payload.id)}`);
+      for (const write of writes) this.pendingKeys.add(keyOf(write));
+      for (const id of entry.unsentPhotoIds) this.pendingKeys.add(keyOf({ entity: 'photo', id }));
+    }
+    return writes;
+  }
+
+  /** A module's work is hidden as soon as it is switched off, before the cache has been reset. */
+  private hideSwitchedOffWork() {
+    const visible = this.actor?.visibleModules ?? modules;
+    const hidden = new Overlay(this.records);
+    for (const module of modules.filter((each) => !visible.includes(each))) {
+      for (const { id } of hidden.where('order', 'workType', module))
+        removeWithChildren(hidden, { entity: 'order', id });
+    }
+    const writes = hidden.writes();
+    this.records.apply(writes);
+    return writes;
+  }
+}
