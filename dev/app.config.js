@@ -1,0 +1,3 @@
+const production = require('../app.config');
+
+module.exports = { ...production, extra: { ...production.extra } };

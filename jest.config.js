@@ -1,0 +1,34 @@
+const { paths } = require('./tsconfig.json').compilerOptions;
+
+const aliases = Object.entries(paths).map(([alias, [folder]]) => [
+  `^${alias.replace('*', '(.*)')}$`,
+  folder.replace('.', '<rootDir>').replace('*', '$1'),
+]);
+
+/** Packages that publish only ES modules or untranspiled source. */
+const transpiled = [
+  '(jest-)?react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  'standard-navigation',
+  '@shopify/flash-list',
+  '@formatjs',
+  'd3-',
+  'supercluster',
+  'kdbush',
+];
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: ['ios', 'android'].map((platform) => ({
+    preset: `jest-expo/${platform}`,
+    roots: ['<rootDir>/src'],
+    testMatch: ['**/__tests__/*.test.ts?(x)'],
+    resolver: 'react-native-worklets/jest/resolver',
+    moduleNameMapper: Object.fromEntries(aliases),
+    setupFiles: ['<rootDir>/test/support/jestSetup.ts'],
+    transformIgnorePatterns: [`/node_modules/(?!(${transpiled.join('|')}))`],
+  })),
+};
