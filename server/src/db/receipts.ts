@@ -38,15 +38,13 @@ export async function storeReceipts(
   issued: Receipts,
 ) {
   if (issued.size === 0) return;
-  await db
-    .insert(receipts)
-    .values(
-      [...issued].map(([changeId, subject]) => ({
-        spaceId,
-        userId,
-        changeId,
-        entity: subject?.entity,
-        recordId: subject?.id,
-      })),
-    );
+  await db.insert(receipts).values(
+    [...issued].map(([changeId, subject]) => ({
+      spaceId,
+      userId,
+      changeId,
+      entity: subject?.entity,
+      recordId: subject?.id,
+    })),
+  );
 }
