@@ -1,1 +1,2 @@
-export {};
+export * from './notes';
+export * from './progress';

@@ -1,1 +1,5 @@
-export const block = {} as const;
+export const block = {
+  shelved: 'Shelved',
+  reworkNeeded: 'Rework needed',
+  internal: 'Internal',
+} as const;
