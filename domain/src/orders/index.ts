@@ -1,1 +1,3 @@
-export {};
+export * from './history';
+export * from './news';
+export * from './standing';

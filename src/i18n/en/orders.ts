@@ -1,1 +1,1 @@
-export const orders = {} as const;
+export const orders = { number: 'Order {{number}}' } as const;

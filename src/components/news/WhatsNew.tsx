@@ -1,0 +1,98 @@
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import {
+  afterOpening,
+  afterSeeingAll,
+  newsFor,
+  type LastLook,
+  type NewsLine,
+} from '@standmark/domain';
+import { Button, IconButton } from '@components/shared/Button';
+import { Card, Divided } from '@components/shared/Card';
+import { Row } from '@components/shared/Layout';
+import { Sheet } from '@components/shared/Sheet';
+import { Tappable } from '@components/shared/Tappable';
+import { Text } from '@components/shared/Text';
+import { useKept } from '@hooks/useKept';
+import { useActor, useRecords } from '@hooks/useRecords';
+import { useToday } from '@hooks/useToday';
+import { go } from '@services/navigator';
+import { sizes, spacing } from '@theme/tokens';
+import { NewsRow } from './NewsRow';
+
+const LINES_ON_CARD = 2;
+const LINES_PER_PAGE = 40;
+const neverLooked: LastLook = {};
+
+/** What others have done since the user last looked. It takes no room when there is nothing. */
+export function WhatsNew() {
+  const { t } = useTranslation('news');
+  const records = useRecords();
+  const actor = useActor();
+  const today = useToday();
+  const [look = neverLooked, setLook] = useKept<LastLook>('news');
+  const [linesInSheet, setLinesInSheet] = useState(0);
+  const lines = useMemo(() => newsFor(records, actor, look, today), [records, actor, look, today]);
+  if (lines.length === 0) return null;
+
+  const showMore = () => setLinesInSheet(linesInSheet + LINES_PER_PAGE);
+  const closeSheet = () => setLinesInSheet(0);
+  function markAllSeen() {
+    closeSheet();
+    setLook(afterSeeingAll(records, actor, look));
+  }
+  function open(line: NewsLine) {
+    closeSheet();
+    setLook(afterOpening(look, line));
+    const [blockId] = line.blockIds;
+    if (blockId && line.blockIds.size === 1) go.select('Block', { blockId });
+    else go.select('Order', { orderId: line.order.id });
+  }
+  const rows = (count: number, textLines: number) =>
+    lines
+      .slice(0, count)
+      .map((line) => (
+        <NewsRow key={line.id} line={line} textLines={textLines} onPress={() => open(line)} />
+      ));
+
+  const actions = (
+    <Row gap="none" style={styles.actions}>
+      {lines.length > LINES_ON_CARD && (
+        <Tappable onPress={showMore} style={styles.showAll}>
+          <Text variant="label" ink="accent">
+            {t('showAll', { count: lines.length })}
+          </Text>
+        </Tappable>
+      )}
+      <IconButton kind="quiet" icon="x" label={t('markSeen')} onPress={markAllSeen} />
+    </Row>
+  );
+  return (
+    <Card testID="whats-new" title={t('title')} aside={actions} style={styles.card}>
+      {rows(LINES_ON_CARD, 1)}
+      {linesInSheet > 0 && (
+        <Sheet
+          title={t('title')}
+          onClose={closeSheet}
+          footer={<Button icon="check" label={t('markSeen')} onPress={markAllSeen} />}
+        >
+          <Divided>{rows(linesInSheet, 3)}</Divided>
+          {lines.length > linesInSheet && (
+            <Button
+              kind="inset"
+              label={t('earlier', { count: lines.length - linesInSheet })}
+              onPress={showMore}
+            />
+          )}
+        </Sheet>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 0, paddingTop: 0, paddingBottom: spacing.xs },
+  actions: { marginRight: -spacing.lg + 1, marginBottom: -spacing.xs },
+  showAll: { minHeight: sizes.target, justifyContent: 'center', paddingHorizontal: spacing.sm },
+});
