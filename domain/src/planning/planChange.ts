@@ -2,46 +2,59 @@ import { periodsOverlap } from '../calendar';
 import type { NewAssignment, PlanEdit } from '../model/payloads';
 import type { ChangeRequest } from '../model/protocol';
 import type { Assignment } from '../model/records';
+import { Overlay } from '../records/overlay';
 import type { Records } from '../records/records';
+import { isWorkStarted } from './work';
+
+export const byStart = (a: Assignment, b: Assignment) =>
+  a.start === b.start ? a.sequence - b.sequence : a.start < b.start ? -1 : 1;
+
+const inPlan = (records: Records, work: Assignment[]) =>
+  work
+    .filter(({ blockId }) => records.get('block', blockId)?.shelvedReason === undefined)
+    .sort(byStart);
 
 /** A resource's work by date. Shelved blocks have left the plan. */
 export const plannedWork = (records: Records, resourceId: string) =>
-  records
-    .where('assignment', 'resourceId', resourceId)
-    .filter(({ blockId }) => records.get('block', blockId)?.shelvedReason === undefined)
-    .sort((a, b) => (a.start === b.start ? a.sequence - b.sequence : a.start < b.start ? -1 : 1));
+  inPlan(records, records.where('assignment', 'resourceId', resourceId));
 
 /** Other work on the same resource that shares a day. It warns, and never stops a save. */
 export const overlapsOf = (
   records: Records,
   assignment: Pick<Assignment, 'id' | 'resourceId' | 'start' | 'end'>,
 ) =>
-  plannedWork(records, assignment.resourceId).filter(
-    (other) => other.id !== assignment.id && periodsOverlap(other, assignment),
+  inPlan(
+    records,
+    records
+      .where('assignment', 'resourceId', assignment.resourceId)
+      .filter((other) => other.id !== assignment.id && periodsOverlap(other, assignment)),
   );
 
 /**
  * The part of the plan that an edit was made against: the assignments that it changes, the others
- * on their blocks, and its resources' work from its first day on.
+ * on their blocks, and its resources' work from its first day on. Those that it changes also say if
+ * their work had started, so that an edit made earlier cannot move work that is now under way.
  */
 export function planAround(records: Records, { put = [], remove = [] }: PlanEdit) {
   const [firstDay = ''] = put.map(({ start }) => start).sort();
   const resourceIds = [...new Set(put.map(({ resourceId }) => resourceId))];
+  const changed = new Set([...put.map(({ id }) => id), ...remove]);
   const seen = new Set([
-    ...[...put.map(({ id }) => id), ...remove].flatMap((id) => records.get('assignment', id) ?? []),
+    ...[...changed].flatMap((id) => records.get('assignment', id) ?? []),
     ...put.flatMap(({ blockId }) => records.where('assignment', 'blockId', blockId)),
     ...resourceIds
       .flatMap((id) => records.where('assignment', 'resourceId', id))
       .filter(({ end }) => end >= firstDay),
   ]);
   return [...seen]
-    .map(({ id, resourceId, start, end, sequence, pinned = false }) => ({
+    .map(({ id, blockId, resourceId, start, end, sequence, pinned = false }) => ({
       id,
       resourceId,
       start,
       end,
       sequence,
       pinned,
+      ...(changed.has(id) && isWorkStarted(records, { blockId }) && { started: true }),
     }))
     .sort((a, b) => (a.id < b.id ? -1 : 1));
 }
@@ -71,4 +84,19 @@ export function inverseOf(records: Records, { put = [], remove = [] }: PlanEdit)
     put: ids.flatMap((id) => records.get('assignment', id) ?? []),
     remove: ids.filter((id) => !records.get('assignment', id)),
   };
+}
+
+/** The assignments as they would be after `edit`, for a preview. */
+export function withEdit(records: Records, { put = [], remove = [] }: PlanEdit): Records {
+  const preview = new Overlay(records);
+  for (const id of remove) preview.remove('assignment', id);
+  for (const work of put) {
+    preview.put('assignment', {
+      ...work,
+      sequence: work.sequence ?? 0,
+      orderId: records.get('block', work.blockId)?.orderId ?? '',
+      resourceName: records.get('resource', work.resourceId)?.name ?? '',
+    });
+  }
+  return preview;
 }

@@ -24,10 +24,18 @@ const placeOf = ({
   end,
 }: Pick<Assignment, 'resourceName' | 'start' | 'end'>) => ({ resourceName, start, end });
 
-const nextSequence = ({ records }: Context, resourceId: string) =>
-  records
-    .where('assignment', 'resourceId', resourceId)
-    .reduce((next, { sequence }) => Math.max(next, sequence + 1), 1);
+/** A place between the earlier and the later work. Equal numbers go by date, so no other changes. */
+function sequenceByDate({ records }: Context, { id, resourceId, start }: NewAssignment) {
+  let earlier = 0;
+  let later = Infinity;
+  for (const other of records.where('assignment', 'resourceId', resourceId)) {
+    if (other.id === id && other.start === start) return other.sequence;
+    if (other.id === id) continue;
+    if (other.start <= start) earlier = Math.max(earlier, other.sequence);
+    else later = Math.min(later, other.sequence);
+  }
+  return later > earlier ? earlier + 1 : earlier;
+}
 
 function save(context: Context, input: NewAssignment) {
   const { records } = context;
@@ -48,7 +56,7 @@ function save(context: Context, input: NewAssignment) {
     blockId: block.id,
     orderId: order.id,
     resourceName: resource.name,
-    sequence: input.sequence ?? before?.sequence ?? nextSequence(context, resource.id),
+    sequence: input.sequence ?? sequenceByDate(context, input),
   };
   if (block.state === 'open') records.put('block', { ...block, state: 'assigned' });
   if (!before || !dequal(placeOf(before), placeOf(assignment))) {
@@ -73,7 +81,14 @@ export const assignmentRules: Rules = {
   update(context, change) {
     const assignment = find(context, 'assignment', subjectId(change));
     allow(isPlanner(context.actor));
-    return save(context, merge(context, 'assignment', assignment, assignmentFields, change));
+    const { sequence, ...edited } = merge(
+      context,
+      'assignment',
+      assignment,
+      assignmentFields,
+      change,
+    );
+    return save(context, change.payload.sequence === undefined ? edited : { ...edited, sequence });
   },
   delete: (context, change) => remove(context, subjectId(change)),
 };

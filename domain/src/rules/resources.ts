@@ -1,14 +1,20 @@
 import { isPlanner } from '../access/actor';
-import { hasReached } from '../model/enums';
+import { hasReached, type Module, type Unit } from '../model/enums';
 import { resourceFields } from '../model/inputs';
 import { newResource } from '../model/payloads';
 import type { Change } from '../model/protocol';
 import type { Assignment } from '../model/records';
 import { fieldRefusal, refusal } from '../model/refusal';
+import { outputUnitsOf } from '../planning/durations';
 import { allow, creating, find, merge, subjectId, type Context, type Rules } from './context';
 
 export const isFutureAssignment = (assignment: Assignment, today: string) =>
   assignment.end >= today;
+
+function checkOutputUnit({ module, outputUnit }: { module: Module; outputUnit?: Unit | null }) {
+  if (outputUnit && !outputUnitsOf[module].includes(outputUnit))
+    throw fieldRefusal('outputUnit', 'unit_not_available');
+}
 
 function resourceToEdit(context: Context, change: Change) {
   const resource = find(context, 'resource', subjectId(change));
@@ -19,6 +25,7 @@ function resourceToEdit(context: Context, change: Change) {
 export const resourceRules: Rules = {
   create: creating('resource', newResource, ({ actor, records }, input) => {
     allow(isPlanner(actor));
+    checkOutputUnit(input);
     return records.put('resource', {
       ...input,
       status: input.status ?? 'active',
@@ -35,6 +42,7 @@ export const resourceRules: Rules = {
       if (blocks.some((block) => !hasReached(block.state, 'done')))
         throw fieldRefusal('module', 'resource_has_work');
     }
+    checkOutputUnit(edited);
     for (const assignment of assignments)
       records.put('assignment', { ...assignment, resourceName: edited.name });
     return records.put('resource', edited);

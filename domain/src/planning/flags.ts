@@ -1,0 +1,69 @@
+import { addDays, daysBetween, periodsOverlap } from '../calendar';
+import type { Assignment, Block, Resource } from '../model/records';
+import { orderOfBlock, type Records } from '../records/records';
+import { amountOfWork, wholeDays } from './durations';
+import { overlapsOf } from './planChange';
+import { isForwarder, isWorkFinished, leadersOf } from './work';
+import { latestDay, workPeriod } from './workdays';
+
+export type Placement = Pick<Assignment, 'id' | 'blockId' | 'resourceId' | 'start' | 'end'>;
+
+export type PlanFlag =
+  | { kind: 'overlap'; other: Assignment }
+  | { kind: 'late'; days: number }
+  | { kind: 'slow'; forecastEnd: string }
+  | { kind: 'unworkable' | 'outOfService' | 'aheadOfHarvester' };
+
+/** What has been logged of this resource's part of the block: for a forwarder, wood at roadside. */
+export function paceOf(records: Records, block: Block, resource: Resource) {
+  const unit = block.expectedUnit ?? 'ha';
+  const logs = records
+    .where('workLog', 'blockId', block.id)
+    .filter((log) => log.unit === unit && (log.stage === 'roadside') === isForwarder(resource));
+  const logged = logs.reduce((sum, { quantity }) => sum + quantity, 0);
+  return {
+    share: logged / amountOfWork(block, unit).quantity,
+    days: [...new Set(logs.map(({ date }) => date))],
+  };
+}
+
+/** The day that the work ends if it goes on as it has been logged so far. */
+function forecastEndOf(records: Records, block: Block, resource: Resource, today: string) {
+  const { share, days } = paceOf(records, block, resource);
+  if (share <= 0 || share >= 1) return undefined;
+  const from = days.includes(today) ? addDays(today, 1) : today;
+  return workPeriod(resource, from, wholeDays((days.length * (1 - share)) / share)).end;
+}
+
+/** Whether the resource is inactive, or has an outage during what is left of the work. */
+export const isOutOfService = (resource: Resource, work: Placement, today: string) =>
+  resource.status === 'inactive' ||
+  (resource.outages ?? []).some(
+    (outage) =>
+      outage.end >= today &&
+      periodsOverlap(outage, { start: work.start, end: latestDay(work.end, today) }),
+  );
+
+/** What a planner should know about unfinished work, saved or not. None of it stops a save. */
+export function flagsOf(records: Records, work: Placement, today: string): PlanFlag[] {
+  const block = records.get('block', work.blockId);
+  const order = orderOfBlock(records, work.blockId);
+  const resource = records.get('resource', work.resourceId);
+  if (!block || !order || !resource || isWorkFinished(records, work)) return [];
+  const isPastSeason = (day: string) => day > (block.workableUntil ?? day);
+  const forecastEnd = forecastEndOf(records, block, resource, today);
+  const leaders = leadersOf(records, block.id, resource).filter(({ id }) => id !== work.id);
+
+  const flags = overlapsOf(records, work).map((other): PlanFlag => ({ kind: 'overlap', other }));
+  if (isOutOfService(resource, work, today)) flags.push({ kind: 'outOfService' });
+  if (work.end > order.dueDate)
+    flags.push({ kind: 'late', days: daysBetween(order.dueDate, work.end) });
+  if (work.start < (block.workableFrom ?? work.start) || isPastSeason(work.end))
+    flags.push({ kind: 'unworkable' });
+  if (forecastEnd && forecastEnd > work.end)
+    if (forecastEnd > order.dueDate || isPastSeason(forecastEnd))
+      flags.push({ kind: 'slow', forecastEnd });
+  if (leaders.some(({ start, end }) => work.start < start || work.end < end))
+    flags.push({ kind: 'aheadOfHarvester' });
+  return flags;
+}
