@@ -1,7 +1,8 @@
 import { addDays, daysBetween, periodsOverlap } from '../calendar';
+import { blockProgress } from '../fieldwork/progress';
 import type { Assignment, Block, Resource } from '../model/records';
 import { orderOfBlock, type Records } from '../records/records';
-import { amountOfWork, wholeDays } from './durations';
+import { wholeDays } from './durations';
 import { overlapsOf } from './planChange';
 import { isForwarder, isWorkFinished, leadersOf } from './work';
 import { latestDay, workPeriod } from './workdays';
@@ -14,25 +15,24 @@ export type PlanFlag =
   | { kind: 'slow'; forecastEnd: string }
   | { kind: 'unworkable' | 'outOfService' | 'aheadOfHarvester' };
 
-/** What has been logged of this resource's part of the block: for a forwarder, wood at roadside. */
-export function paceOf(records: Records, block: Block, resource: Resource) {
-  const unit = block.expectedUnit ?? 'ha';
-  const logs = records
-    .where('workLog', 'blockId', block.id)
-    .filter((log) => log.unit === unit && (log.stage === 'roadside') === isForwarder(resource));
-  const logged = logs.reduce((sum, { quantity }) => sum + quantity, 0);
-  return {
-    share: logged / amountOfWork(block, unit).quantity,
-    days: [...new Set(logs.map(({ date }) => date))],
-  };
-}
+/** How much of this resource's part of the block is logged: for a forwarder, wood at roadside. */
+export const shareDoneBy = (records: Records, block: Block, resource: Resource) =>
+  blockProgress(records, block).find(
+    ({ stage, share }) => share && (stage === 'roadside') === isForwarder(resource),
+  )?.share ?? 0;
 
 /** The day that the work ends if it goes on as it has been logged so far. */
 function forecastEndOf(records: Records, block: Block, resource: Resource, today: string) {
-  const { share, days } = paceOf(records, block, resource);
+  const share = shareDoneBy(records, block, resource);
   if (share <= 0 || share >= 1) return undefined;
-  const from = days.includes(today) ? addDays(today, 1) : today;
-  return workPeriod(resource, from, wholeDays((days.length * (1 - share)) / share)).end;
+  const days = new Set(
+    records
+      .where('workLog', 'blockId', block.id)
+      .filter(({ stage }) => (stage === 'roadside') === isForwarder(resource))
+      .map(({ date }) => date),
+  );
+  const from = days.has(today) ? addDays(today, 1) : today;
+  return workPeriod(resource, from, wholeDays((days.size * (1 - share)) / share)).end;
 }
 
 /** Whether the resource is inactive, or has an outage during what is left of the work. */

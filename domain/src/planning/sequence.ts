@@ -34,9 +34,10 @@ export function inSequence(records: Records, waiting: Assignment[]): PlanEdit {
 export function datesFromSequence(records: Records, resource: Resource, today: string) {
   const { waiting } = workQueue(records, resource.id);
   const dated = [...waiting].sort(byStart);
-  const first = waiting.findIndex((work, index) => work !== dated[index]);
+  const displaced = waiting.map((work, index) => work !== dated[index]);
+  const first = displaced.indexOf(true);
   if (first < 0) return undefined;
-  const last = waiting.findLastIndex((work, index) => work !== dated[index]);
+  const last = displaced.lastIndexOf(true);
 
   const moving = new Set(waiting.slice(first).filter(({ pinned }) => !pinned));
   const taken = plannedWork(records, resource.id).filter((work) => !moving.has(work));
