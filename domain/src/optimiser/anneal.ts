@@ -1,0 +1,70 @@
+// Simulated annealing: edits that make the plan worse are taken too, ever more rarely.
+import { randomLcg } from 'd3-random';
+import { randomMoves } from './moves';
+import { kmBetween } from './problem';
+import { LATE_DAY_COST, type Schedule } from './schedule';
+
+/** What making an edit costs beside dating its jobs, in the schedule's steps. */
+const STEPS_PER_EDIT = 40;
+const STEPS_PER_SLICE = 20_000;
+
+interface Cooling {
+  /** Temperatures, as a rise in cost that is often accepted. */
+  hot: number;
+  cold: number;
+  nearShare: number;
+  /** The share of a round that has passed when this ends. */
+  until: number;
+  /** It ends early under this cost. */
+  goodEnough: number;
+}
+
+function coolings({ problem: { jobs } }: Schedule): Cooling[] {
+  const opposite = (index: number) => jobs[(index + Math.ceil(jobs.length / 3)) % jobs.length];
+  const typicalKm = jobs.reduce((total, job, index) => total + kmBetween(job.place, opposite(index)?.place), 0) / jobs.length;
+  const neighbourKm = (typicalKm || 1) / Math.sqrt(jobs.length);
+  return [
+    { hot: LATE_DAY_COST * (0.5 + 30 / jobs.length), cold: LATE_DAY_COST / 8, nearShare: 0, until: 0.4, goodEnough: LATE_DAY_COST },
+    { hot: 1.5 * neighbourKm, cold: neighbourKm / 20, nearShare: 0.8, until: 1, goodEnough: 0 },
+  ];
+}
+
+/** Improves the schedule's plan, yielding its progress often. It never leaves a worse one. */
+export function* anneal(schedule: Schedule, seed: number) {
+  const size = schedule.problem.jobs.length;
+  if (size === 0) return;
+  const random = randomLcg(seed);
+  const edit = randomMoves(schedule, random);
+  const budget = Math.min(30_000 * size ** 2, 300_000 * size, 30e6 + 120_000 * size, 200e6);
+  // A small plan gains more from several fresh tries than from one long one.
+  const rounds = Math.ceil(60 / size);
+  const firstStep = schedule.steps;
+  const roundsDone = () => (rounds * (schedule.steps - firstStep)) / budget;
+  let best = { cost: schedule.cost, plan: schedule.snapshot() };
+
+  function runSlice(temperature: number, nearShare: number) {
+    let { cost } = schedule;
+    for (const last = schedule.steps + Math.min(STEPS_PER_SLICE, budget / rounds / 50); schedule.steps < last; schedule.steps += STEPS_PER_EDIT) {
+      edit(nearShare);
+      const change = schedule.settle();
+      if (change >= -temperature * Math.log(random())) {
+        schedule.takeBack();
+        continue;
+      }
+      schedule.keep();
+      cost += change;
+      if (cost < best.cost) best = { cost, plan: schedule.snapshot() };
+    }
+  }
+
+  for (let round = 0; round < rounds; round++) {
+    for (const { hot, cold, nearShare, until, goodEnough } of coolings(schedule)) {
+      const [begin, end] = [roundsDone(), round + until];
+      while (roundsDone() < end && (round > 0 || best.cost >= goodEnough)) {
+        runSlice(hot * (cold / hot) ** ((roundsDone() - begin) / (end - begin)), nearShare);
+        yield Math.min(1, roundsDone() / rounds);
+      }
+    }
+  }
+  schedule.restore(best.plan);
+}
