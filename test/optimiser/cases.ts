@@ -21,15 +21,27 @@ function dice(seed) {
  */
 export function fleetCase(seed, { blocks, harvesters, forwarders = 0, due: [soonest, last] }) {
   const { whole, position } = dice(seed);
-  const machines = (kind, count) => Array.from({ length: count }, (_, index) => ({ id: `${kind}${index}`, workdays: WEEKDAYS, position: position(), pace: whole(8, 12) / 10 }));
+  const machines = (kind, count) =>
+    Array.from({ length: count }, (_, index) => ({
+      id: `${kind}${index}`,
+      workdays: WEEKDAYS,
+      position: position(),
+      pace: whole(8, 12) / 10,
+    }));
   const [cutters, carriers] = [machines('h', harvesters), machines('f', forwarders)];
   const horizon = (blocks * 3.5 * 1.4) / Math.min(harvesters, forwarders || harvesters);
   const jobs = Array.from({ length: blocks }, (_, index) => {
     const size = whole(1, 6);
-    const site = { position: position(), due: addDays(FROM, whole(Math.round(soonest * horizon), Math.round(last * horizon))) };
-    const daysOn = (fleet) => Object.fromEntries(fleet.map(({ id, pace }) => [id, Math.max(1, Math.round(size * pace))]));
+    const site = {
+      position: position(),
+      due: addDays(FROM, whole(Math.round(soonest * horizon), Math.round(last * horizon))),
+    };
+    const daysOn = (fleet) =>
+      Object.fromEntries(fleet.map(({ id, pace }) => [id, Math.max(1, Math.round(size * pace))]));
     const cut = { id: `cut${index}`, ...site, days: daysOn(cutters) };
-    return forwarders ? [cut, { id: `carry${index}`, ...site, days: daysOn(carriers), follows: cut.id }] : [cut];
+    return forwarders
+      ? [cut, { id: `carry${index}`, ...site, days: daysOn(carriers), follows: cut.id }]
+      : [cut];
   });
   return { from: FROM, seed, resources: [...cutters, ...carriers], jobs: jobs.flat() };
 }
@@ -37,13 +49,18 @@ export function fleetCase(seed, { blocks, harvesters, forwarders = 0, due: [soon
 /** Up to 8 jobs, with every kind of constraint. */
 export function smallCase(seed) {
   const { whole, position, chance } = dice(seed + 1e6);
-  const shape = chance(0.5) ? { blocks: whole(4, 7), harvesters: whole(1, 3) } : { blocks: whole(3, 4), harvesters: whole(1, 2), forwarders: whole(1, 2) };
+  const shape = chance(0.5)
+    ? { blocks: whole(4, 7), harvesters: whole(1, 3) }
+    : { blocks: whole(3, 4), harvesters: whole(1, 2), forwarders: whole(1, 2) };
   const input = fleetCase(seed, { ...shape, due: chance(0.5) ? [0.2, 1.1] : [0.8, 2.5] });
   const someDay = (low, high) => addDays(FROM, whole(low, high));
   for (const resource of input.resources) {
     const start = someDay(0, 14);
     if (chance(0.3)) resource.workdays = [...WEEKDAYS, 6];
-    if (chance(0.4)) resource.busy = [{ start, end: addDays(start, whole(0, 5)), position: chance(0.5) ? position() : undefined }];
+    if (chance(0.4))
+      resource.busy = [
+        { start, end: addDays(start, whole(0, 5)), position: chance(0.5) ? position() : undefined },
+      ];
   }
   for (const job of input.jobs) {
     if (chance(0.15)) job.earliest = someDay(1, 12);

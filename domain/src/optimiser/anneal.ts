@@ -21,10 +21,18 @@ interface Cooling {
 
 function coolings({ problem: { jobs } }: Schedule): Cooling[] {
   const opposite = (index: number) => jobs[(index + Math.ceil(jobs.length / 3)) % jobs.length];
-  const typicalKm = jobs.reduce((total, job, index) => total + kmBetween(job.place, opposite(index)?.place), 0) / jobs.length;
+  const typicalKm =
+    jobs.reduce((total, job, index) => total + kmBetween(job.place, opposite(index)?.place), 0) /
+    jobs.length;
   const neighbourKm = (typicalKm || 1) / Math.sqrt(jobs.length);
   return [
-    { hot: LATE_DAY_COST * (0.5 + 30 / jobs.length), cold: LATE_DAY_COST / 8, nearShare: 0, until: 0.4, goodEnough: LATE_DAY_COST },
+    {
+      hot: LATE_DAY_COST * (0.5 + 30 / jobs.length),
+      cold: LATE_DAY_COST / 8,
+      nearShare: 0,
+      until: 0.4,
+      goodEnough: LATE_DAY_COST,
+    },
     { hot: 1.5 * neighbourKm, cold: neighbourKm / 20, nearShare: 0.8, until: 1, goodEnough: 0 },
   ];
 }
@@ -35,7 +43,7 @@ export function* anneal(schedule: Schedule, seed: number) {
   if (size === 0) return;
   const random = randomLcg(seed);
   const edit = randomMoves(schedule, random);
-  const budget = Math.min(30_000 * size ** 2, 300_000 * size, 30e6 + 120_000 * size, 200e6);
+  const budget = Math.min(30_000 * size ** 2, 300_000 * size, 22e6 + 90_000 * size, 120e6);
   // A small plan gains more from several fresh tries than from one long one.
   const rounds = Math.ceil(60 / size);
   const firstStep = schedule.steps;
@@ -44,7 +52,11 @@ export function* anneal(schedule: Schedule, seed: number) {
 
   function runSlice(temperature: number, nearShare: number) {
     let { cost } = schedule;
-    for (const last = schedule.steps + Math.min(STEPS_PER_SLICE, budget / rounds / 50); schedule.steps < last; schedule.steps += STEPS_PER_EDIT) {
+    for (
+      const last = schedule.steps + Math.min(STEPS_PER_SLICE, budget / rounds / 50);
+      schedule.steps < last;
+      schedule.steps += STEPS_PER_EDIT
+    ) {
       edit(nearShare);
       const change = schedule.settle();
       if (change >= -temperature * Math.log(random())) {

@@ -1,1 +1,3 @@
-export {};
+export * from './measurePlan';
+export * from './proposePlan';
+export type * from './types';

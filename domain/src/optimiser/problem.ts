@@ -17,7 +17,11 @@ export interface Place {
 export function placeOf({ lat, lng }: LatLng): Place {
   const [north, east] = [(lat * Math.PI) / 180, (lng * Math.PI) / 180];
   const fromAxis = EARTH_RADIUS_KM * Math.cos(north);
-  return { x: fromAxis * Math.cos(east), y: fromAxis * Math.sin(east), z: EARTH_RADIUS_KM * Math.sin(north) };
+  return {
+    x: fromAxis * Math.cos(east),
+    y: fromAxis * Math.sin(east),
+    z: EARTH_RADIUS_KM * Math.sin(north),
+  };
 }
 
 /** The straight line. A move from or to an unknown place counts as nothing. */
@@ -92,30 +96,56 @@ export interface Problem {
 export function problemOf({ from, resources, jobs: givenJobs }: PlanInput): Problem {
   const dayOf = (date: string) => daysBetween(from, date) | 0;
   const toRoute = ({ id, workdays, position, busy = [] }: PlanResource, index: number): Route => ({
-    id, index, week: new WorkWeek(from, workdays), home: position && placeOf(position),
-    busy: busy.map((taken) => ({ start: dayOf(taken.start), end: dayOf(taken.end), place: taken.position && placeOf(taken.position) })).sort((a, b) => a.start - b.start),
-    jobs: [], cost: 0,
+    id,
+    index,
+    week: new WorkWeek(from, workdays),
+    home: position && placeOf(position),
+    busy: busy
+      .map((taken) => ({
+        start: dayOf(taken.start),
+        end: dayOf(taken.end),
+        place: taken.position && placeOf(taken.position),
+      }))
+      .sort((a, b) => a.start - b.start),
+    jobs: [],
+    cost: 0,
   });
   const routes = resources.map(toRoute);
 
-  const linked = givenJobs.map(({ id, position, due, earliest, latest, follows, days: daysById }) => {
-    const days = routes.map(({ id: resourceId, week }) => {
-      const needed = daysById[resourceId];
-      return needed !== undefined && Number.isFinite(needed) && week.hasWorkdays ? Math.max(1, Math.ceil(needed)) : 0;
-    });
-    const job: Job = {
-      id, place: placeOf(position), due: dayOf(due), earliest: earliest ? dayOf(earliest) : 0, latest: latest ? dayOf(latest) : NEVER, days,
-      capable: routes.filter(({ index }) => days[index]), leader: undefined, followers: [], route: undefined, start: UNPLACED, end: UNPLACED,
-    };
-    return { job, follows };
-  });
+  const linked = givenJobs.map(
+    ({ id, position, due, earliest, latest, follows, days: daysById }) => {
+      const days = routes.map(({ id: resourceId, week }) => {
+        const needed = daysById[resourceId];
+        return needed !== undefined && Number.isFinite(needed) && week.hasWorkdays
+          ? Math.max(1, Math.ceil(needed))
+          : 0;
+      });
+      const job: Job = {
+        id,
+        place: placeOf(position),
+        due: dayOf(due),
+        earliest: earliest ? dayOf(earliest) : 0,
+        latest: latest ? dayOf(latest) : NEVER,
+        days,
+        capable: routes.filter(({ index }) => days[index]),
+        leader: undefined,
+        followers: [],
+        route: undefined,
+        start: UNPLACED,
+        end: UNPLACED,
+      };
+      return { job, follows };
+    },
+  );
 
   const byId = new Map(linked.map(({ job }) => [job.id, job]));
   for (const { job, follows } of linked) {
     job.leader = follows ? byId.get(follows) : undefined;
     if (job.capable.length > 0) job.leader?.followers.push(job);
   }
-  const jobs = linked.filter(({ job, follows }) => !follows && job.capable.length > 0).map(({ job }) => job);
+  const jobs = linked
+    .filter(({ job, follows }) => !follows && job.capable.length > 0)
+    .map(({ job }) => job);
   for (const job of jobs) jobs.push(...job.followers);
   return { routes, jobs, allJobs: linked.map(({ job }) => job) };
 }

@@ -20,7 +20,13 @@ function proposalOf({ problem }: Schedule, from: string): Proposal {
   for (const job of problem.allJobs) {
     const { id: jobId, route, start, end } = job;
     if (!route || start === UNPLACED) proposal.unplaced.push({ jobId, reason: reasonFor(job) });
-    else proposal.placed.push({ jobId, resourceId: route.id, start: addDays(from, start), end: addDays(from, end) });
+    else
+      proposal.placed.push({
+        jobId,
+        resourceId: route.id,
+        start: addDays(from, start),
+        end: addDays(from, end),
+      });
   }
   return proposal;
 }
