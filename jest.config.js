@@ -18,6 +18,7 @@ const transpiled = [
   'd3-',
   'supercluster',
   'kdbush',
+  'clipper2-ts',
 ];
 
 module.exports = {

@@ -15,7 +15,7 @@ export const ringsOf = (shape: Shape) => [shape.boundary, ...(shape.holes ?? [])
 
 const EQUATOR_M_PER_DEGREE = 111_319.49;
 const WGS84_ECCENTRICITY_SQUARED = 0.00669438;
-const wrapLongitude = (degrees: number) => degrees - 360 * Math.round(degrees / 360);
+export const wrapLongitude = (degrees: number) => degrees - 360 * Math.round(degrees / 360);
 
 /** A flat map in metres around `origin`, for work within one block. */
 export function planeAt(origin: LatLng) {

@@ -1,0 +1,86 @@
+// The small things that stand on a map, the same on every renderer.
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '@components/shared/Icon';
+import { Text } from '@components/shared/Text';
+import { colors, radii, shadows, spacing, tones } from '@theme/tokens';
+import { LABEL_SIZE } from './scene/labels';
+import type { Mark } from './scene/scene';
+import type { MapHandle, MapShape } from './types';
+
+const named = (title: string) => ({ accessible: true, role: 'img', 'aria-label': title }) as const;
+
+export function MarkFace({ mark: { kind, title, tone, text, icon, hollow } }: { mark: Mark }) {
+  const ink = hollow ? tone : 'inverse';
+  const paint = hollow ? { borderColor: tones[tone].ink } : { backgroundColor: tones[tone].ink };
+  const size = kind === 'cluster' ? styles.cluster : (text ?? icon) ? styles.pin : styles.dot;
+  return (
+    <View {...named(title)} style={[styles.disc, size, paint]}>
+      {text ? (
+        <Text variant="label" ink={ink} allowFontScaling={false} selectable={false}>
+          {text}
+        </Text>
+      ) : (
+        icon && <Icon name={icon} size={14} ink={ink} />
+      )}
+    </View>
+  );
+}
+
+export function LabelFace({ shape: { label, icon, tone, emphasis } }: { shape: MapShape }) {
+  return (
+    <View style={styles.label}>
+      {icon && <Icon name={icon} size={12} ink={tone} />}
+      <Text
+        variant={emphasis === 'faint' ? 'caption' : 'label'}
+        ink={tone}
+        numberOfLines={1}
+        allowFontScaling={false}
+        selectable={false}
+      >
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+export function HandleFace({ handle: { kind, title } }: { handle: MapHandle }) {
+  return (
+    <View {...named(title)} style={[styles.disc, styles.dot, styles[kind]]}>
+      {kind === 'middle' && <Icon name="plus" size={12} ink="accent" />}
+    </View>
+  );
+}
+
+export function OwnFace() {
+  const { t } = useTranslation('map');
+  return <View {...named(t('ownPosition'))} style={[styles.disc, styles.dot, styles.own]} />;
+}
+
+const styles = StyleSheet.create({
+  disc: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+    borderWidth: 2,
+    borderColor: colors.surface,
+    backgroundColor: colors.surface,
+  },
+  dot: { minWidth: 18, height: 18 },
+  pin: { minWidth: 28, height: 28, paddingHorizontal: 2 },
+  cluster: { minWidth: 36, height: 36, borderWidth: 3, paddingHorizontal: spacing.xs },
+  corner: { borderWidth: 3, borderColor: colors.accent },
+  selected: { minWidth: 26, height: 26, borderWidth: 3, backgroundColor: colors.accent },
+  middle: { borderWidth: 0 },
+  own: { borderWidth: 3, backgroundColor: tones.info.ink, ...shadows.control },
+  label: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    maxWidth: LABEL_SIZE.width,
+    height: LABEL_SIZE.height,
+    paddingHorizontal: spacing.sm - 2,
+    borderRadius: radii.pill,
+    backgroundColor: colors.frosted,
+  },
+});

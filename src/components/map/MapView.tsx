@@ -1,0 +1,176 @@
+import { useImperativeHandle, useMemo, type Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { LatLng } from '@standmark/domain';
+import { Banner } from '@components/shared/Banner';
+import { colors, radii, shadows, sizes, spacing } from '@theme/tokens';
+import { MapButtons } from './MapButtons';
+import { PlainMap } from './plain/PlainMap';
+import type { RendererProps } from './renderer';
+import { ScaleBar } from './ScaleBar';
+import { markAt, shapeAt } from './scene/hits';
+import { sceneOf, type Content } from './scene/scene';
+import { boxAround, closeOn, fitted, toWorld, zoomed, type Viewport } from './scene/viewport';
+import type { MapHandle, MapLine } from './types';
+import { useOwnPosition } from './useOwnPosition';
+import { useViewport } from './useViewport';
+
+export type { MapLine, MapPin, MapShape } from './types';
+
+export interface MapControl {
+  fit(): void;
+  goTo(place: LatLng): void;
+}
+
+export interface MapViewProps extends Content {
+  /** Names the map for screen readers. */
+  label: string;
+  lines?: readonly MapLine[];
+  /** What to keep in view; all that is on the map, if left out. The map follows when it changes. */
+  fitTo?: readonly LatLng[];
+  showOwnPosition?: boolean;
+  /** Asks for the location permission at once, instead of when the user presses the button. */
+  asksForPosition?: boolean;
+  /** Makes it a map to draw on, which holds still while the drawing changes. */
+  handlesIn?: (view: Viewport) => MapHandle[];
+  onPressShape?: (id: string) => void;
+  onPressPin?: (id: string) => void;
+  onPressMap?: (position: LatLng) => void;
+  /** Makes it a card that is safe in a ScrollView. Without it the map fills its parent. */
+  height?: number;
+  ref?: Ref<MapControl>;
+}
+
+const NONE: never[] = [];
+
+export function MapView({ ref, ...props }: MapViewProps) {
+  const { label, shapes, pins = NONE, pinsOf, lines = NONE, fitTo = NONE, height } = props;
+  const { showOwnPosition = false, asksForPosition = false, handlesIn } = props;
+  const { onPressShape, onPressPin, onPressMap } = props;
+  const { t } = useTranslation('map');
+
+  const own = useOwnPosition({ enabled: showOwnPosition, ask: asksForPosition }, goTo);
+  const wanted = useMemo(() => boxAround([fitTo]), [fitTo]);
+  const box = useMemo(
+    () =>
+      wanted ??
+      boxAround([
+        ...shapes.map(({ boundary }) => boundary),
+        ...lines.map(({ points }) => points),
+        pins.map(({ position }) => position),
+      ]),
+    [wanted, shapes, lines, pins],
+  );
+  const { view, moveTo, fit, onLayout } = useViewport(
+    box ?? (own.fix && boxAround([[own.fix]])),
+    wanted && !handlesIn ? JSON.stringify(wanted) : '',
+  );
+  const scene = useMemo(
+    () => view && sceneOf(view, { shapes, pins, pinsOf }),
+    [view, shapes, pins, pinsOf],
+  );
+  useImperativeHandle(ref, () => ({ fit, goTo }));
+
+  function goTo(place: LatLng) {
+    moveTo(closeOn(toWorld(place)));
+  }
+
+  function onPress(place: LatLng) {
+    if (!view || !scene) return;
+    // Where a tap places something, clusters must not swallow it.
+    const takesTaps = { pin: onPressPin, shape: onPressShape, cluster: !onPressMap };
+    const mark = markAt(
+      view,
+      scene.marks.filter(({ kind }) => takesTaps[kind]),
+      place,
+    );
+    const members = mark?.extent && boxAround(mark.extent);
+    if (members) {
+      const { centre, zoom } = fitted(members, view);
+      return moveTo(zoomed({ ...view, centre }, Math.max(1, zoom - view.zoom)));
+    }
+    if (mark?.kind === 'pin') return onPressPin?.(mark.id);
+    const shape = onPressShape && (mark ?? shapeAt(view, scene, place));
+    if (shape) return onPressShape(shape.id);
+    // What the tap adds must not move the map from under the finger.
+    if (onPressMap) moveTo(view);
+    onPressMap?.(place);
+  }
+
+  const renderer: RendererProps | undefined = view &&
+    scene && {
+      view,
+      scene,
+      lines,
+      fix: own.fix,
+      handles: (handlesIn?.(view) ?? NONE).map((handle) => ({
+        ...handle,
+        onDrop(place) {
+          moveTo(view);
+          handle.onDrop(place);
+        },
+      })),
+      sharesScroll: height !== undefined && !handlesIn,
+      onMove: moveTo,
+      onPress,
+    };
+
+  return (
+    <View
+      role="group"
+      aria-label={label}
+      testID="map"
+      onLayout={onLayout}
+      style={[styles.frame, height === undefined ? styles.fill : { height }]}
+    >
+      {renderer && (
+        <>
+          <PlainMap {...renderer} />
+          <ScaleBar camera={renderer.view} isRaised={false} />
+          <MapButtons
+            zoomIn={() => moveTo(zoomed(renderer.view, 1))}
+            zoomOut={() => moveTo(zoomed(renderer.view, -1))}
+            fit={fit}
+            locate={showOwnPosition && own.locate}
+          />
+        </>
+      )}
+      {own.obstacle && (
+        <View style={styles.message}>
+          <Banner
+            message={t(`position.${own.obstacle}`)}
+            icon="navigation"
+            onDismiss={own.giveUp}
+          />
+        </View>
+      )}
+      <View style={styles.rim} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    overflow: 'hidden',
+    borderRadius: radii.card,
+    backgroundColor: colors.inset,
+    ...shadows.card,
+  },
+  fill: { flex: 1 },
+  // Laid over the map, since a border on the frame would count in its measured size.
+  rim: {
+    position: 'absolute',
+    inset: 0,
+    borderRadius: radii.card,
+    borderWidth: 2,
+    borderColor: colors.surface,
+    pointerEvents: 'none',
+  },
+  message: {
+    position: 'absolute',
+    top: spacing.sm,
+    left: spacing.sm,
+    right: sizes.target + spacing.sm,
+    maxWidth: sizes.dialog,
+  },
+});

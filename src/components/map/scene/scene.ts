@@ -1,0 +1,129 @@
+// Decides what is worth drawing in a viewport. Every renderer draws the result.
+import type { LatLng } from '@standmark/domain';
+import { i18n } from '@i18n/index';
+import type { MapPin, MapShape } from '../types';
+import { CLUSTER_PX, clustered } from './clusters';
+import { placeLabels, type Label } from './labels';
+import {
+  boxAround,
+  fromWorld,
+  isNearView,
+  toScreen,
+  worldPx,
+  worldToScreen,
+  type Box,
+  type Viewport,
+} from './viewport';
+
+/** Running totals: outlines, then the marks of shapes, then pins. Labels bring it to 300. */
+const MOST = { outlines: 120, withShapeMarks: 170, withPins: 260 };
+const SMALLEST_OUTLINE_PX = 16;
+const ROOM_FOR_PINS_PX = 90;
+
+export interface Content {
+  shapes: readonly MapShape[];
+  pins?: readonly MapPin[];
+  /** A shape's own pins, which are asked for only when it is drawn large enough to hold them. */
+  pinsOf?: (shapeId: string) => MapPin[];
+}
+
+/** A pin, a shape that is too small to draw, or a cluster of either. */
+export interface Mark extends MapPin {
+  kind: 'pin' | 'shape' | 'cluster';
+  /** Where a cluster's members are. */
+  extent?: LatLng[][];
+}
+
+export interface Scene {
+  /** Largest first, so that none is hidden. */
+  outlines: MapShape[];
+  marks: Mark[];
+  labels: Label[];
+}
+
+const boxes = new WeakMap<LatLng[], Box | undefined>();
+
+function boxOf({ boundary }: MapShape) {
+  if (!boxes.has(boundary)) boxes.set(boundary, boxAround([boundary]));
+  return boxes.get(boundary);
+}
+
+function shapesNear(view: Viewport, shapes: readonly MapShape[]) {
+  const scale = worldPx(view.zoom);
+  const near = [];
+  for (const shape of shapes) {
+    const box = boxOf(shape);
+    if (!box) continue;
+    const { x, y } = worldToScreen(view, box.centre);
+    const width = box.width * scale;
+    const height = box.height * scale;
+    const span = Math.max(width, height);
+    if (!isNearView(view, { x, y }, span / 2)) continue;
+    near.push({ shape, position: fromWorld(box.centre), x, y, width, height, span });
+  }
+  return near;
+}
+
+function clusterMark(position: LatLng, members: (MapShape | MapPin)[], title: string): Mark {
+  const [first] = members;
+  return {
+    kind: 'cluster',
+    id: `cluster-${first?.id}`,
+    position,
+    title,
+    text: String(members.length),
+    tone: first && members.every(({ tone }) => tone === first.tone) ? first.tone : 'neutral',
+    hollow: true,
+    extent: members.map((member) => ('boundary' in member ? member.boundary : [member.position])),
+  };
+}
+
+function shapeMark(position: LatLng, shapes: MapShape[]): Mark {
+  const [shape] = shapes;
+  if (!shape || shapes.length > 1) {
+    return clusterMark(position, shapes, i18n.t('blocks', { count: shapes.length }));
+  }
+  const { id, tone, icon, emphasis, label = i18n.t('blocks', { count: 1 }) } = shape;
+  return { kind: 'shape', id, position, tone, icon, title: label, hollow: emphasis === 'faint' };
+}
+
+function pinMark(position: LatLng, pins: MapPin[]): Mark {
+  const [pin] = pins;
+  return pin && pins.length === 1
+    ? { ...pin, kind: 'pin' }
+    : clusterMark(position, pins, i18n.t('pins', { ns: 'map', count: pins.length }));
+}
+
+export function sceneOf(view: Viewport, { shapes, pins = [], pinsOf }: Content): Scene {
+  const { zoom } = view;
+  const near = shapesNear(view, shapes);
+  const visible = near.filter(({ span }) => span >= SMALLEST_OUTLINE_PX);
+  const drawn = visible.sort((a, b) => b.span - a.span).slice(0, MOST.outlines);
+  const isDrawn = new Set(drawn);
+
+  const shapeMarks = clustered(
+    near.filter((each) => !isDrawn.has(each)),
+    { zoom, radiusPx: CLUSTER_PX, most: MOST.withShapeMarks - drawn.length },
+  ).map(({ position, members }) =>
+    shapeMark(
+      position,
+      members.map(({ shape }) => shape),
+    ),
+  );
+
+  const ownPins = drawn.flatMap(({ shape, span }) =>
+    pinsOf && span >= ROOM_FOR_PINS_PX ? pinsOf(shape.id) : [],
+  );
+  const pinMarks = clustered(
+    [...ownPins, ...pins].filter(({ position }) => isNearView(view, toScreen(view, position))),
+    { zoom, radiusPx: 0, most: MOST.withPins - drawn.length - shapeMarks.length },
+  ).map(({ position, members }) => pinMark(position, members));
+
+  const marks = [...shapeMarks, ...pinMarks];
+  const covered = marks.map(({ position }) => toScreen(view, position));
+  return {
+    outlines: drawn.map(({ shape }) => shape),
+    marks,
+    labels: placeLabels(view, drawn, covered),
+  };
+}
