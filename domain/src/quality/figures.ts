@@ -26,14 +26,18 @@ export const isFarOutside = (block: Shape, place: LatLng) =>
 export const sum = (values: readonly number[]) => values.reduce((total, value) => total + value, 0);
 export const mean = (values: readonly number[]) => sum(values) / values.length;
 
+export function damagePct(plots: readonly Pick<QualityPlot, 'stemCount' | 'damagedStems'>[]) {
+  const stems = sum(plots.map((plot) => plot.stemCount));
+  return stems === 0 ? 0 : (100 * sum(plots.map((plot) => plot.damagedStems))) / stems;
+}
+
 /** Empty plots count in the mean; a missing strip-road width does not. */
 export function plotAverages(plots: readonly QualityPlot[]) {
-  const stems = sum(plots.map((plot) => plot.stemCount));
   const widths = plots.flatMap((plot) => plot.stripRoadWidthM ?? []);
   return {
     plotCount: plots.length,
     avgStemsPerHa: mean(plots.map((plot) => plot.stemsPerHa)),
-    damagePct: stems === 0 ? 0 : (100 * sum(plots.map((plot) => plot.damagedStems))) / stems,
+    damagePct: damagePct(plots),
     avgStripRoadM: widths.length > 0 ? mean(widths) : undefined,
   };
 }

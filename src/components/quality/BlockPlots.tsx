@@ -1,0 +1,133 @@
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import {
+  decisiveResult,
+  isContractor,
+  plotResults,
+  type Block,
+  type BlockEvidence,
+  type ListedPlot,
+} from '@standmark/domain';
+import { Button } from '@components/shared/Button';
+import { Card, Divided } from '@components/shared/Card';
+import { Column, Row } from '@components/shared/Layout';
+import { dotted, ListRow } from '@components/shared/ListRow';
+import { Text } from '@components/shared/Text';
+import { useActor } from '@hooks/useRecords';
+import { go } from '@services/navigator';
+import { spacing } from '@theme/tokens';
+import { sideTones } from './looks';
+import { NextPoint } from './NextPoint';
+import { PlotMarks } from './PlotMarks';
+import { ReadingBadge } from './ReadingBadge';
+import { adviceText, valueText } from './resultText';
+import { useEvidence } from './useEvidence';
+import { useSuggestedPoints } from './useSuggestedPoints';
+import { VerdictRow } from './VerdictRow';
+
+const NEWEST_SHOWN = 5;
+
+function PlotRow({ block, plot }: { block: Block; plot: ListedPlot }) {
+  const { t } = useTranslation(['quality', 'common']);
+  return (
+    <ListRow
+      icon="target"
+      tone={sideTones[plot.side]}
+      title={dotted(
+        t('plots.name', { number: plot.number }),
+        valueText('density', plot.stemsPerHa),
+      )}
+      subtitle={dotted(
+        t(`common:companyKind.${plot.side}`),
+        t('plots.damaged', { damaged: plot.damagedStems, stems: plot.stemCount }),
+        plot.photoIds.length > 0 && t('common:photos', { count: plot.photoIds.length }),
+      )}
+      aside={
+        <Column gap="xs" style={styles.marks}>
+          <PlotMarks block={block} plot={plot} />
+        </Column>
+      }
+      onPress={() => go.to('Plot', { blockId: block.id, plotId: plot.id })}
+    />
+  );
+}
+
+/** Tells the person still standing in the block whether the result is settled. */
+function ResultsRow({ block, evidence }: { block: Block; evidence: BlockEvidence }) {
+  const { t } = useTranslation('quality');
+  const { measure, result } = useMemo(
+    () => decisiveResult(plotResults(evidence.counted, evidence.targets)),
+    [evidence],
+  );
+  return (
+    <ListRow
+      icon="bar-chart-2"
+      tone="info"
+      title={t('results.title')}
+      subtitle={dotted(
+        `${t(`measure.${measure}`)} ${valueText(measure, result.value)}`,
+        !evidence.assessment && adviceText(result),
+      )}
+      aside={<ReadingBadge result={result} />}
+      onPress={() => go.to('BlockQuality', { blockId: block.id })}
+    />
+  );
+}
+
+/** The quality card of a block's screen. */
+export function BlockPlots({ block }: { block: Block }) {
+  const { t } = useTranslation('quality');
+  const actor = useActor();
+  const evidence = useEvidence(block);
+  const { plots, assessment, takesPlots } = evidence;
+  const { left, total } = useSuggestedPoints(block, evidence);
+  const [showsAll, setShowsAll] = useState(false);
+  const shown = showsAll ? plots : plots.slice(-NEWEST_SHOWN);
+  const measure = () => go.to('Plot', { blockId: block.id });
+  return (
+    <Card title={t('plots.title')}>
+      <Divided>
+        {assessment && <VerdictRow assessment={assessment} />}
+        {left.length > 0 && <NextPoint left={left} total={total} onPress={measure} />}
+        {total > 0 && left.length === 0 && (
+          <ListRow icon="check" title={t('point.allMeasured', { total })} />
+        )}
+        {evidence.counted.length > 0 && <ResultsRow block={block} evidence={evidence} />}
+        {shown.length < plots.length && (
+          <Button
+            kind="quiet"
+            label={t('plots.showAll', { count: plots.length })}
+            onPress={() => setShowsAll(true)}
+          />
+        )}
+        {shown.map((plot) => (
+          <PlotRow key={plot.id} block={block} plot={plot} />
+        ))}
+        {plots.length === 0 && (
+          <Text ink="secondary" style={styles.empty}>
+            {t('plots.empty')}
+          </Text>
+        )}
+      </Divided>
+      {takesPlots && (
+        <Row wrap>
+          <Button grow kind="secondary" icon="plus" label={t('plots.measure')} onPress={measure} />
+          {block.state === 'done' && isContractor(actor) && (
+            <Button
+              grow
+              icon="award"
+              label={t('assessment.title')}
+              onPress={() => go.to('Assessment', { blockId: block.id })}
+            />
+          )}
+        </Row>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  marks: { alignItems: 'flex-end', maxWidth: '40%' },
+  empty: { paddingVertical: spacing.md },
+});
