@@ -2,6 +2,8 @@ import type { Storage } from '@services/device';
 import { keysStartingWith, readManyJson, removeKeys, writeJson } from './jsonStorage';
 
 const PREFIX = 'kept:';
+/** What outlives a sign-out: the user's own unsent input, and how far they have read the news. */
+const OWN_KEYS = /^kept:(draft|news)/;
 
 /** Small things that stay on this device: half-filled forms and what a screen remembers. */
 export class KeptValues {
@@ -26,6 +28,10 @@ export class KeptValues {
   /** Whether any value refers to this id, as a half-filled form does to its photos. */
   mentions(id: string) {
     return [...this.values.values()].some((value) => JSON.stringify(value).includes(id));
+  }
+
+  forgetAllButOwn() {
+    return this.remove([...this.values.keys()].filter((key) => !OWN_KEYS.test(key)));
   }
 
   private remove(keys: string[]) {

@@ -1,5 +1,5 @@
 import type { Change, CommitTags, ErrorBody } from '@standmark/domain';
-import type { Instances, Storage } from '@services/device';
+import type { Storage } from '@services/device';
 import { keysStartingWith, readJson, readManyJson, removeKeys, writeJson } from './jsonStorage';
 
 const PREFIX = 'change:';
@@ -20,6 +20,7 @@ export interface PendingChange {
   /** Photos taken for this change, and those of them that the server still lacks. */
   photoIds: string[];
   unsentPhotoIds: string[];
+  /** On a refused change, it means that the record arrived and only a photo was refused. */
   sentAt?: string;
   refusal?: { status: number } & Omit<ErrorBody, 'record'>;
   /** After a restore, a refusal is retried until then: another device may bring what it lacks. */
@@ -30,11 +31,12 @@ interface Head {
   /** Differs after every write, so that a tab can tell when another has written. */
   stamp: string;
   tags: CommitTags;
+  /** How many times the server has turned out to be restored from a backup. */
+  restores: number;
 }
 
-export interface OutboxEdit {
+export interface OutboxEdit extends Partial<Omit<Head, 'stamp'>> {
   entries?: PendingChange[];
-  tags?: CommitTags;
 }
 
 /** The queue of changes, a key each, and the newest commits that the device has seen. */
@@ -45,7 +47,7 @@ export class Outbox {
 
   constructor(
     private readonly storage: Storage,
-    private readonly instances: Instances,
+    private readonly locked: <Result>(task: () => Promise<Result>) => Promise<Result>,
     private readonly newId: () => string,
   ) {}
 
@@ -53,17 +55,21 @@ export class Outbox {
     return this.head?.tags ?? {};
   }
 
+  get restores() {
+    return this.head?.restores ?? 0;
+  }
+
   load() {
-    return this.instances.exclusive(HEAD_KEY, () => this.catchUp());
+    return this.locked(() => this.catchUp());
   }
 
   /** Stores what `edit` makes of the newest entries in one write. It resolves once that is durable. */
   update(edit: (entries: readonly PendingChange[]) => OutboxEdit) {
-    return this.instances.exclusive(HEAD_KEY, async () => {
+    return this.locked(async () => {
       await this.catchUp();
-      const { entries = [], tags } = edit(this.entries);
+      const { entries = [], tags, restores = this.restores } = edit(this.entries);
       if (entries.length === 0 && !tags) return;
-      const head = { stamp: this.newId(), tags: tags ?? this.tags };
+      const head = { stamp: this.newId(), tags: tags ?? this.tags, restores };
       await writeJson(this.storage, {
         ...Object.fromEntries(entries.map((entry) => [PREFIX + entry.change.id, entry])),
         [HEAD_KEY]: head,
@@ -75,14 +81,17 @@ export class Outbox {
     });
   }
 
+  /** Removes the obsolete entries, and returns them. */
   prune(isObsolete: (entry: PendingChange) => boolean) {
-    return this.instances.exclusive(HEAD_KEY, async () => {
+    return this.locked(async () => {
       await this.catchUp();
+      const obsolete = new Set(this.entries.filter(isObsolete));
       await removeKeys(
         this.storage,
-        this.entries.filter(isObsolete).map(({ change }) => PREFIX + change.id),
+        [...obsolete].map(({ change }) => PREFIX + change.id),
       );
-      this.keep(this.entries.filter((entry) => !isObsolete(entry)));
+      this.keep(this.entries.filter((entry) => !obsolete.has(entry)));
+      return [...obsolete];
     });
   }
 

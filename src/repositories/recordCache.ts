@@ -21,6 +21,8 @@ interface CacheIndex {
   cursor?: string;
   /** False until the first sync has reached its end. */
   isComplete: boolean;
+  /** How far the cursor has come, from 0 to 1. */
+  progress?: number;
   /** Oldest first. A stale chunk is from before a reset, and serves until the new copy is whole. */
   chunks: Record<string, { entity: Entity; revision: number; stale?: boolean }>;
 }
@@ -61,6 +63,10 @@ export class RecordCache {
 
   get isComplete() {
     return this.index.isComplete;
+  }
+
+  get progress() {
+    return this.index.progress ?? 0;
   }
 
   /** The entities that have changed since the last call. */
@@ -112,11 +118,21 @@ export class RecordCache {
       revision,
       chunks,
       cursor: page.cursor,
+      progress: page.progress,
       isComplete: this.isComplete || !page.more,
     };
     await writeTexts(this.storage, { ...texts, [INDEX_KEY]: JSON.stringify(index) });
     this.adopt(index, written);
-    await removeKeys(this.storage, dropped);
+    if (dropped.length > 0) await this.sweep();
+  }
+
+  /** Removes the chunks that the index no longer lists. */
+  async sweep() {
+    const keys = await keysStartingWith(this.storage, PREFIX);
+    await removeKeys(
+      this.storage,
+      keys.filter((key) => key !== INDEX_KEY && !this.index.chunks[key]),
+    );
   }
 
   async clear() {

@@ -3,7 +3,6 @@ import type { UploadableFile } from './api';
 
 /** The part of AsyncStorage that is used. `setMany` stores all of its entries or none. */
 export interface Storage {
-  getItem(key: string): Promise<string | null>;
   getMany(keys: string[]): Promise<Record<string, string | null>>;
   setMany(entries: Record<string, string>): Promise<void>;
   removeMany(keys: string[]): Promise<void>;

@@ -1,6 +1,7 @@
 import NetInfo from '@react-native-community/netinfo';
 import { AppState } from 'react-native';
 import type { DeviceSignals } from './device';
+import './netInfoEvents';
 
 export function createDeviceSignals(apiUrl: string): DeviceSignals {
   // Sync itself finds out whether the server answers. NetInfo's own check would call Google.
@@ -9,6 +10,7 @@ export function createDeviceSignals(apiUrl: string): DeviceSignals {
     onConnectivity: (listener) =>
       NetInfo.addEventListener(({ isConnected }) => listener(isConnected !== false)),
     onForeground(listener) {
+      listener(AppState.currentState !== 'background');
       const subscription = AppState.addEventListener('change', (state) =>
         listener(state !== 'background'),
       );

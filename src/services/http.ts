@@ -1,5 +1,5 @@
 import { create, type AxiosRequestConfig, type AxiosResponse } from 'axios';
-import { errorBody, errors, Refusal } from '@standmark/domain';
+import { errorBody, errors, Refusal, refusal } from '@standmark/domain';
 
 export const TIMEOUT_MS = 15_000;
 
@@ -21,9 +21,11 @@ function parseErrorBody({ data }: AxiosResponse) {
 function failureOf(response: AxiosResponse) {
   const { status } = response;
   const body = parseErrorBody(response);
-  // Gateways answer 403 and 404 in JSON too, but not with our codes.
-  const isOurs = body && (body.code in errors || (status !== 403 && status !== 404));
-  return isOurs ? new Refusal(status, body) : new Unreachable(`Status ${status}`);
+  // Gateways answer in JSON too, but not with our codes. A newer server may have more rules.
+  if (body && (body.code in errors || status === 409 || status === 422))
+    return new Refusal(status, body);
+  // What is too large for a proxy will be so next time too.
+  return status === 413 ? refusal('too_large') : new Unreachable(`Status ${status}`);
 }
 
 /** Whether sending the same again cannot help. */

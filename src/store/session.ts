@@ -1,9 +1,15 @@
 import { Mutex } from 'async-mutex';
 import { create } from 'zustand';
 import { Refusal, refusal } from '@standmark/domain';
-import { readSession, writeSession } from '@repositories/sessionRepository';
+import {
+  forgetLeavers,
+  readLeavers,
+  readSession,
+  writeSession,
+} from '@repositories/sessionRepository';
 import type { Session, SessionApi } from '@services/api';
 import type { Services } from '@services/services';
+import { Replica } from '@sync/replica';
 import { addNotice } from './notices';
 import { provideServices, services } from './services';
 import { closeWorkspace, openWorkspace, replica, syncNow } from './workspace';
@@ -27,23 +33,42 @@ const sessionStorage = () => services().openStorage('standmark');
 async function enter(session: Session | undefined, endedBy?: Refusal) {
   closeWorkspace();
   const companyId = companyOf(session);
-  if (session && companyId)
-    await openWorkspace(session.token, session.user.id, companyId, endSession);
+  if (session && companyId) {
+    const { token, user } = session;
+    await clearAfterLeavers();
+    await openWorkspace(token, user.id, companyId, (reason) => endSession(token, reason));
+  }
   useSession.setState({ isLoading: false, session, endedBy });
 }
 
 /** Whoever leaves takes their cache along. Their unsent work stays for their return. */
-const switchTo = (session: Session | undefined, endedBy?: Refusal) =>
-  switching.runExclusive(async () => {
-    const left = companyOf(useSession.getState().session) ? replica() : undefined;
-    await writeSession(sessionStorage(), session);
-    await enter(session, endedBy);
-    services().instances.announce();
-    await left?.clearCache();
-  });
+async function clearAfterLeavers() {
+  const leavers = await readLeavers(sessionStorage());
+  for (const { userId, companyId } of leavers)
+    await new Replica(services(), userId, companyId).clearCache();
+  if (leavers.length > 0) await forgetLeavers(sessionStorage());
+}
 
-function endSession(reason: Refusal) {
-  switchTo(undefined, reason).catch(addNotice);
+async function replaceSession(session: Session | undefined, endedBy?: Refusal) {
+  const previous = await readSession(sessionStorage());
+  const companyId = companyOf(previous);
+  const leaver = previous && companyId ? { userId: previous.user.id, companyId } : undefined;
+  await writeSession(sessionStorage(), session, leaver);
+  services().instances.announce();
+  await enter(session, endedBy);
+  await clearAfterLeavers();
+}
+
+const switchTo = (session?: Session) => switching.runExclusive(() => replaceSession(session));
+
+/** A late 401 for an earlier token must not sign out whoever has signed in since. */
+function endSession(token: string, reason: Refusal) {
+  switching
+    .runExclusive(async () => {
+      const stored = await readSession(sessionStorage());
+      if (stored?.token === token) await replaceSession(undefined, reason);
+    })
+    .catch(addNotice);
 }
 
 /** Follows what another tab has done: signed in or out, saved or synced. */
@@ -57,10 +82,14 @@ const followStorage = () =>
     else if (companyOf(session)) await replica().reload();
   });
 
+let stopFollowing: (() => void) | undefined;
+
 export async function start(given: Services) {
   provideServices(given);
   useSession.setState({ isLoading: true, session: undefined });
-  given.instances.onAnnounce(() => void followStorage().catch(addNotice));
+  stopFollowing?.();
+  stopFollowing = given.instances.onAnnounce(() => void followStorage().catch(addNotice));
+  await switching.runExclusive(clearAfterLeavers);
   await followStorage();
 }
 
@@ -86,12 +115,7 @@ export async function online<Result>(call: (api: SessionApi, token: string) => P
   try {
     return await call(services().api.withToken(token), token);
   } catch (error) {
-    if (
-      error instanceof Refusal &&
-      error.status === 401 &&
-      token === useSession.getState().session?.token
-    )
-      endSession(error);
+    if (error instanceof Refusal && error.status === 401) endSession(token, error);
     throw error;
   }
 }

@@ -3,7 +3,8 @@ import { create } from 'zustand';
 import { Refusal, type ChangeRequest } from '@standmark/domain';
 import type { PendingChange } from '@repositories/outbox';
 import type { LocalView } from '@sync/localView';
-import { isPending, isRefused } from '@sync/queue';
+import { isPending } from '@sync/queue';
+import { notSent } from '@sync/refusals';
 import { Replica } from '@sync/replica';
 import { SyncOwner, type SyncStatus } from '@sync/syncOwner';
 import { addNotice, useNotices } from './notices';
@@ -12,6 +13,8 @@ import { services } from './services';
 interface WorkspaceState extends SyncStatus {
   /** True once the first sync has reached its end. */
   isReady: boolean;
+  /** How far the current pull has come, from 0 to 1. */
+  progress: number;
   revisions: LocalView['revisions'];
   pending: PendingChange[];
   notSent: PendingChange[];
@@ -55,9 +58,10 @@ export async function openWorkspace(
     const { cache, outbox, view } = opened;
     useWorkspace.setState({
       isReady: cache.isComplete && view.actor !== undefined,
+      progress: cache.progress,
       revisions: view.revisions,
       pending: outbox.entries.filter(isPending),
-      notSent: outbox.entries.filter(isRefused),
+      notSent: notSent(outbox.entries),
     });
   };
   const owner = new SyncOwner(opened, services().api.withToken(token), services().signals, {

@@ -17,7 +17,11 @@ import { isPending } from './queue';
 
 export const localDay = (date: Date) => format(date, 'yyyy-MM-dd');
 
-const signatureOf = (entry: PendingChange) => `${entry.change.id}:${isPending(entry)}`;
+const signatureOf = ({ change, state, unsentPhotoIds }: PendingChange) =>
+  `${change.id}:${state}:${unsentPhotoIds.length}`;
+
+const mayChangeModules = ({ change }: PendingChange) =>
+  change.entity === 'company' || change.entity === 'user';
 
 /**
  * What screens read: the server's records with this device's unsent changes laid over them. So a
@@ -65,7 +69,8 @@ export class LocalView {
     const changed = new Set(changedInCache);
     const onlyGrew =
       changed.size === 0 &&
-      this.applied.every((signature, index) => signature === signatures[index]);
+      this.applied.every((signature, index) => signature === signatures[index]) &&
+      !entries.slice(this.applied.length).some(mayChangeModules);
     if (!onlyGrew) {
       this.overlaid.forEach((entity) => changed.add(entity));
       this.records = new Overlay(this.cached);

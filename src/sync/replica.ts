@@ -1,33 +1,24 @@
-import {
-  anchorOf,
-  attachmentFields,
-  photoOwners,
-  type Change,
-  type ChangeRequest,
-  type Refusal,
-} from '@standmark/domain';
+import { photoSizes, type ChangeRequest } from '@standmark/domain';
 import { checkFormat } from '@repositories/format';
 import { KeptValues } from '@repositories/keptValues';
 import { Outbox, type OutboxEdit, type PendingChange } from '@repositories/outbox';
 import { RecordCache } from '@repositories/recordCache';
 import type { PhotoFiles, Storage } from '@services/device';
 import type { Services } from '@services/services';
+import { admit, withoutRepeat } from './intake';
 import { LocalView } from './localView';
-import { heldChanges, isRefused } from './queue';
+import { atTheEnd, isObsoleteAt, isRefused, type Entries } from './queue';
+import { discarded, replaced, resent } from './refusals';
 
 export type DeviceServices = Pick<
   Services,
   'openStorage' | 'openPhotoFiles' | 'instances' | 'clock' | 'newId'
 >;
 
-/** Held by whoever reads or writes the cache. */
-export const CACHE_LOCK = 'cache';
-
 export const photoFileName = (id: string, size = 'full') => `${id}.${size}.jpg`;
 
-/** The server takes a log, plot or note even when its block has left this device meanwhile. */
-const serverMayTake = ({ entity, op }: Change, refusal: Refusal) =>
-  refusal.status === 404 && op === 'create' && photoOwners.some((owner) => owner === entity);
+const findRefused = (entries: Entries, changeId?: string) =>
+  entries.find((entry) => entry.change.id === changeId && isRefused(entry));
 
 /** One user's records, unsent work and photos on this device. It never touches the network. */
 export class Replica {
@@ -36,6 +27,7 @@ export class Replica {
   readonly view: LocalView;
   readonly kept: KeptValues;
   readonly photos: PhotoFiles;
+  private readonly name: string;
   private readonly storage: Storage;
   private readonly listeners = new Set<() => void>();
 
@@ -45,26 +37,31 @@ export class Replica {
     readonly userId: string,
     companyId: string,
   ) {
-    const name = `standmark-${userId}-${companyId}`;
-    this.storage = services.openStorage(name);
-    this.photos = services.openPhotoFiles(`${name}-photos`);
+    this.name = `standmark-${userId}-${companyId}`;
+    this.storage = services.openStorage(this.name);
+    this.photos = services.openPhotoFiles(`${this.name}-photos`);
     this.cache = new RecordCache(this.storage);
-    this.outbox = new Outbox(this.storage, services.instances, services.newId);
+    this.outbox = new Outbox(this.storage, (task) => this.locked('outbox', task), services.newId);
     this.kept = new KeptValues(this.storage);
     this.view = new LocalView(this.cache.records, userId, services.clock);
   }
 
+  /** Runs `task` while no tab of this user runs another on the same thing. */
+  locked<Result>(thing: 'outbox' | 'cache' | 'cycle' | 'photos', task: () => Promise<Result>) {
+    return this.services.instances.exclusive(`${this.name}-${thing}`, task);
+  }
+
   async open() {
-    await checkFormat(this.storage);
-    await Promise.all([this.kept.load(), this.reload()]);
+    await this.reload();
+    await this.kept.load();
   }
 
   /** Takes in what another tab has stored. */
   async reload() {
-    await Promise.all([
-      this.outbox.load(),
-      this.services.instances.exclusive(CACHE_LOCK, () => this.cache.load()),
-    ]);
+    await checkFormat(this.storage);
+    // In this order, a change that reads as settled is sure to be in the cache.
+    await this.outbox.load();
+    await this.locked('cache', () => this.cache.load());
     this.refreshView();
   }
 
@@ -79,9 +76,15 @@ export class Replica {
     this.services.instances.announce();
   }
 
-  async updateOutbox(edit: (entries: readonly PendingChange[]) => OutboxEdit) {
+  async updateOutbox(edit: (entries: Entries) => OutboxEdit) {
+    const before = this.outbox.entries;
     await this.outbox.update(edit);
-    this.publish();
+    if (this.outbox.entries !== before) this.publish();
+  }
+
+  /** Runs `edit` on the newest cache. */
+  updateCache(edit: () => Promise<void>) {
+    return this.locked('cache', () => this.cache.load().then(edit));
   }
 
   /**
@@ -89,82 +92,63 @@ export class Replica {
    * durable. With `replacing`, they take the place of that refused change.
    */
   submit(requests: ChangeRequest[], replacing?: string) {
+    const { clock, newId } = this.services;
     return this.updateOutbox((entries) => {
       this.view.update(entries, this.cache.takeChanged());
-      const replaced = entries.find((entry) => entry.change.id === replacing && isRefused(entry));
-      // Only changes that wait for the replaced one need the fix to go ahead of them.
-      const keepsPlace =
-        replaced && [...heldChanges(entries).values()].includes(replaced.change.id);
-      const after = (keepsPlace ? replaced : entries.at(-1))?.position ?? 0;
-      const before =
-        entries.find(({ position }) => position > after)?.position ?? after + requests.length + 1;
-      const step = (before - after) / (requests.length + 1);
-      const queued = this.checked(requests).map((entry, index) => ({
-        ...entry,
-        position: after + step * (index + 1),
-      }));
-      return { entries: replaced ? [...queued, { ...replaced, state: 'dropped' }] : queued };
+      const trial = new LocalView(this.view.records, this.userId, clock);
+      const added = requests
+        .flatMap((request) => withoutRepeat(request, entries, trial.records))
+        .map((request) => admit(request, { id: newId(), madeAt: clock().toISOString() }, trial));
+      const refused = findRefused(entries, replacing);
+      return { entries: refused ? replaced(entries, refused, added) : atTheEnd(entries, added) };
     });
   }
 
-  /** Queues a refused change again as it is. */
+  /** Queues a refused change again, with the values that it has. */
   resend(changeId: string) {
-    return this.updateOutbox((entries) => ({
-      entries: entries
-        .filter((entry) => entry.change.id === changeId && isRefused(entry))
-        .map((entry) => ({ ...entry, state: 'queued', refusal: undefined })),
-    }));
+    return this.editRefused(changeId, (all, entry) => resent(all, entry, this.view.records));
   }
 
   /** Gives up a refused change, with those that wait for it. */
   discard(changeId: string) {
-    return this.updateOutbox((entries) => {
-      const held = heldChanges(entries);
-      const goes = (entry: PendingChange) =>
-        (isRefused(entry) ? entry.change.id : held.get(entry.change.id)) === changeId;
-      return { entries: entries.filter(goes).map((entry) => ({ ...entry, state: 'dropped' })) };
-    });
+    return this.editRefused(changeId, discarded);
+  }
+
+  /** Frees the room of old changes, of their unused photos and of what a kill left behind. */
+  async tidy() {
+    const pruned = await this.outbox.prune(isObsoleteAt(this.services.clock()));
+    const photoIds = pruned.flatMap((entry) => entry.photoIds);
+    await this.removeUnusedPhotos(
+      photoIds.flatMap((id) => photoSizes.map((size) => photoFileName(id, size))),
+    );
+    await this.updateCache(() => this.cache.sweep());
   }
 
   /** On signing out: leaves only the user's own unsent and recently sent work. */
   async clearCache() {
-    await this.services.instances.exclusive(CACHE_LOCK, () => this.cache.clear());
-    const ownIds = new Set(this.outbox.entries.flatMap(({ photoIds }) => photoIds));
-    const isOwn = ([id = '']: string[]) => ownIds.has(id) || this.kept.mentions(id);
-    await this.photos.remove((await this.photos.names()).filter((name) => !isOwn(name.split('.'))));
+    await this.locked('cache', () => this.cache.clear());
+    await Promise.all([this.outbox.load(), this.kept.load()]);
+    await this.kept.forgetAllButOwn();
+    await this.removeUnusedPhotos(await this.photos.names());
+  }
+
+  private async removeUnusedPhotos(fileNames: string[]) {
+    if (fileNames.length === 0) return;
+    const queued = new Set(this.outbox.entries.flatMap(({ photoIds }) => photoIds));
+    const isUsed = ([id = '']: string[]) =>
+      queued.has(id) || this.cache.records.get('photo', id) || this.kept.mentions(id);
+    await this.photos.remove(fileNames.filter((name) => !isUsed(name.split('.'))));
+  }
+
+  private editRefused(id: string, edit: (all: Entries, entry: PendingChange) => PendingChange[]) {
+    return this.updateOutbox((entries) => {
+      const entry = findRefused(entries, id);
+      return { entries: entry && edit(entries, entry) };
+    });
   }
 
   private refreshView() {
     this.view.update(this.outbox.entries, this.cache.takeChanged());
     this.listeners.forEach((listener) => listener());
-  }
-
-  private checked(requests: ChangeRequest[]) {
-    const { clock, newId } = this.services;
-    const trial = new LocalView(this.view.records, this.userId, clock);
-    return requests.map((request): Omit<PendingChange, 'position'> => {
-      // Through JSON, so that the change is the same now as after a restart or on the server.
-      const change = JSON.parse(
-        JSON.stringify({ ...request, id: newId(), madeAt: clock().toISOString() }),
-      ) as Change;
-      const anchor = anchorOf(change);
-      const named: { id?: unknown; name?: unknown } = {
-        ...(anchor && trial.records.get(anchor.entity, anchor.id)),
-        ...change.payload,
-      };
-      const outcome = trial.attempt(change);
-      if (!outcome.refusal) trial.records.apply(outcome.writes);
-      else if (!serverMayTake(change, outcome.refusal)) throw outcome.refusal;
-      const photoIds = attachmentFields.parse(change.payload).photos?.map(({ id }) => id) ?? [];
-      const subjectName = typeof named.name === 'string' ? named.name : undefined;
-      return {
-        change,
-        state: 'queued',
-        attempts: 0,
-        subjectName,
-        photoIds,
-        unsentPhotoIds: photoIds,
-      };
-    });
   }
 }

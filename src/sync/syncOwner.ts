@@ -4,18 +4,17 @@ import type { PendingChange } from '@repositories/outbox';
 import type { SessionApi } from '@services/api';
 import type { DeviceSignals } from '@services/device';
 import { Exchange } from './exchange';
-import { isPending } from './queue';
+import { backoffMs, Lane, LONGEST_WAIT_MS } from './lane';
+import { readyToSend } from './pushChanges';
+import { awaitsOthers, awaitsUpload } from './queue';
 import type { Replica } from './replica';
+import { ServerLink } from './serverLink';
+import { uploadPhotos } from './uploadPhotos';
 
-const FIRST_RETRY_MS = 1000;
-/** Also the pace of the timer while all is well. */
-const LONGEST_WAIT_MS = 60_000;
 const LAST_SYNC_KEY = 'lastSyncAt';
 
 export interface SyncStatus {
   isSyncing: boolean;
-  /** How far the current pull has come, from 0 to 1. */
-  progress: number;
   lastSyncAt?: string;
   /** What stands in the way: the device's link, the server, or the device's storage. */
   obstacle?: 'offline' | 'server' | 'storage';
@@ -27,39 +26,47 @@ export interface SyncEvents {
   onSignedOut(reason: Refusal): void;
 }
 
-/** The jitter keeps a fleet from returning all at once after an outage. */
-const backoffMs = (failures: number) =>
-  Math.min(LONGEST_WAIT_MS, FIRST_RETRY_MS * 2 ** (failures - 1)) * (0.75 + Math.random() / 4);
+const isShutOut = (error: unknown): error is Refusal =>
+  error instanceof Refusal && (error.status === 401 || error.body.code === 'no_company');
 
 /**
  * Decides when to sync: on sign-in, a write, a reconnect, a return to the foreground, a timer,
  * news from the server and "Sync now". Nothing else starts a cycle.
  */
 export class SyncOwner {
+  private readonly link: ServerLink;
   private readonly exchange: Exchange;
   private status: SyncStatus;
-  private running?: Promise<void>;
   private listening?: AbortController;
-  private timer?: ReturnType<typeof setTimeout>;
+  private brokenWaits = 0;
   private subscriptions: (() => void)[] = [];
-  private failures = { records: 0, photos: 0 };
-  private isWanted = false;
-  private isUploading = false;
   private isOnline = true;
   private isInForeground = true;
-  private isStopped = false;
+
+  private readonly records: Lane = new Lane({
+    task: () => this.cycle(),
+    onIdle: () => this.afterCycles(),
+    isDue: () => this.isAwake,
+  });
+
+  private readonly photos: Lane = new Lane({
+    task: async () => {
+      if (await uploadPhotos(this.link)) void this.syncNow();
+    },
+    onIdle: () => this.reportOutcome(this.records.error ?? this.photos.error),
+    // While cycles fail, the first one that succeeds starts the photos again.
+    isDue: () => !this.records.error,
+  });
 
   constructor(
     private readonly replica: Replica,
     api: SessionApi,
     private readonly signals: DeviceSignals,
-    private readonly events: SyncEvents,
+    private events: SyncEvents | undefined,
   ) {
-    this.exchange = new Exchange(replica, api, {
-      onRefused: (entry) => events.onRefused(entry),
-      onProgress: (progress) => this.report({ progress }),
-    });
-    this.status = { isSyncing: false, progress: 0, lastSyncAt: replica.kept.get(LAST_SYNC_KEY) };
+    this.link = new ServerLink(replica, api, (entry) => this.events?.onRefused(entry));
+    this.exchange = new Exchange(this.link);
+    this.status = { isSyncing: false, lastSyncAt: replica.kept.get(LAST_SYNC_KEY) };
   }
 
   start() {
@@ -68,9 +75,10 @@ export class SyncOwner {
       this.signals.onConnectivity((isOnline) => {
         if (isOnline === this.isOnline) return;
         this.isOnline = isOnline;
-        if (!this.isResting) void this.syncNow();
+        if (this.isAwake) void this.syncNow();
       }),
       this.signals.onForeground((isInForeground) => {
+        if (isInForeground === this.isInForeground) return;
         this.isInForeground = isInForeground;
         if (isInForeground) void this.syncNow();
         else this.listening?.abort();
@@ -80,38 +88,39 @@ export class SyncOwner {
   }
 
   stop() {
-    this.isStopped = true;
-    this.exchange.close();
-    this.subscriptions.forEach((unsubscribe) => unsubscribe());
+    this.events = undefined;
+    this.link.close();
+    this.subscriptions.splice(0).forEach((unsubscribe) => unsubscribe());
     this.listening?.abort();
-    clearTimeout(this.timer);
+    this.records.stop();
+    this.photos.stop();
   }
 
   /** Runs a cycle, after the one under way. It never rejects: the status tells how it went. */
   syncNow() {
-    this.isWanted = true;
-    this.running ??= this.runWhileWanted();
-    return this.running;
+    return this.records.run();
   }
 
-  private get isResting() {
-    return this.isStopped || (!this.isInForeground && !this.replica.outbox.entries.some(isPending));
+  /** In the background, only work that can be delivered is worth the battery. */
+  private get isAwake() {
+    const { entries } = this.replica.outbox;
+    return (
+      this.isInForeground || entries.some(awaitsUpload) || !readyToSend(entries).every(awaitsOthers)
+    );
   }
 
-  private async runWhileWanted() {
+  private async cycle() {
     this.listening?.abort();
     this.report({ isSyncing: true });
-    do {
-      this.isWanted = false;
-      await this.exchange.cycle().then(
-        () => this.succeeded(),
-        (error: unknown) => this.failed('records', error),
-      );
-    } while (this.isWanted && !this.isStopped);
-    this.running = undefined;
-    this.report({ isSyncing: false });
-    if (this.failures.records > 0 || this.isStopped) return;
-    void this.uploadPhotos();
+    await this.exchange.cycle();
+    await this.noteSync();
+  }
+
+  private afterCycles() {
+    this.reportOutcome(this.records.error, { isSyncing: false });
+    if (this.records.error) return;
+    this.records.runAfter(LONGEST_WAIT_MS);
+    void this.photos.run();
     if (this.isInForeground) void this.listen();
   }
 
@@ -120,57 +129,31 @@ export class SyncOwner {
     try {
       while (!signal.aborted) {
         if (await this.exchange.awaitNews(signal)) void this.syncNow();
-        else this.noteSync();
+        else await this.noteSync();
+        this.brokenWaits = 0;
       }
-    } catch (error) {
-      if (!signal.aborted) this.failed('records', error);
+    } catch {
+      // Some proxies cut a request that waits. A cycle finds out whether anything is really wrong.
+      if (!signal.aborted) this.records.runAfter(backoffMs(++this.brokenWaits));
     }
-  }
-
-  private async uploadPhotos() {
-    if (this.isUploading) return;
-    this.isUploading = true;
-    try {
-      if (await this.exchange.uploadPhotos()) void this.syncNow();
-      this.failures.photos = 0;
-    } catch (error) {
-      this.failed('photos', error);
-    }
-    this.isUploading = false;
-  }
-
-  private succeeded() {
-    this.failures.records = 0;
-    this.noteSync();
-    this.syncAfter(LONGEST_WAIT_MS);
   }
 
   private noteSync() {
+    this.link.checkOpen();
     const lastSyncAt = this.replica.services.clock().toISOString();
-    this.report({ lastSyncAt, obstacle: undefined });
-    this.replica.kept
-      .set(LAST_SYNC_KEY, lastSyncAt)
-      .catch(() => this.report({ obstacle: 'storage' }));
+    this.report({ lastSyncAt });
+    return this.replica.kept.set(LAST_SYNC_KEY, lastSyncAt);
   }
 
-  private failed(lane: 'records' | 'photos', error: unknown) {
-    if (this.isStopped) return;
-    const isShutOut =
-      error instanceof Refusal && (error.status === 401 || error.body.code === 'no_company');
+  private reportOutcome(error: unknown, changes: Partial<SyncStatus> = {}) {
     const link = this.isOnline ? 'server' : 'offline';
-    this.report({ obstacle: error instanceof StorageFailure ? 'storage' : link });
-    this.syncAfter(backoffMs(++this.failures[lane]));
-    if (isShutOut) this.events.onSignedOut(error);
-  }
-
-  private syncAfter(delayMs: number) {
-    clearTimeout(this.timer);
-    if (this.isStopped) return;
-    this.timer = setTimeout(() => this.isResting || this.syncNow(), delayMs);
+    const cause = error instanceof StorageFailure ? 'storage' : link;
+    this.report({ ...changes, obstacle: error ? cause : undefined });
+    if (isShutOut(error)) this.events?.onSignedOut(error);
   }
 
   private report(changes: Partial<SyncStatus>) {
     this.status = { ...this.status, ...changes };
-    if (!this.isStopped) this.events.onStatus(this.status);
+    this.events?.onStatus(this.status);
   }
 }

@@ -5,7 +5,6 @@ import { createInstances } from '@services/instances';
 export function memoryStorage(values = new Map()) {
   return {
     values,
-    getItem: async (key) => values.get(key) ?? null,
     getMany: async (keys) => Object.fromEntries(keys.map((key) => [key, values.get(key) ?? null])),
     setMany: async (entries) =>
       Object.entries(entries).forEach(([key, value]) => values.set(key, value)),

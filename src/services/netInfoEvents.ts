@@ -1,0 +1,2 @@
+// On a phone, NetInfo hears of every change by itself.
+export {};
