@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import { set, useForm, type DefaultValues, type FieldErrors, type Path } from 'react-hook-form';
 import type { z } from 'zod';
 import { Refusal, refusal } from '@standmark/domain';
+import { newId } from '@store/services';
 import { fromTyped, toTyped, type Typed } from './typedValues';
 import { useAction } from './useAction';
 import { keep, kept } from './useKept';
@@ -26,11 +27,11 @@ export function useEntryForm<Schema extends z.ZodObject, Seen = never>(
 ) {
   const { schema, initial, draftKey, onSubmit, onDone } = options;
   type Fields = Typed<z.input<Schema>>;
-  type Draft = { seen?: Seen; typed?: Fields };
+  type Draft = { id: string; seen?: Seen; typed?: Fields };
   const [draft, setDraft] = useState<Draft>(
-    () => (draftKey && kept<Draft>(draftKey)) || { seen: options.seen },
+    () => (draftKey && kept<Draft>(draftKey)) || { id: newId(), seen: options.seen },
   );
-  const { seen } = draft;
+  const { id, seen } = draft;
   const action = useAction();
 
   const form = useForm<Fields, unknown, z.output<Schema>>({
@@ -50,9 +51,9 @@ export function useEntryForm<Schema extends z.ZodObject, Seen = never>(
     if (!draftKey) return undefined;
     return subscribe({
       formState: { values: true },
-      callback: ({ name, values }) => void (name && keep(draftKey, { seen, typed: values })),
+      callback: ({ name, values }) => void (name && keep(draftKey, { id, seen, typed: values })),
     });
-  }, [draftKey, seen, subscribe]);
+  }, [draftKey, id, seen, subscribe]);
 
   async function submitValid(values: z.output<Schema>) {
     try {
@@ -76,13 +77,15 @@ export function useEntryForm<Schema extends z.ZodObject, Seen = never>(
 
   return {
     ...form,
+    /** An id for a new record. It lasts as long as the draft, so saving twice makes one record. */
+    draftId: id,
     submit: () => action.run(submit),
     isSaving: action.isBusy,
     /** For a banner: what went wrong with the last submit. */
     error: action.error,
     isRestored: draft.typed !== undefined,
     startOver() {
-      setDraft({ seen: options.seen });
+      setDraft({ id: newId(), seen: options.seen });
       form.reset(toTyped(schema, initial) as Fields);
       if (draftKey) void keep(draftKey, undefined);
     },

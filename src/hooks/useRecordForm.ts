@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import type { z } from 'zod';
 import { changes, type Entity, type RecordOf } from '@standmark/domain';
-import { newId } from '@store/services';
 import { refusedChange, save } from '@store/workspace';
 import { useEntryForm } from './useEntryForm';
 import { useRecords } from './useRecords';
@@ -31,9 +30,8 @@ export function useRecordForm<E extends Entity, Schema extends z.ZodObject>({
   onSaved,
 }: Options<E, Schema>) {
   const [refused] = useState(() => refusedChange(fixChangeId));
-  // Fixed while the form is open, so that saving twice cannot make two records.
-  const [id] = useState(() => recordId ?? String(refused?.payload.id ?? newId()));
-  const record = useRecords().get(entity, id);
+  const knownId = recordId ?? (refused && String(refused.payload.id));
+  const record = useRecords().get(entity, knownId);
   const form = useEntryForm<Schema, RecordOf<E>>({
     schema,
     initial: { ...(record ?? defaults), ...refused?.payload },
@@ -49,5 +47,6 @@ export function useRecordForm<E extends Entity, Schema extends z.ZodObject>({
     },
     onDone: (values) => onSaved(id, values),
   });
+  const id: string = knownId ?? form.draftId;
   return { ...form, id, record };
 }

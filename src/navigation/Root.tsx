@@ -5,11 +5,12 @@ import Feather from '@expo/vector-icons/Feather';
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useState } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useEffect, useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Backdrop } from '@components/shared/Backdrop';
 import { Breakdown, ErrorBoundary } from '@components/shared/ErrorBoundary';
+import { GestureRoot } from '@components/shared/GestureRoot';
 import { KeyboardProvider } from '@components/shared/Keyboard';
 import { SheetHost } from '@components/shared/Sheet';
 import { problemText } from '@hooks/problemText';
@@ -26,6 +27,8 @@ void SplashScreen.preventAutoHideAsync();
 interface Props {
   services: Services;
   identity: IdentityControl;
+  /** Shown in place of the app when this build must not run. */
+  blocker?: ReactNode;
 }
 
 function Stage({ identity }: Pick<Props, 'identity'>) {
@@ -37,7 +40,7 @@ function Stage({ identity }: Pick<Props, 'identity'>) {
 }
 
 /** The whole app, on the services and the way of signing in that an entry point hands it. */
-export function Root({ services, identity }: Props) {
+export function Root({ services, identity, blocker }: Props) {
   const [hasFonts, fontError] = useFonts({
     Inter_400Regular,
     Inter_600SemiBold,
@@ -45,11 +48,12 @@ export function Root({ services, identity }: Props) {
     ...Feather.font,
   });
   const [failure, setFailure] = useState<unknown>();
-  const isLoading = useSession((state) => state.isLoading && !failure) || !(hasFonts || fontError);
+  const isLoading =
+    useSession((state) => state.isLoading && !failure && !blocker) || !(hasFonts || fontError);
 
   useEffect(() => {
-    if (!failure) start(services).catch(setFailure);
-  }, [services, failure]);
+    if (!failure && !blocker) start(services).catch(setFailure);
+  }, [services, failure, blocker]);
   useEffect(() => {
     if (!isLoading) SplashScreen.hide();
   }, [isLoading]);
@@ -60,18 +64,18 @@ export function Root({ services, identity }: Props) {
     <Stage identity={identity} />
   );
   return (
-    <GestureHandlerRootView>
+    <GestureRoot style={StyleSheet.absoluteFill}>
       <SafeAreaProvider>
         <KeyboardProvider>
           <Backdrop>
             <StatusBar style="dark" />
             <ErrorBoundary>
-              {!isLoading && content}
+              {!isLoading && (blocker || content)}
               <SheetHost />
             </ErrorBoundary>
           </Backdrop>
         </KeyboardProvider>
       </SafeAreaProvider>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }

@@ -8,6 +8,7 @@ export const colors = {
   surface: '#FFFFFF',
   frosted: 'rgba(255, 255, 255, 0.78)',
   inset: '#F3F5F4',
+  mapGround: '#EDF2E9',
   line: '#E1E5E4',
   /** The edge of a control: 3:1 against white. */
   outline: '#8A949B',

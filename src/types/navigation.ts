@@ -7,11 +7,22 @@ interface Fixing {
 
 /** Every screen that can be opened within a tab, with the parameters that it gets as props. */
 export interface ScreenParams {
-  Order: { orderId: string };
-  OrderEditor: { orderId?: string; copyOf?: string; reworkOf?: string } & Fixing;
+  Order: { orderId: string } & Fixing;
+  OrderEditor: {
+    orderId?: string;
+    copyOf?: string;
+    reworkOf?: string;
+    step?: 'blocks' | 'preview';
+  } & Fixing;
+  DraftBlock: { orderId: string; blockId?: string } & Fixing;
 
-  /** `blockIds` is a comma-separated list. */
-  Assign: { blockIds?: string; resourceId?: string; assignmentId?: string } & Fixing;
+  /** `blockIds` is a comma-separated list; `orderId` stands for that order's unassigned blocks. */
+  Assign: {
+    blockIds?: string;
+    orderId?: string;
+    resourceId?: string;
+    assignmentId?: string;
+  } & Fixing;
   ProposePlan: { orderId?: string; replanResourceId?: string };
 
   Block: { blockId: string };

@@ -2,12 +2,12 @@ import { BlurView } from 'expo-blur';
 import { useId, useLayoutEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 import { useIsWide } from '@hooks/useIsWide';
 import { colors, radii, sizes, spacing } from '@theme/tokens';
 import { IconButton } from './Button';
+import { GestureRoot } from './GestureRoot';
 import { AboveKeyboard } from './Keyboard';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
@@ -16,6 +16,8 @@ interface Props {
   title: string;
   onClose: () => void;
   footer?: ReactNode;
+  /** A wider dialog, for a picture or a map. */
+  large?: boolean;
   children?: ReactNode;
 }
 
@@ -35,13 +37,26 @@ export function Sheet(props: Props) {
   return null;
 }
 
-function Layer({ title, onClose, footer, children, isCovered }: Props & { isCovered: boolean }) {
+function Layer({
+  title,
+  onClose,
+  footer,
+  large,
+  children,
+  isCovered,
+}: Props & { isCovered: boolean }) {
   const { t } = useTranslation();
   const isWide = useIsWide();
   const { bottom } = useSafeAreaInsets();
   return (
     <AboveKeyboard style={[styles.layer, isWide && styles.centred, isCovered && styles.covered]}>
-      <View style={[styles.panel, isWide ? styles.dialog : { paddingBottom: bottom }]}>
+      <View
+        style={[
+          styles.panel,
+          isWide ? styles.dialog : { paddingBottom: bottom },
+          large && isWide && styles.large,
+        ]}
+      >
         <Row spread style={styles.head}>
           <Text variant="heading" role="heading" aria-level={2}>
             {title}
@@ -79,12 +94,12 @@ export function SheetHost() {
       aria-label={top.title}
       onRequestClose={top.onClose}
     >
-      <GestureHandlerRootView style={styles.scrim}>
+      <GestureRoot style={styles.scrim}>
         <BlurView intensity={8} tint="dark" style={StyleSheet.absoluteFill} />
         {sheets.map(([id, sheet]) => (
           <Layer key={id} {...sheet} isCovered={sheet !== top} />
         ))}
-      </GestureHandlerRootView>
+      </GestureRoot>
     </Modal>
   );
 }
@@ -104,6 +119,7 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radii.card,
   },
   dialog: { maxWidth: sizes.dialog, borderRadius: radii.card },
+  large: { width: '90%', maxWidth: 1100 },
   head: { padding: spacing.lg, paddingBottom: spacing.sm },
   content: {
     paddingHorizontal: spacing.lg,

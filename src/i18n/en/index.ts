@@ -13,4 +13,5 @@ export { quality } from './quality';
 export { reports } from './reports';
 export { resources } from './resources';
 export { rules } from './rules';
+export { signIn } from './signIn';
 export { sync } from './sync';

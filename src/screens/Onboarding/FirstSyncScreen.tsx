@@ -4,13 +4,14 @@ import { Button } from '@components/shared/Button';
 import { Row } from '@components/shared/Layout';
 import { ProgressDial } from '@components/shared/Progress';
 import { Text } from '@components/shared/Text';
-import { signOut } from '@store/session';
+import { useSignOut } from '@components/sync/SignOutRow';
 import { syncNow, useWorkspace } from '@store/workspace';
 import { Entrance } from './components/Entrance';
 
 export function FirstSyncScreen() {
   const { t } = useTranslation(['onboarding', 'common']);
   const { progress, obstacle } = useWorkspace();
+  const signOut = useSignOut();
   return (
     <Entrance title={t('firstSync.title')}>
       <Row gap="lg">
@@ -28,7 +29,8 @@ export function FirstSyncScreen() {
             message={t(`firstSync.${obstacle}`)}
             action={{ label: t('common:action.retry'), onPress: syncNow }}
           />
-          <Button kind="secondary" label={t('common:action.signOut')} onPress={signOut} />
+          <Button kind="secondary" label={t('common:action.signOut')} onPress={signOut.request} />
+          {signOut.warning}
         </>
       )}
     </Entrance>
