@@ -1,6 +1,8 @@
 // What people enter. Forms, rules and the API all validate with these schemas.
 import { z } from 'zod';
 import { cleanRing, shapeProblem } from '../geometry/validity';
+import { importLimits } from '../imports/importLimits';
+import { parseKeys } from '../imports/keyRuns';
 import { normaliseCode } from '../input/codes';
 import * as enums from './enums';
 import { limits } from './limits';
@@ -135,6 +137,26 @@ export const workLogFields = attachmentFields
   .refine(
     (log) => log.unit !== 'seedlings' || Number.isInteger(log.quantity),
     at('quantity', say.not_whole),
+  );
+
+const splitName = v.text.max(importLimits.splitNameLength);
+export const splitRow = z.object({ species: splitName, product: splitName, m3sob: v.amount });
+export type SplitRow = z.infer<typeof splitRow>;
+
+/** A log with what a machine file adds. No form has these fields, so a correction keeps them. */
+export const importedLogFields = workLogFields
+  .safeExtend({
+    machineKey: v.name.optional(),
+    itemKeys: z
+      .string()
+      .max(importLimits.keyListLength, { abort: true })
+      .refine(parseKeys, 'List the keys in rising order, as in 7,500+100x3')
+      .optional(),
+    split: z.array(splitRow).max(importLimits.splitRows).optional(),
+  })
+  .refine(
+    (log) => (log.machineKey === undefined) === (log.itemKeys === undefined),
+    at('itemKeys', 'Give both machineKey and itemKeys'),
   );
 
 const stems = v.between(0, 500, say.stems_range).int(say.not_whole);

@@ -1,5 +1,6 @@
 // The payloads of changes: what people enter, plus the ids that never change afterwards.
 import { z } from 'zod';
+import { importLimits } from '../imports/importLimits';
 import { blockStates, orderStatuses } from './enums';
 import * as inputs from './inputs';
 import { limits } from './limits';
@@ -19,7 +20,7 @@ export const newOrder = inputs.orderFields.extend({
 });
 export const newBlock = inputs.blockFields.safeExtend({ id: v.id, orderId: v.id });
 export const newAssignment = inputs.assignmentFields.safeExtend(inBlock);
-export const newWorkLog = inputs.workLogFields.safeExtend(inBlock);
+export const newWorkLog = inputs.importedLogFields.safeExtend(inBlock);
 export const newPlot = inputs.plotFields.safeExtend(inBlock);
 export const newNote = inputs.noteFields.safeExtend(inBlock);
 export const newAssessment = inputs.assessmentFields.extend({
@@ -38,6 +39,11 @@ export const blockMove = byId.extend({
   state: v.choice(blockStates).optional(),
   /** A reason shelves the block; null brings it back. */
   shelvedReason: v.requiredText.nullish(),
+});
+
+/** With an import that replaces a typed quantity: that day's other shifts, whose wood it includes. */
+export const coveredLogs = z.object({
+  coveredLogIds: v.idList(importLimits.shiftsPerDay).default([]),
 });
 
 export const planEdit = z.object({

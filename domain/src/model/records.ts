@@ -1,7 +1,7 @@
 // Records as they are stored and synced. A field without a value is left out.
 import { z } from 'zod';
 import * as enums from './enums';
-import { period } from './inputs';
+import { period, splitRow } from './inputs';
 import { day, id, instant, point } from './values';
 
 const text = z.string();
@@ -129,6 +129,10 @@ export const recordSchemas = {
     stage: z.enum(enums.stages).optional(),
     resourceId: id.optional(),
     resourceName: text.optional(),
+    /** From a machine file: the machine, the keys of its stems or loads, and what they gave. */
+    machineKey: text.optional(),
+    itemKeys: text.optional(),
+    split: z.array(splitRow).optional(),
   }),
   qualityPlot: z.object({
     ...entry,

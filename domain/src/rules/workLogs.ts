@@ -1,10 +1,11 @@
 import type { z } from 'zod';
 import { isContractor } from '../access/actor';
+import { checkCountedOnce } from '../imports/countOnce';
 import { unitsOf } from '../model/enums';
-import { workLogFields } from '../model/inputs';
-import { newWorkLog } from '../model/payloads';
+import { importedLogFields, workLogFields } from '../model/inputs';
+import { coveredLogs, newWorkLog } from '../model/payloads';
 import { fieldRefusal, parseOrRefuse } from '../model/refusal';
-import { allow, authorship, creating, merge, type Context, type Rules } from './context';
+import { allow, authorship, conflict, creating, merge, type Context, type Rules } from './context';
 import { deleteEntry, entryToCorrect, orderForEntry, withPhotosAttached } from './entries';
 import { checkLive } from './orderMoves';
 
@@ -30,6 +31,7 @@ function save(context: Context, log: Log) {
   const unit = log.unit ?? unitsOf[order.workType][0];
   if (!unitsOf[order.workType].includes(unit)) throw fieldRefusal('unit', 'unit_not_available');
   if (!log.unit) parseOrRefuse(workLogFields, { ...log, unit });
+  checkCountedOnce(context.records, log);
   const resourceName = resourceNameOf(context, log);
   return context.records.put('workLog', {
     ...withPhotosAttached(context, 'workLog', log),
@@ -46,7 +48,15 @@ export const workLogRules: Rules = {
   ),
   update(context, change) {
     const log = entryToCorrect(context, 'workLog', change);
-    return save(context, merge(context, 'workLog', log, workLogFields, change));
+    const edited = merge(context, 'workLog', log, importedLogFields, change);
+    // Only deleting a log frees its stems.
+    if (log.itemKeys && (edited.itemKeys !== log.itemKeys || edited.machineKey !== log.machineKey))
+      throw conflict(context, { entity: 'workLog', id: log.id });
+    for (const id of parseOrRefuse(coveredLogs, change.payload).coveredLogIds) {
+      const shift = entryToCorrect(context, 'workLog', { ...change, payload: { id } });
+      context.records.put('workLog', { ...shift, quantity: 0 });
+    }
+    return save(context, edited);
   },
   delete: deleteEntry('workLog'),
 };

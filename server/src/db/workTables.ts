@@ -139,9 +139,13 @@ export const workLogs = pgTable(
     stage: text({ enum: domain.stages }),
     resourceId: uuid(),
     resourceName: text(),
+    machineKey: text(),
+    itemKeys: text(),
+    split: json(),
   },
   (t) => [
     ...childOf(blocks, 'work_logs_by_block', t, t.blockId),
+    index('work_logs_by_machine').on(t.spaceId, t.machineKey),
     oneOf('work_log_unit', t.unit, domain.units),
     oneOf('work_log_stage', t.stage, domain.stages),
     check('work_log_amounts', sql`${t.hours} > 0 and ${t.hours} <= 24 and ${t.quantity} >= 0`),

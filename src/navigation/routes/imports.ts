@@ -1,3 +1,14 @@
+import { isContractor } from '@standmark/domain';
+import { lazyScreen } from './lazyScreen';
 import type { Routes } from './types';
 
-export const importsRoutes: Routes = {};
+export const importsRoutes: Routes = {
+  MachineFile: {
+    component: lazyScreen(
+      async () => (await import('@screens/Imports/MachineFileScreen')).MachineFileScreen,
+    ),
+    path: 'machine-file/:blockId',
+    isForm: true,
+    isFor: isContractor,
+  },
+};

@@ -1,0 +1,27 @@
+import { refusal } from '@standmark/domain';
+import pLimit from 'p-limit';
+
+/** Readers take a core and memory each. Files that are arriving or waiting take only disk. */
+export const atOnce = { readers: 2, files: 24, filesPerCompany: 8 };
+
+export function createAdmission() {
+  const companies: string[] = [];
+  return {
+    inTurn: pLimit(atOnce.readers),
+
+    /** Runs `work` if there is room for one more file of this company. */
+    async admit<Result>(companyId: string, work: () => Promise<Result>) {
+      const own = companies.filter((id) => id === companyId);
+      if (own.length >= atOnce.filesPerCompany || companies.length >= atOnce.files)
+        throw refusal('too_many_requests', {
+          message: 'The server is busy reading other files. Try again in a moment',
+        });
+      companies.push(companyId);
+      try {
+        return await work();
+      } finally {
+        companies.splice(companies.indexOf(companyId), 1);
+      }
+    },
+  };
+}

@@ -1,0 +1,4 @@
+import { readBoundaries } from './boundaries/readBoundaries';
+import { answerJob } from './protocol';
+
+await answerJob(readBoundaries);

@@ -1,0 +1,200 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import {
+  centreOf,
+  isSuggested,
+  limits,
+  type PreviewBlock,
+  type PreviewLayer,
+} from '@standmark/domain';
+import { MapView } from '@components/map/MapView';
+import { Badge, Fact } from '@components/shared/Badge';
+import { Banner } from '@components/shared/Banner';
+import { Button } from '@components/shared/Button';
+import { Card } from '@components/shared/Card';
+import { CardList } from '@components/shared/CardList';
+import { TickRow, toggled } from '@components/shared/Choices';
+import { Column, Row } from '@components/shared/Layout';
+import { dotted } from '@components/shared/ListRow';
+import { Screen, type ScreenProps } from '@components/shared/Screen';
+import { StepHeader } from '@components/shared/StepHeader';
+import { Text } from '@components/shared/Text';
+import { ruleText } from '@hooks/problemText';
+import { useIsWide } from '@hooks/useIsWide';
+import { formatNumber } from '@i18n/format';
+import { radii, sizes, spacing } from '@theme/tokens';
+import { areaText } from './amounts';
+
+export const suggestedIn = ({ blocks }: PreviewLayer) =>
+  blocks.flatMap((block, index) => (isSuggested(block) ? index : []));
+
+interface RowProps {
+  block: PreviewBlock & { name: string };
+  isTicked: boolean;
+  onToggle(): void;
+}
+
+function BlockChoice({ block, isTicked, onToggle }: RowProps) {
+  const { t } = useTranslation('imports');
+  const { name, problem, sliver, repaired, closingGapM } = block;
+  if (problem) {
+    return (
+      <Card title={name} aside={<Badge label={t('blocks.unusable')} icon="slash" tone="danger" />}>
+        <Text variant="caption">{ruleText(problem)}</Text>
+      </Card>
+    );
+  }
+  const gap = closingGapM !== undefined && t('blocks.gap', { metres: formatNumber(closingGapM) });
+  return (
+    <Card style={styles.choice}>
+      <Row>
+        <Column grow>
+          <TickRow
+            label={name}
+            hint={dotted(areaText([block]), gap)}
+            checked={isTicked}
+            onChange={onToggle}
+          />
+        </Column>
+        {repaired && <Badge label={t('blocks.repaired')} icon="tool" tone="info" />}
+        {sliver && <Badge label={t('blocks.sliver')} icon="minimize-2" tone="warning" />}
+      </Row>
+    </Card>
+  );
+}
+
+interface Props extends Pick<ScreenProps, 'title' | 'subtitle' | 'onBack'> {
+  steps: string[];
+  layer: PreviewLayer;
+  names: string[];
+  /** Indexes into the layer's blocks. */
+  ticked: number[];
+  onTick(ticked: number[]): void;
+  /** How many more blocks the order can take. */
+  room: number;
+  onAdd(blocks: RowProps['block'][]): void;
+}
+
+export function BlocksStep({ steps, layer, names, ticked, onTick, room, onAdd, ...screen }: Props) {
+  const { t } = useTranslation('imports');
+  const isWide = useIsWide();
+  const rows = useMemo(() => {
+    const chosen = new Set(ticked);
+    return layer.blocks.map((block, index) => ({
+      id: String(index),
+      block: { ...block, name: names[index] ?? '' },
+      isTicked: chosen.has(index),
+    }));
+  }, [layer, names, ticked]);
+  const shapes = useMemo(
+    () =>
+      rows
+        .filter(({ block }) => block.boundary.length > 2)
+        .map(({ id, isTicked, block: { boundary, holes, name, problem } }) => {
+          const tone = problem ? 'danger' : isTicked ? 'accent' : 'neutral';
+          return {
+            id,
+            boundary,
+            holes,
+            label: name,
+            tone,
+            emphasis: isTicked ? undefined : 'faint',
+          } as const;
+        }),
+    [rows],
+  );
+  const chosen = rows.filter(({ isTicked }) => isTicked).map(({ block }) => block);
+  const centre = shapes[0] && centreOf(shapes[0]);
+
+  function toggle(id: string) {
+    if (!layer.blocks[Number(id)]?.problem) onTick(toggled(ticked, Number(id)));
+  }
+
+  const map = (
+    <MapView
+      label={t('blocks.map')}
+      shapes={shapes}
+      onPressShape={toggle}
+      height={isWide ? undefined : 240}
+    />
+  );
+  const header = (
+    <>
+      <StepHeader steps={steps} current={2} />
+      {!isWide && map}
+      <Row spread>
+        <Column gap="xs" grow>
+          <Text variant="strong" role="status">
+            {dotted(
+              t('blocks.chosen', { chosen: chosen.length, all: rows.length }),
+              areaText(chosen),
+            )}
+          </Text>
+          {centre && (
+            <Fact
+              icon="map-pin"
+              label={dotted(
+                t('blocks.near', {
+                  lat: formatNumber(centre.lat, 2),
+                  lng: formatNumber(centre.lng, 2),
+                }),
+                layer.crs,
+              )}
+            />
+          )}
+        </Column>
+        <Button
+          kind="secondary"
+          label={t(chosen.length > 0 ? 'blocks.none' : 'blocks.all')}
+          onPress={() => onTick(chosen.length > 0 ? [] : suggestedIn(layer))}
+        />
+      </Row>
+      {layer.blocks.some(({ repaired }) => repaired) && (
+        <Banner message={t('blocks.repairedHint')} />
+      )}
+    </>
+  );
+  const footer = (
+    <Column gap="sm" style={isWide && styles.underList}>
+      {chosen.length > room && (
+        <Banner
+          tone="warning"
+          message={t('blocks.tooMany', {
+            most: limits.blocksPerOrder,
+            extra: chosen.length - room,
+          })}
+        />
+      )}
+      <Button
+        icon="plus"
+        label={t('blocks.add', { count: chosen.length })}
+        disabled={chosen.length === 0 || chosen.length > room}
+        onPress={() => onAdd(chosen)}
+      />
+    </Column>
+  );
+  return (
+    <Screen {...screen} scroll={false} fullWidth={isWide} footer={footer}>
+      <View style={styles.panes}>
+        <View style={isWide ? styles.list : styles.fill}>
+          <CardList
+            items={rows}
+            header={header}
+            renderItem={({ id, ...row }) => <BlockChoice {...row} onToggle={() => toggle(id)} />}
+          />
+        </View>
+        {isWide && <View style={[styles.fill, styles.map]}>{map}</View>}
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  panes: { flex: 1, flexDirection: 'row' },
+  fill: { flex: 1 },
+  list: { width: sizes.listPane },
+  underList: { width: sizes.listPane - 2 * spacing.lg },
+  map: { marginRight: spacing.lg, borderRadius: radii.card, overflow: 'hidden' },
+  choice: { paddingVertical: spacing.xs },
+});
