@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { enableScreens } from 'react-native-screens';
 import { dotted } from '@components/shared/ListRow';
@@ -8,6 +9,7 @@ import { useIsWide } from '@hooks/useIsWide';
 import { useActor } from '@hooks/useRecords';
 import { navigationRef } from '@services/navigator';
 import { linking } from './linking';
+import { reopeningForms } from './reopeningForms';
 import { tabs } from './routes';
 import { TabBar } from './TabBar';
 import { TabStack } from './TabStack';
@@ -25,11 +27,13 @@ export function Tabs() {
   const { t } = useTranslation();
   const actor = useActor();
   const isWide = useIsWide();
+  const [reopening] = useState(reopeningForms);
   return (
     <NavigationContainer
       ref={navigationRef}
       theme={seeThrough}
       linking={linking}
+      {...reopening}
       documentTitle={{ formatter: (options) => dotted(options?.title, t('appName')) }}
     >
       <Notices />

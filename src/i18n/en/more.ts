@@ -1,1 +1,100 @@
-export const more = {} as const;
+export const more = {
+  profile: {
+    title: 'Profile',
+    name: 'Your name',
+    hint: 'Your colleagues and the other company see it on what you enter.',
+  },
+  noWork:
+    'None of your modules is switched on in the company, so there is no work to show. An admin can change your modules.',
+  version: 'Standmark {{version}}',
+  rows: {
+    company: 'Details, modules, people and invites',
+    resources: 'Machines and crews',
+    customers: 'Link a customer, or add one that has no account',
+    exports: 'Exports',
+    exportsHint: 'Work logs, plots and maps as files',
+  },
+  linkCode: {
+    title: 'Link code',
+    hint: 'Give this code to a contractor. Once they have entered it, you can send them orders.',
+    replace: 'New link code',
+    replaceTitle: 'Replace the link code?',
+    replaceMessage: 'The old code stops working. Contractors that are already linked stay linked.',
+    confirm: 'Replace',
+    linked: 'Linked contractor',
+  },
+  company: {
+    title: 'Company & users',
+    edit: 'Edit company',
+    businessId: 'Business ID {{id}}',
+    hidesWork_one:
+      '{{module}} has {{count}} open order. Switching it off hides that work from everyone in your company. Nothing is deleted.',
+    hidesWork_other:
+      '{{module}} has {{count}} open orders. Switching it off hides that work from everyone in your company. Nothing is deleted.',
+    leave: 'Leave company',
+    leaveHint: 'If you created it by mistake',
+    leaveTitle: 'Leave {{name}}?',
+    leaveMessage:
+      'You are its only member, so the company is removed with its resources, invites and links. You can then create or join another.',
+    leaveConfirm: 'Leave',
+  },
+  users: {
+    title: 'Users',
+    you: '{{name}} (you)',
+    role: 'Role',
+    modules: 'Modules',
+    modulesHint: 'They see the assigned blocks of these modules.',
+    allModules: 'All modules',
+    status: { active: 'Active', deactivated: 'Deactivated' },
+    roleHint: {
+      admin: 'Runs the company',
+      planner: 'Answers orders and plans',
+      field: 'Logs work and plots',
+      customer_inspector: 'Orders and measures',
+    },
+    lastSync: 'Last sync {{time}}',
+    deactivate: 'Deactivate',
+    reactivate: 'Reactivate',
+    deactivateTitle: 'Deactivate {{name}}?',
+    deactivateMessage:
+      'They are signed out at once. What they have sent stays, and their unsent work waits on their device.',
+    withdrawsInvites:
+      'An admin has seen the open invites’ codes, so those invites are withdrawn too.',
+  },
+  invites: {
+    title: 'Open invites',
+    invite: 'Invite',
+    create: 'Create invite',
+    code: 'Invite code',
+    expires: 'Expires {{time}}',
+    hint: 'They sign in, choose “Enter invite code” and type this. It works once, until {{time}}.',
+    withdraw: 'Withdraw invite',
+  },
+  customers: {
+    title: 'Customers',
+    search: 'Search customers',
+    empty: 'No customers yet',
+    emptyHint:
+      'A customer finds its link code on its More screen. One that orders by phone needs no account.',
+    link: 'Link a customer',
+    linkSubmit: 'Link customer',
+    linkHint: 'The 8 characters on the customer’s More screen',
+    add: 'Add without account',
+    addSubmit: 'Add customer',
+    addHint: 'You write its orders yourself, and can hand it over when it wants an account.',
+    name: 'Customer name',
+    since: 'Linked {{day}}',
+    noAccount: 'No account',
+    handOver: 'Hand over',
+    handOverHint:
+      'An invite makes someone at the customer its admin. They then see its orders, and you can no longer edit it.',
+  },
+  nextSteps: {
+    title: 'Get started',
+    done: 'Done',
+    resource: { title: 'Add a resource', hint: 'A machine or a crew to plan work onto' },
+    customer: { title: 'Link a customer', hint: 'Or add one that orders by phone' },
+    contractor: { title: 'Link a contractor', hint: 'Give them your link code, {{code}}' },
+    people: { title: 'Invite people', hint: 'Each gets a role and a code' },
+  },
+} as const;

@@ -1,10 +1,9 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { companyKinds, modules, newCompany } from '@standmark/domain';
+import { companyKinds, newCompany } from '@standmark/domain';
+import { CompanyFields } from '@components/company/CompanyFields';
 import { ChoiceField } from '@components/form/ChoiceField';
 import { FormScreen } from '@components/form/FormScreen';
-import { moduleOptions } from '@components/form/options';
-import { TextField } from '@components/form/TextField';
 import { Card } from '@components/shared/Card';
 import { useEntryForm } from '@hooks/useEntryForm';
 import { changeMembership } from '@store/session';
@@ -37,29 +36,7 @@ export function CreateCompanyScreen({ onBack }: { onBack: () => void }) {
         <ChoiceField control={control} name="kind" label={t('create.kind')} options={kinds} />
       </Card>
       <Card>
-        <TextField
-          control={control}
-          name="name"
-          label={t('company.name')}
-          autoComplete="organization"
-        />
-        <TextField
-          control={control}
-          name="businessId"
-          label={t('company.businessId')}
-          autoCorrect={false}
-        />
-        <TextField control={control} name="country" label={t('company.country')} />
-      </Card>
-      <Card>
-        <ChoiceField
-          multiple
-          control={control}
-          name="modules"
-          label={t('company.modules')}
-          hint={t(`company.modulesHint.${kind}`)}
-          options={moduleOptions(modules)}
-        />
+        <CompanyFields control={control} kind={kind} />
       </Card>
     </FormScreen>
   );
