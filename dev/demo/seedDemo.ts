@@ -8,6 +8,7 @@ import { workOn, type Scene } from './fieldWork';
 import { layOut, workingDay, type DemoOrder } from './layOut';
 import { found, hire, link, type Member, type SignIn } from './member';
 import { customerNames, resourceSpecs, type ResourceKey } from './orderBook';
+import { addRealLife } from './realLife';
 
 const verdictCycle: Verdict[] = [
   'accepted',
@@ -103,7 +104,7 @@ async function placeOrder(
 export async function seedDemo(signIn: SignIn, today = localDay(new Date())) {
   const founder = await signIn(logins.admin);
   if (founder.companyId) return;
-  const { planner, operator, crewLeader, customers } = await foundCompanies(signIn, founder);
+  const { admin, planner, operator, crewLeader, customers } = await foundCompanies(signIn, founder);
 
   const keys = Object.keys(resourceSpecs) as ResourceKey[];
   const resourceIds = Object.fromEntries<string>(
@@ -150,4 +151,5 @@ export async function seedDemo(signIn: SignIn, today = localDay(new Date())) {
         );
     }
   }
+  await addRealLife({ admin, planner, operator }, between, today);
 }

@@ -32,6 +32,7 @@ export interface ScreenParams {
   Plot: { blockId: string; plotId?: string } & Fixing;
   Assessment: { blockId: string } & Fixing;
   BlockQuality: { blockId: string };
+  QualityOverview: object;
 
   MachineFile: { blockId: string };
 

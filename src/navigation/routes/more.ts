@@ -1,18 +1,30 @@
-import { isPlanner } from '@standmark/domain';
-import { MoreScreen } from '@screens/More/MoreScreen';
-import { ResourceScreen } from '@screens/More/ResourceScreen';
-import { ResourcesScreen } from '@screens/More/ResourcesScreen';
+import { isAdmin, isPlanner, mayLinkCustomers } from '@standmark/domain';
+import { lazyScreen } from './lazyScreen';
 import type { Routes, TabSpec } from './types';
+
+const More = lazyScreen(async () => (await import('@screens/More/MoreScreen')).MoreScreen);
+const Company = lazyScreen(async () => (await import('@screens/More/CompanyScreen')).CompanyScreen);
+const Customers = lazyScreen(
+  async () => (await import('@screens/More/CustomersScreen')).CustomersScreen,
+);
+const Resources = lazyScreen(
+  async () => (await import('@screens/More/ResourcesScreen')).ResourcesScreen,
+);
+const Resource = lazyScreen(
+  async () => (await import('@screens/More/ResourceScreen')).ResourceScreen,
+);
 
 export const moreTab: TabSpec = {
   name: 'More',
   icon: 'menu',
-  root: MoreScreen,
+  root: More,
   isList: true,
   isFor: () => true,
 };
 
 export const moreRoutes: Routes = {
-  Resources: { component: ResourcesScreen, path: 'resources', isFor: isPlanner },
-  Resource: { component: ResourceScreen, path: 'resource', isForm: true, isFor: isPlanner },
+  Company: { component: Company, path: 'company', isFor: isAdmin },
+  Customers: { component: Customers, path: 'customers', isFor: mayLinkCustomers },
+  Resources: { component: Resources, path: 'resources', isFor: isPlanner },
+  Resource: { component: Resource, path: 'resource', isForm: true, isFor: isPlanner },
 };
