@@ -2,13 +2,15 @@ import type { LatLng } from '../model/values';
 
 export type CoordinateProblem = 'unreadable' | 'ambiguous' | 'not_degrees' | 'out_of_range';
 
-const ROW_NUMBER = /^\d+(\.\s|[):]\s?)\s*(?=[^:]*$)/;
+const ROW_NUMBER = /^\d+([.:]\s|\))\s*/;
 const LATITUDE = /LAT(ITUDE)?/g;
 const LONGITUDE = /LONGITUDE|LONG?|LNG/g;
 const TOKEN = /[NSEW]|[+-]?\d+(\.\d+)?(\s*°)?/g;
 const ONLY_PUNCTUATION = /^[\s,;:=/|()[\]{}'"′″’”´]*$/;
 /** "62,25" is one number or two; "62,1,25" can be split in two places. */
 const UNCLEAR_COMMAS = /^[+-]?\d+,\d+(,\d+)?$/;
+/** A dash between two numbers may be a minus sign or not, and a wrong guess is half a world away. */
+const UNCLEAR_DASH = /\d-\d/;
 /** No angle is this large, but a national grid's metres are. */
 const GRID_FROM = 1000;
 
@@ -47,6 +49,7 @@ function readPlace(line: string): LatLng | CoordinateProblem {
   if (UNCLEAR_COMMAS.test(line)) {
     return line.split(',').every((part) => Number(part) >= GRID_FROM) ? 'not_degrees' : 'ambiguous';
   }
+  if (UNCLEAR_DASH.test(line)) return 'unreadable';
   const text = standardised(line);
   const tokens = text.match(TOKEN) ?? [];
   if (tokens.length % 2 !== 0 || !ONLY_PUNCTUATION.test(text.replace(TOKEN, ''))) {

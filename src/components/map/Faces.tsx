@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '@components/shared/Icon';
 import { Text } from '@components/shared/Text';
-import { colors, radii, shadows, spacing, tones } from '@theme/tokens';
+import { colors, radii, shadows, sizes, spacing, tones } from '@theme/tokens';
 import { LABEL_SIZE } from './scene/labels';
 import type { Mark } from './scene/scene';
 import type { MapHandle, MapShape } from './types';
@@ -46,8 +46,10 @@ export function LabelFace({ shape: { label, icon, tone, emphasis } }: { shape: M
 
 export function HandleFace({ handle: { kind, title } }: { handle: MapHandle }) {
   return (
-    <View {...named(title)} style={[styles.disc, styles.dot, styles[kind]]}>
-      {kind === 'middle' && <Icon name="plus" size={12} ink="accent" />}
+    <View {...named(title)} style={styles.grip}>
+      <View style={[styles.disc, styles.dot, styles[kind]]}>
+        {kind === 'middle' && <Icon name="plus" size={12} ink="accent" />}
+      </View>
     </View>
   );
 }
@@ -69,6 +71,13 @@ const styles = StyleSheet.create({
   dot: { minWidth: 18, height: 18 },
   pin: { minWidth: 28, height: 28, paddingHorizontal: 2 },
   cluster: { minWidth: 36, height: 36, borderWidth: 3, paddingHorizontal: spacing.xs },
+  grip: {
+    width: sizes.target,
+    height: sizes.target,
+    borderRadius: radii.pill,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   corner: { borderWidth: 3, borderColor: colors.accent },
   selected: { minWidth: 26, height: 26, borderWidth: 3, backgroundColor: colors.accent },
   middle: { borderWidth: 0 },

@@ -3,16 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { LatLng } from '@standmark/domain';
 import { Banner } from '@components/shared/Banner';
+import { usePosition } from '@hooks/usePosition';
 import { colors, radii, shadows, sizes, spacing } from '@theme/tokens';
-import { MapButtons } from './MapButtons';
-import { PlainMap } from './plain/PlainMap';
-import type { RendererProps } from './renderer';
-import { ScaleBar } from './ScaleBar';
+import { Layers } from './Layers';
 import { markAt, shapeAt } from './scene/hits';
 import { sceneOf, type Content } from './scene/scene';
 import { boxAround, closeOn, fitted, toWorld, zoomed, type Viewport } from './scene/viewport';
 import type { MapHandle, MapLine } from './types';
-import { useOwnPosition } from './useOwnPosition';
+import { useLocate } from './useLocate';
 import { useViewport } from './useViewport';
 
 export type { MapLine, MapPin, MapShape } from './types';
@@ -49,7 +47,7 @@ export function MapView({ ref, ...props }: MapViewProps) {
   const { onPressShape, onPressPin, onPressMap } = props;
   const { t } = useTranslation('map');
 
-  const own = useOwnPosition({ enabled: showOwnPosition, ask: asksForPosition }, goTo);
+  const own = usePosition({ enabled: showOwnPosition, ask: asksForPosition });
   const wanted = useMemo(() => boxAround([fitTo]), [fitTo]);
   const box = useMemo(
     () =>
@@ -69,11 +67,11 @@ export function MapView({ ref, ...props }: MapViewProps) {
     () => view && sceneOf(view, { shapes, pins, pinsOf }),
     [view, shapes, pins, pinsOf],
   );
+  const goTo = (place: LatLng) => moveTo(closeOn(toWorld(place)));
+  /** What a finger adds or moves must not refit the map from under it. */
+  const holdStill = () => view && moveTo(view);
+  const locating = useLocate(own, goTo);
   useImperativeHandle(ref, () => ({ fit, goTo }));
-
-  function goTo(place: LatLng) {
-    moveTo(closeOn(toWorld(place)));
-  }
 
   function onPress(place: LatLng) {
     if (!view || !scene) return;
@@ -92,28 +90,17 @@ export function MapView({ ref, ...props }: MapViewProps) {
     if (mark?.kind === 'pin') return onPressPin?.(mark.id);
     const shape = onPressShape && (mark ?? shapeAt(view, scene, place));
     if (shape) return onPressShape(shape.id);
-    // What the tap adds must not move the map from under the finger.
-    if (onPressMap) moveTo(view);
+    if (onPressMap) holdStill();
     onPressMap?.(place);
   }
 
-  const renderer: RendererProps | undefined = view &&
-    scene && {
-      view,
-      scene,
-      lines,
-      fix: own.fix,
-      handles: (handlesIn?.(view) ?? NONE).map((handle) => ({
-        ...handle,
-        onDrop(place) {
-          moveTo(view);
-          handle.onDrop(place);
-        },
-      })),
-      sharesScroll: height !== undefined && !handlesIn,
-      onMove: moveTo,
-      onPress,
-    };
+  const handles = (view && handlesIn ? handlesIn(view) : NONE).map((handle) => ({
+    ...handle,
+    onDrop(place: LatLng) {
+      holdStill();
+      handle.onDrop(place);
+    },
+  }));
 
   return (
     <View
@@ -123,24 +110,22 @@ export function MapView({ ref, ...props }: MapViewProps) {
       onLayout={onLayout}
       style={[styles.frame, height === undefined ? styles.fill : { height }]}
     >
-      {renderer && (
-        <>
-          <PlainMap {...renderer} />
-          <ScaleBar camera={renderer.view} isRaised={false} />
-          <MapButtons
-            zoomIn={() => moveTo(zoomed(renderer.view, 1))}
-            zoomOut={() => moveTo(zoomed(renderer.view, -1))}
-            fit={fit}
-            locate={showOwnPosition && own.locate}
-          />
-        </>
+      {view && scene && (
+        <Layers
+          {...{ view, scene, lines, handles, onPress }}
+          fix={own.fix}
+          sharesScroll={height !== undefined && !onPressMap}
+          onMove={moveTo}
+          onFit={fit}
+          onLocate={showOwnPosition ? locating.start : undefined}
+        />
       )}
-      {own.obstacle && (
+      {locating.obstacle && (
         <View style={styles.message}>
           <Banner
-            message={t(`position.${own.obstacle}`)}
+            message={t(`position.${locating.obstacle}`)}
             icon="navigation"
-            onDismiss={own.giveUp}
+            onDismiss={locating.giveUp}
           />
         </View>
       )}
@@ -153,7 +138,7 @@ const styles = StyleSheet.create({
   frame: {
     overflow: 'hidden',
     borderRadius: radii.card,
-    backgroundColor: colors.inset,
+    backgroundColor: colors.mapGround,
     ...shadows.card,
   },
   fill: { flex: 1 },

@@ -18,6 +18,28 @@ export const map = {
     denied: 'Location is not allowed. You can allow it in the settings of this device or browser.',
     unavailable: 'No GPS position yet. Check that location is on, and move to open sky.',
   },
+  tab: {
+    map: 'Map of blocks',
+    search: 'Search blocks',
+    legend: 'Block states',
+    all: 'All',
+    fullMap: 'Full map',
+    showList: 'Show list',
+    logWork: 'Log work',
+    group: {
+      today: 'Today',
+      alsoToday: 'Also today',
+      upcoming: 'Coming up',
+      unplanned: 'Not yet planned',
+      finished: 'Finished',
+      shelved: 'Shelved',
+    },
+    empty: {
+      title: 'No blocks yet',
+      field: 'Blocks appear here when a planner assigns them.',
+      others: 'Blocks appear here when their order has been sent.',
+    },
+  },
   editor: {
     map: 'Boundary map',
     corner: 'Point {{number}}',

@@ -61,7 +61,7 @@ function Handle({ view, handle, ref }: { view: Viewport; handle: MapHandle; ref?
     <At point={dragged ?? home}>
       <View ref={ref} style={styles.round}>
         <GestureDetector gesture={Gesture.Race(drag, tap)}>
-          <View collapsable={false} style={[styles.round, styles.grip]}>
+          <View collapsable={false} style={styles.round}>
             <HandleFace handle={handle} />
           </View>
         </GestureDetector>
@@ -150,12 +150,11 @@ export function Drawing({
   );
 }
 
-const centred = { alignItems: 'center', justifyContent: 'center' } as const;
-
 const styles = StyleSheet.create({
   canvas: { position: 'absolute', left: -OVERSCAN, top: -OVERSCAN },
   anchor: {
-    ...centred,
+    alignItems: 'center',
+    justifyContent: 'center',
     position: 'absolute',
     width: LABEL_SIZE.width,
     height: sizes.target,
@@ -164,5 +163,4 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   round: { borderRadius: radii.pill },
-  grip: { ...centred, width: sizes.target, height: sizes.target },
 });

@@ -2,6 +2,7 @@ import { useLayoutEffect, useState, type ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
+import { colors } from '@theme/tokens';
 import type { RendererProps } from '../renderer';
 import { fromScreen, fromWorld, panned, zoomed, type Viewport } from '../scene/viewport';
 import { Drawing } from './Drawing';
@@ -71,4 +72,6 @@ export function PlainMap({ sharesScroll, onMove, onPress, ...picture }: Renderer
   );
 }
 
-const styles = StyleSheet.create({ ground: { flex: 1, overflow: 'hidden' } });
+const styles = StyleSheet.create({
+  ground: { flex: 1, overflow: 'hidden', backgroundColor: colors.mapGround },
+});

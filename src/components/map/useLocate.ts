@@ -1,13 +1,12 @@
 import { useEffect, useEffectEvent, useState } from 'react';
-import { usePosition } from '@hooks/usePosition';
+import type { usePosition } from '@hooks/usePosition';
 import type { Fix } from '@services/location';
 
-/** The user's place on a map. `locate` asks for permission if need be, and calls `onFound` once. */
-export function useOwnPosition(
-  options: Parameters<typeof usePosition>[0],
+/** "Show where I am": asks for permission if need be, and calls `onFound` once for each press. */
+export function useLocate(
+  { status, fix, retry }: ReturnType<typeof usePosition>,
   onFound: (fix: Fix) => void,
 ) {
-  const { status, fix, retry } = usePosition(options);
   const [search, setSearch] = useState<{ found?: Fix }>();
   if (search && !search.found && fix) setSearch({ found: fix });
 
@@ -18,11 +17,10 @@ export function useOwnPosition(
   }, [found]);
 
   return {
-    fix,
-    /** Why a press on the button has not moved the map yet. */
+    /** Why the last press has not moved the map yet. */
     obstacle: search && !found && status !== 'found' ? status : undefined,
     giveUp: () => setSearch(undefined),
-    locate() {
+    start() {
       if (fix) return onFound(fix);
       setSearch({});
       retry();

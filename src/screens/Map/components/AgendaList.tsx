@@ -1,0 +1,59 @@
+import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { groupBy, type AgendaEntry, type AgendaGroup } from '@standmark/domain';
+import { Card } from '@components/shared/Card';
+import { CardList } from '@components/shared/CardList';
+import { Text } from '@components/shared/Text';
+import { spacing } from '@theme/tokens';
+import { AgendaRow } from './AgendaRow';
+
+export function GroupHeading({ group }: { group: AgendaGroup | 'alsoToday' }) {
+  const { t } = useTranslation('map');
+  return (
+    <Text variant="strong" role="heading" aria-level={2} style={styles.heading}>
+      {t(`tab.group.${group}`)}
+    </Text>
+  );
+}
+
+export const AgendaCard = (props: Parameters<typeof AgendaRow>[0]) => (
+  <Card style={styles.card}>
+    <AgendaRow {...props} />
+  </Card>
+);
+
+interface Props {
+  entries: AgendaEntry[];
+  /** Those of today's entries that the header shows. */
+  onTop: AgendaEntry[];
+  header: ReactNode;
+  empty: ReactElement;
+}
+
+export function AgendaList({ entries, onTop, header, empty }: Props) {
+  const items = useMemo(() => {
+    const rest = entries.filter((entry) => !onTop.includes(entry));
+    return [...groupBy(rest, ({ group }) => group)].flatMap(([id, group]) => [{ id }, ...group]);
+  }, [entries, onTop]);
+  return (
+    <CardList<AgendaEntry | { id: AgendaGroup }>
+      items={items}
+      getItemType={(item) => ('block' in item ? 'block' : 'heading')}
+      header={header}
+      empty={entries.length === 0 ? empty : undefined}
+      renderItem={(item) =>
+        'block' in item ? (
+          <AgendaCard entry={item} />
+        ) : (
+          <GroupHeading group={item.id === 'today' && onTop.length > 0 ? 'alsoToday' : item.id} />
+        )
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { paddingHorizontal: spacing.xs, marginBottom: -spacing.xs },
+  card: { paddingVertical: 2 },
+});

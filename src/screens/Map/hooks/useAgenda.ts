@@ -1,0 +1,40 @@
+import { useMemo } from 'react';
+import { agendaGroups, agendaOf, groupBy, ownFirst, type AgendaEntry } from '@standmark/domain';
+import { useActor, useRecords } from '@hooks/useRecords';
+import { useToday } from '@hooks/useToday';
+import { byName } from '@i18n/format';
+
+const MOST_ON_TOP = 2;
+
+function soonestFirst(a: AgendaEntry, b: AgendaEntry) {
+  const [first, second] = [a.period?.start ?? '', b.period?.start ?? ''];
+  return first === second ? 0 : first < second ? -1 : 1;
+}
+
+/** The Map tab's blocks in the order of its list. A field worker gets no shelved ones. */
+export function useAgenda() {
+  const records = useRecords();
+  const { role } = useActor();
+  const today = useToday();
+  return useMemo(() => {
+    const groups = groupBy(agendaOf(records, today), ({ group }) => group);
+    if (role === 'field') groups.delete('shelved');
+    return agendaGroups.flatMap((group) => {
+      const direction = group === 'finished' ? -1 : 1;
+      return (groups.get(group) ?? []).sort(
+        (a, b) => direction * soonestFirst(a, b) || byName(a.block, b.block),
+      );
+    });
+  }, [records, role, today]);
+}
+
+/** The blocks that a field worker most likely opens the app for. */
+export function useOwnToday(agenda: AgendaEntry[]) {
+  const records = useRecords();
+  const { id, role } = useActor();
+  return useMemo(() => {
+    if (role !== 'field') return [];
+    const todays = agenda.filter(({ group }) => group === 'today');
+    return ownFirst(records, id, todays).slice(0, MOST_ON_TOP);
+  }, [records, agenda, id, role]);
+}
