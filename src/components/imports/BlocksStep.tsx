@@ -10,7 +10,7 @@ import {
 } from '@standmark/domain';
 import { MapView } from '@components/map/MapView';
 import { Badge, Fact } from '@components/shared/Badge';
-import { Banner } from '@components/shared/Banner';
+import { Banner, ProblemBanner } from '@components/shared/Banner';
 import { Button } from '@components/shared/Button';
 import { Card } from '@components/shared/Card';
 import { CardList } from '@components/shared/CardList';
@@ -21,6 +21,7 @@ import { Screen, type ScreenProps } from '@components/shared/Screen';
 import { StepHeader } from '@components/shared/StepHeader';
 import { Text } from '@components/shared/Text';
 import { ruleText } from '@hooks/problemText';
+import { useAction } from '@hooks/useAction';
 import { useIsWide } from '@hooks/useIsWide';
 import { formatNumber } from '@i18n/format';
 import { radii, sizes, spacing } from '@theme/tokens';
@@ -73,12 +74,13 @@ interface Props extends Pick<ScreenProps, 'title' | 'subtitle' | 'onBack'> {
   onTick(ticked: number[]): void;
   /** How many more blocks the order can take. */
   room: number;
-  onAdd(blocks: RowProps['block'][]): void;
+  onAdd(blocks: RowProps['block'][]): Promise<unknown>;
 }
 
 export function BlocksStep({ steps, layer, names, ticked, onTick, room, onAdd, ...screen }: Props) {
   const { t } = useTranslation('imports');
   const isWide = useIsWide();
+  const adding = useAction();
   const rows = useMemo(() => {
     const chosen = new Set(ticked);
     return layer.blocks.map((block, index) => ({
@@ -157,6 +159,7 @@ export function BlocksStep({ steps, layer, names, ticked, onTick, room, onAdd, .
   );
   const footer = (
     <Column gap="sm" style={isWide && styles.underList}>
+      <ProblemBanner error={adding.error} />
       {chosen.length > room && (
         <Banner
           tone="warning"
@@ -170,7 +173,8 @@ export function BlocksStep({ steps, layer, names, ticked, onTick, room, onAdd, .
         icon="plus"
         label={t('blocks.add', { count: chosen.length })}
         disabled={chosen.length === 0 || chosen.length > room}
-        onPress={() => onAdd(chosen)}
+        busy={adding.isBusy}
+        onPress={() => adding.run(() => onAdd(chosen))}
       />
     </Column>
   );

@@ -19,7 +19,7 @@ import { dotted } from '@components/shared/ListRow';
 import { Screen } from '@components/shared/Screen';
 import { StepHeader } from '@components/shared/StepHeader';
 import { Text } from '@components/shared/Text';
-import { areaText, roundedArea } from './amounts';
+import { areaText, importedArea } from './amounts';
 import { BlocksStep, suggestedIn } from './BlocksStep';
 import { CrsStep } from './CrsStep';
 import { FileStep } from './FileStep';
@@ -31,7 +31,7 @@ export type ImportedBlock = Pick<PreviewBlock, 'boundary' | 'holes' | 'areaHa'> 
 interface Props {
   /** The names of the order's blocks so far. */
   takenNames: string[];
-  onAdd(blocks: ImportedBlock[]): void;
+  onAdd(blocks: ImportedBlock[]): Promise<unknown>;
   onClose(): void;
 }
 
@@ -79,7 +79,7 @@ function Choosing({ steps, reading, preview, takenNames, onAdd }: ChoosingProps)
               name,
               boundary,
               holes,
-              areaHa: roundedArea(areaHa),
+              areaHa: importedArea(areaHa),
             })),
           )
         }

@@ -2,7 +2,7 @@ import { i18n } from '@i18n/index';
 import { formatNumber } from '@i18n/format';
 
 /** Four digits, and never less than hundredths: within 0.05 % of the measured area. */
-export const roundedArea = (areaHa: number) =>
+export const importedArea = (areaHa: number) =>
   Number(areaHa >= 10 ? areaHa.toFixed(2) : areaHa.toPrecision(4));
 
 export function areaText(blocks: readonly { areaHa: number }[]) {

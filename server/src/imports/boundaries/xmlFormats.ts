@@ -5,7 +5,7 @@ import { DOMParser } from '@xmldom/xmldom';
 import { SaxesParser } from 'saxes';
 import { checkCount, damaged } from '../problems';
 import type { Source } from './archive';
-import { nameOf, readText, WGS84, type FeatureLayer } from './features';
+import { nameOf, readText, WGS84, type Feature, type FeatureLayer } from './features';
 
 /** xmldom would mend a file that is cut short, so a strict pass comes first. */
 async function readDocument(source: Source) {
@@ -27,15 +27,24 @@ async function readDocument(source: Source) {
 /** What togeojson adds about drawing says nothing of a stand. */
 const STYLING = /^(stroke|fill|icon|label-|style|visibility$|_gpxType$|@geometry-type$)/;
 
-const withoutStyling = ({ geometry, properties }: FeatureLayer['features'][number]) => ({
+const withoutStyling = ({ geometry, properties }: Feature) => ({
   geometry,
   properties: Object.fromEntries(
     Object.entries(properties ?? {}).filter(([field]) => !STYLING.test(field)),
   ),
 });
 
+/** GIS programs show a placemark's name as the field "Name". */
+function fromPlacemark({ geometry, properties }: Feature) {
+  const { name, ...data } = properties ?? {};
+  return withoutStyling({
+    geometry,
+    properties: { ['Name' in data ? 'name' : 'Name']: name, ...data },
+  });
+}
+
 function layersIn({ children }: Root | Folder, name: string): FeatureLayer[] {
-  const features = children.filter((child) => child.type === 'Feature').map(withoutStyling);
+  const features = children.filter((child) => child.type === 'Feature').map(fromPlacemark);
   const folders = children.filter((child) => child.type === 'folder');
   return [
     { name, features, crs: WGS84 },
