@@ -3,8 +3,8 @@ import { blockProgress } from '../fieldwork/progress';
 import type { Assignment, Block, Resource } from '../model/records';
 import { orderOfBlock, type Records } from '../records/records';
 import { wholeDays } from './durations';
-import { overlapsOf } from './planChange';
-import { isForwarder, isWorkFinished, leadersOf } from './work';
+import { overlapsOf, plannedWork } from './planChange';
+import { isForwarder, isWorkFinished, leadersOf, staysPut } from './work';
 import { latestDay, workPeriod } from './workdays';
 
 export type Placement = Pick<Assignment, 'id' | 'blockId' | 'resourceId' | 'start' | 'end'>;
@@ -42,6 +42,12 @@ export const isOutOfService = (resource: Resource, work: Placement, today: strin
     (outage) =>
       outage.end >= today &&
       periodsOverlap(outage, { start: work.start, end: latestDay(work.end, today) }),
+  );
+
+/** The work that cannot be done as planned on this resource, and is free to move. */
+export const workToReplan = (records: Records, resource: Resource, today: string) =>
+  plannedWork(records, resource.id).filter(
+    (work) => isOutOfService(resource, work, today) && !staysPut(records, work),
   );
 
 /** What a planner should know about unfinished work, saved or not. None of it stops a save. */

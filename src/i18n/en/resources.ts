@@ -6,6 +6,7 @@ export const resources = {
   empty: 'No resources — add one',
   emptyHint: 'Blocks are planned onto your machines and crews.',
   status: { active: 'Active', inactive: 'Inactive' },
+  aDay: '{{amount}} a day',
   form: {
     newTitle: 'New resource',
     editTitle: 'Edit resource',
@@ -13,7 +14,20 @@ export const resources = {
     type: 'Type',
     module: 'Module',
     status: 'Status',
+    capacity: 'Capacity',
+    output: 'Daily output',
+    outputHint: 'It sets how long a block takes. Left empty, it is {{output}}.',
+    outputUnit: 'Measured in',
+    workdays: 'Working days',
     save: 'Save resource',
+  },
+  outage: {
+    title: 'Out of service',
+    hint: 'Breakdowns, servicing and holidays. No work is proposed for these days.',
+    add: 'Mark out of service',
+    first: 'First day',
+    last: 'Last day',
+    remove: 'Remove {{period}}',
   },
   remove: {
     action: 'Delete resource',

@@ -1,12 +1,22 @@
 import { isPlanner } from '@standmark/domain';
-import { PlanScreen } from '@screens/Plan/PlanScreen';
+import { lazyScreen } from './lazyScreen';
 import type { Routes, TabSpec } from './types';
+
+// One chunk for all three, since what two chunks share would move into the first load.
+const screens = () => import('@screens/Plan');
 
 export const planTab: TabSpec = {
   name: 'Plan',
   icon: 'calendar',
-  root: PlanScreen,
+  root: lazyScreen(async () => (await screens()).PlanScreen),
   isFor: isPlanner,
 };
 
-export const planRoutes: Routes = {};
+export const planRoutes: Routes = {
+  Assign: {
+    component: lazyScreen(async () => (await screens()).AssignScreen),
+    path: 'assign',
+    isForm: true,
+    isFor: isPlanner,
+  },
+};

@@ -1,0 +1,107 @@
+import { FlashList } from '@shopify/flash-list';
+import { useState, type ComponentType, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { isAccepted, type BlockToPlan } from '@standmark/domain';
+import { Fact } from '@components/shared/Badge';
+import { Button } from '@components/shared/Button';
+import { Card } from '@components/shared/Card';
+import { toggled } from '@components/shared/Choices';
+import { EmptyState } from '@components/shared/EmptyState';
+import { NoMatches, SearchBar } from '@components/shared/ListFilters';
+import { dotted } from '@components/shared/ListRow';
+import { useRecords } from '@hooks/useRecords';
+import { colors, radii, spacing } from '@theme/tokens';
+import { openAssign } from '../selection';
+import { BlockTick, matching, SelectAll } from './BlockTick';
+
+const SEARCH_FROM = 9;
+
+interface Props extends Pick<ViewProps, 'style'> {
+  blocks: BlockToPlan[];
+  /** Wraps each block, to make it draggable. */
+  carrier?: ComponentType<{ blockId: string; children: ReactNode }>;
+}
+
+export function UnplannedList({ blocks, carrier: Carrier, style }: Props) {
+  const { t } = useTranslation('plan');
+  const records = useRecords();
+  const [search, setSearch] = useState('');
+  const [ticked, setTicked] = useState<string[]>([]);
+  const isTicked = new Set(ticked);
+  const chosen = blocks.map(({ id }) => id).filter((id) => isTicked.has(id));
+  const found = matching(records, blocks, search);
+
+  function rowOf(item: BlockToPlan) {
+    const tick = (
+      <View style={styles.tick}>
+        <BlockTick
+          records={records}
+          item={item}
+          checked={isTicked.has(item.id)}
+          onChange={() => setTicked(toggled(chosen, item.id))}
+        />
+        {isAccepted(item.order) && (
+          <View style={styles.flag}>
+            <Fact icon="alert-triangle" tone="danger" label={t('unplanned.lost')} />
+          </View>
+        )}
+      </View>
+    );
+    return (
+      <View style={styles.row}>{Carrier ? <Carrier blockId={item.id}>{tick}</Carrier> : tick}</View>
+    );
+  }
+
+  return (
+    <Card title={dotted(t('unplanned.title'), String(blocks.length))} style={style}>
+      <View style={styles.list}>
+        <FlashList
+          data={found}
+          keyExtractor={({ id }) => id}
+          renderItem={({ item }) => rowOf(item)}
+          maintainVisibleContentPosition={{ disabled: true }}
+          keyboardShouldPersistTaps="handled"
+          ListHeaderComponent={
+            <View style={styles.header}>
+              {(blocks.length >= SEARCH_FROM || search !== '') && (
+                <SearchBar label={t('searchBlocks')} value={search} onChange={setSearch} />
+              )}
+              {found.length > 1 && (
+                <View style={styles.all}>
+                  <SelectAll ids={found.map(({ id }) => id)} chosen={chosen} onChange={setTicked} />
+                </View>
+              )}
+            </View>
+          }
+          ListEmptyComponent={
+            blocks.length > 0 ? (
+              <NoMatches />
+            ) : (
+              <EmptyState
+                icon="check"
+                title={t('unplanned.empty')}
+                hint={t('unplanned.emptyHint')}
+              />
+            )
+          }
+        />
+      </View>
+      {chosen.length > 0 && (
+        <Button
+          label={t('assign.many', { count: chosen.length })}
+          onPress={() => openAssign(chosen)}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { flex: 1 },
+  header: { padding: spacing.xs },
+  all: { paddingLeft: spacing.sm },
+  row: { marginBottom: spacing.sm, borderRadius: radii.lg, backgroundColor: colors.inset },
+  tick: { paddingLeft: spacing.md },
+  flag: { paddingBottom: spacing.sm },
+});

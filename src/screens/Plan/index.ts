@@ -1,0 +1,2 @@
+export { AssignScreen } from './AssignScreen';
+export { PlanScreen } from './PlanScreen';
