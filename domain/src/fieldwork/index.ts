@@ -1,2 +1,6 @@
+export * from './logging';
 export * from './notes';
+export * from './place';
+export * from './plots';
 export * from './progress';
+export * from './steps';

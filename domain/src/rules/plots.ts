@@ -1,5 +1,6 @@
 import { dequal } from 'dequal';
 import { z } from 'zod';
+import { isPlotLocked } from '../fieldwork/plots';
 import { plotFields } from '../model/inputs';
 import { limits } from '../model/limits';
 import { newPlot } from '../model/payloads';
@@ -38,8 +39,7 @@ const measurementsOf = (plot: QualityPlot): Record<string, number> =>
 
 function unlockedPlot(context: Context, change: Change) {
   const plot = entryToCorrect(context, 'qualityPlot', change);
-  const assessments = context.records.where('assessment', 'blockId', plot.blockId);
-  if (assessments.some(({ plotIds }) => plotIds.includes(plot.id))) throw refusal('plot_locked');
+  if (isPlotLocked(context.records, plot)) throw refusal('plot_locked');
   return {
     plot,
     subject: { orderId: orderForEntry(context, plot.blockId).id, blockId: plot.blockId },

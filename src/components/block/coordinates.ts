@@ -1,4 +1,4 @@
-import type { LatLng } from '@standmark/domain';
+import { writeCoordinates, type LatLng } from '@standmark/domain';
 
-/** Five decimals are about a metre. Points in every locale, as maps and GPS units write them. */
-export const coordinatesText = ({ lat, lng }: LatLng) => `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
+/** Five decimals are about a metre. */
+export const coordinatesText = (place: LatLng) => writeCoordinates([place], 5);

@@ -65,7 +65,7 @@ export function PhotoViewer({ photo, title, onStep, onRemove, onClose }: Props) 
     </Row>
   );
   return (
-    <Sheet title={title} onClose={onClose} footer={footer}>
+    <Sheet large title={title} onClose={onClose} footer={footer}>
       <LargePicture key={id} id={id} label={title} />
       <Row wrap gap="md">
         {takenAt !== undefined && <Fact icon="clock" label={formatInstant(takenAt)} />}

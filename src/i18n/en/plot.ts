@@ -1,1 +1,47 @@
-export const plot = {} as const;
+export const plot = {
+  title: 'Quality plot',
+  number: 'plot {{number}}',
+  stemCount: 'Stems',
+  damagedStems: 'Damaged',
+  more: '{{label}}: one more',
+  fewer: '{{label}}: one fewer',
+  radiusM: 'Radius',
+  meanHeightM: 'Mean height',
+  stripRoadWidthM: 'Strip road',
+  notes: 'Notes',
+  target: {
+    between: 'Target {{min}}–{{max}}',
+    atLeast: 'Target at least {{min}}',
+    atMost: 'Target at most {{max}}',
+    below: 'Below target {{min}}',
+    above: 'Above target {{max}}',
+  },
+  farOutside:
+    'This plot lies more than {{limit}} outside the block. Check its position; you can still save it.',
+  afterAssessment:
+    'The block is already assessed. A new plot is kept, but does not change the verdict.',
+  position: {
+    title: 'Position',
+    lat: 'Latitude',
+    lng: 'Longitude',
+    edit: 'Edit position',
+    take: 'Use my position',
+    retry: 'Try GPS again',
+    gps: 'GPS ±{{accuracy}}',
+    typed: 'Typed by hand',
+    inside: 'Inside the block',
+    outside: '{{distance}} outside the block',
+    status: {
+      searching: 'Finding your position…',
+      found: 'No position yet',
+      denied: 'Location is not allowed',
+      unavailable: 'No GPS position',
+    },
+    hint: {
+      searching: 'You can start counting',
+      found: 'Type the coordinates, or use your position',
+      denied: 'Type the coordinates by hand',
+      unavailable: 'Try again, or type the coordinates',
+    },
+  },
+} as const;

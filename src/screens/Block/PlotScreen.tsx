@@ -1,0 +1,158 @@
+import { useState } from 'react';
+import { FormProvider, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import {
+  isPlotLocked,
+  lastRadiusM,
+  newestFirst,
+  plotFields,
+  stemsPerHa,
+  type QualityPlot,
+  type Targets,
+} from '@standmark/domain';
+import type { ScreenParams } from '@app-types/navigation';
+import { NumberField, TextField } from '@components/form/TextField';
+import { Banner } from '@components/shared/Banner';
+import { Card, Divided, Divider } from '@components/shared/Card';
+import { Row } from '@components/shared/Layout';
+import { dotted } from '@components/shared/ListRow';
+import { Screen } from '@components/shared/Screen';
+import { fromTyped } from '@hooks/typedValues';
+import { useRecordForm } from '@hooks/useRecordForm';
+import { useRecords } from '@hooks/useRecords';
+import { formatNumber } from '@i18n/format';
+import { go } from '@services/navigator';
+import { Counter } from './components/Counter';
+import { Density } from './components/Density';
+import { EntryFacts } from './components/EntryFacts';
+import { EntryScreen } from './components/EntryScreen';
+import { PlotPosition } from './components/PlotPosition';
+import { PositionRow } from './components/PositionRow';
+import { useReadOnlyEntry } from './hooks/useReadOnlyEntry';
+import { useSite, type Site } from './hooks/useSite';
+
+const lengths = ['radiusM', 'meanHeightM', 'stripRoadWidthM'] as const;
+const densityFields = z.object({
+  stemCount: plotFields.shape.stemCount,
+  radiusM: plotFields.shape.radiusM,
+});
+
+interface Heading {
+  site?: Site;
+  subtitle: string;
+}
+
+function LiveDensity({ targets }: { targets?: Targets }) {
+  const { values } = fromTyped(densityFields, useWatch());
+  return (
+    <Density perHa={values && stemsPerHa(values.stemCount, values.radiusM)} targets={targets} />
+  );
+}
+
+function PlotForm({
+  blockId,
+  plotId,
+  fixChangeId,
+  site,
+  subtitle,
+}: ScreenParams['Plot'] & Heading) {
+  const { t } = useTranslation(['plot', 'common']);
+  const entry = { entity: 'qualityPlot', recordId: plotId, fixChangeId } as const;
+  const form = useRecordForm({
+    ...entry,
+    schema: plotFields,
+    parent: { blockId },
+    defaults: { radiusM: lastRadiusM(useRecords(), blockId), damagedStems: 0 },
+    onSaved: go.back,
+  });
+  const { control } = form;
+  return (
+    <FormProvider {...form}>
+      <EntryScreen
+        {...{ ...entry, blockId, form, subtitle }}
+        title={t('title')}
+        besidePhotos={
+          <TextField optional multiline control={control} name="notes" label={t('notes')} />
+        }
+      >
+        {!plotId && site?.block.state === 'assessed' && <Banner message={t('afterAssessment')} />}
+        <PlotPosition block={site?.block} isNew={!plotId && !fixChangeId}>
+          <Card>
+            <LiveDensity targets={site?.order.targets} />
+            <Divider />
+            <Counter name="stemCount" isMain />
+            <Counter name="damagedStems" />
+          </Card>
+        </PlotPosition>
+        <Card>
+          <Row top>
+            {lengths.map((name) => (
+              <NumberField
+                key={name}
+                grow
+                control={control}
+                name={name}
+                label={t(name)}
+                unit={t('common:unit.m')}
+                hint={name === 'stripRoadWidthM' ? t('common:optional') : undefined}
+              />
+            ))}
+          </Row>
+        </Card>
+      </EntryScreen>
+    </FormProvider>
+  );
+}
+
+function PlotDetails({
+  plot,
+  isLocked,
+  site,
+  subtitle,
+}: Heading & { plot: QualityPlot; isLocked: boolean }) {
+  const { t } = useTranslation(['plot', 'common', 'rules']);
+  const metres = (value?: number) =>
+    value !== undefined && `${formatNumber(value, 2)} ${t('common:unit.m')}`;
+  return (
+    <Screen title={t('title')} subtitle={subtitle}>
+      <Card>
+        <Divided>
+          <PositionRow position={plot} block={site?.block} />
+        </Divided>
+      </Card>
+      <EntryFacts
+        entry={plot}
+        head={<Density perHa={plot.stemsPerHa} targets={site?.order.targets} />}
+        facts={[
+          [t('stemCount'), formatNumber(plot.stemCount)],
+          [t('damagedStems'), formatNumber(plot.damagedStems)],
+          ...lengths.map((name): [string, string | false] => [t(name), metres(plot[name])]),
+        ]}
+        text={plot.notes}
+      />
+      <Banner icon="lock" message={t(isLocked ? 'rules:plot_locked' : 'rules:not_author')} />
+    </Screen>
+  );
+}
+
+export function PlotScreen(params: ScreenParams['Plot']) {
+  const { blockId, plotId } = params;
+  const { t } = useTranslation('plot');
+  const records = useRecords();
+  const { site } = useSite(blockId);
+  const plot = records.get('qualityPlot', plotId);
+  const isOthers = useReadOnlyEntry('qualityPlot', plotId) !== undefined;
+  // As on opening: an assessment that arrives meanwhile must not take a half-made correction away.
+  const [isLocked] = useState(() => plot !== undefined && isPlotLocked(records, plot));
+  const [number] = useState(() => {
+    const plots = records.where('qualityPlot', 'blockId', blockId).sort(newestFirst);
+    return plots.length - plots.findIndex(({ id }) => id === plotId);
+  });
+  const heading = { site, subtitle: dotted(site?.block.name, site && t('number', { number })) };
+  return plot && (isOthers || isLocked) ? (
+    <PlotDetails {...heading} plot={plot} isLocked={isLocked} />
+  ) : (
+    <PlotForm {...params} {...heading} />
+  );
+}

@@ -1,0 +1,102 @@
+import { useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { changes, type PhotoOwner } from '@standmark/domain';
+import { FormScreen } from '@components/form/FormScreen';
+import { PhotoField } from '@components/photos/PhotoField';
+import { Banner } from '@components/shared/Banner';
+import { IconButton } from '@components/shared/Button';
+import { Card } from '@components/shared/Card';
+import { ConfirmDialog } from '@components/shared/ConfirmDialog';
+import { GoneScreen } from '@components/shared/Screen';
+import { useAction } from '@hooks/useAction';
+import type { FormStatus } from '@hooks/useEntryForm';
+import { go } from '@services/navigator';
+import { save } from '@store/workspace';
+import { useSite } from '../hooks/useSite';
+
+type EntryForm = FormStatus & { id: string; record?: object };
+
+function DeleteEntry({ entity, form }: { entity: PhotoOwner; form: EntryForm }) {
+  const { t } = useTranslation(['block', 'common']);
+  const [isAsking, setAsking] = useState(false);
+  async function remove() {
+    await save(changes.remove(entity, form.id));
+    form.startOver();
+    go.back();
+  }
+  return (
+    <>
+      <IconButton
+        icon="trash-2"
+        label={t(`form.${entity}.remove`)}
+        onPress={() => setAsking(true)}
+      />
+      {isAsking && (
+        <ConfirmDialog
+          destructive
+          title={t(`form.${entity}.removeTitle`)}
+          message={t(`form.${entity}.removeMessage`)}
+          confirmLabel={t('common:action.delete')}
+          onConfirm={remove}
+          onClose={() => setAsking(false)}
+        />
+      )}
+    </>
+  );
+}
+
+interface Props {
+  entity: PhotoOwner;
+  title: string;
+  subtitle?: string;
+  blockId: string;
+  recordId?: string;
+  fixChangeId?: string;
+  form: EntryForm;
+  children: ReactNode;
+  /** Fields that share the last card with the photos. */
+  besidePhotos?: ReactNode;
+}
+
+/** What the forms of a log, a plot and a note share. It goes inside the form's `FormProvider`. */
+export function EntryScreen(props: Props) {
+  const { entity, title, subtitle, blockId, recordId, fixChangeId, form } = props;
+  const { t } = useTranslation('block');
+  const { isGone } = useSite(blockId);
+  const isMissing = isGone || (recordId !== undefined && !form.record);
+  const hasContent = !isMissing || form.isRestored || fixChangeId !== undefined;
+  // Once shown, the form stays, whatever a pull takes away under it.
+  const [isShown, setShown] = useState(hasContent);
+  if (hasContent && !isShown) setShown(true);
+
+  const photosAdded = useRef<Promise<boolean>>(undefined);
+  const saving = useAction();
+  const submit = () =>
+    saving.run(async () => (await photosAdded.current) !== false && form.submit());
+  function onAdding(added: Promise<boolean>) {
+    photosAdded.current = added.finally(() => (photosAdded.current = undefined));
+  }
+
+  if (!isShown) return <GoneScreen />;
+  return (
+    <FormScreen
+      title={title}
+      subtitle={subtitle}
+      actions={recordId !== undefined && form.record && <DeleteEntry entity={entity} form={form} />}
+      form={{ ...form, submit, isSaving: saving.isBusy }}
+      submitLabel={t(`form.${entity}.save`)}
+    >
+      {isMissing && (
+        <Banner tone="warning" message={t(isGone ? 'entry.blockGone' : 'entry.gone')} />
+      )}
+      {props.children}
+      <Card>
+        {props.besidePhotos}
+        <PhotoField
+          formKey={`${entity}:${fixChangeId ?? recordId ?? blockId}`}
+          onAdding={onAdding}
+        />
+      </Card>
+    </FormScreen>
+  );
+}
