@@ -5,7 +5,7 @@ import {
 } from '@react-navigation/native';
 import type { ScreenName, ScreenParams, TabName } from '@app-types/navigation';
 
-export const navigationRef = createNavigationContainerRef();
+export const navigationRef = createNavigationContainerRef<ParamListBase>();
 
 /** The first screen of each tab's stack. */
 export const TAB_ROOT = 'Root';
