@@ -2,7 +2,7 @@
 import { dequal } from 'dequal';
 import type { z } from 'zod';
 import type { Actor } from '../access/actor';
-import { audienceOf, isInAudience, viewOf } from '../access/audience';
+import { audienceOf, isInAudience, redact, viewOf } from '../access/audience';
 import type { EventKind } from '../model/enums';
 import { byId } from '../model/payloads';
 import type { Change } from '../model/protocol';
@@ -94,8 +94,10 @@ export function creating<Schema extends z.ZodType<{ id: string }>>(
   return (context, change) => {
     const input = parsed.get(change) ?? parseOrRefuse(schema, change.payload);
     parsed.set(change, input);
-    const existing: Record<string, unknown> | undefined = context.records.get(entity, input.id);
-    if (!existing) return create(context, input, change);
+    const stored = context.records.get(entity, input.id);
+    if (!stored) return create(context, input, change);
+    // Comparing a hidden field would tell the actor when they had guessed it.
+    const existing: Record<string, unknown> = redact(context.actor, entity, stored);
     const ref = { entity, id: input.id };
     if (existing.userId !== context.actor.id) find(context, entity, input.id);
     const isRepeat = Object.entries(input).every(
