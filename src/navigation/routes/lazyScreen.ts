@@ -1,0 +1,1 @@
+export { lazyScreen } from '@services/lazyScreen';
