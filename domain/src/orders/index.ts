@@ -1,3 +1,6 @@
+export * from './drafts';
 export * from './history';
+export * from './listing';
 export * from './news';
 export * from './standing';
+export * from './statedArea';

@@ -85,13 +85,13 @@ export function newsFor(records: Records, actor: Actor, look: LastLook, today: s
     };
     line.count++;
     if (source.blockId) line.blockIds.add(source.blockId);
-    if (newestFirst(source, line.latest) < 0) line.latest = source;
+    if (lastHeardFirst(source, line.latest) < 0) line.latest = source;
     lines.set(id, line);
   }
-  return [...lines.values()].sort((a, b) => newestFirst(a.latest, b.latest));
+  return [...lines.values()].sort((a, b) => lastHeardFirst(a.latest, b.latest));
 }
 
-function newestFirst(a: Source, b: Source) {
+function lastHeardFirst(a: Source, b: Source) {
   return latestFirst(a.receivedAt, b.receivedAt) || latestFirst(a.createdAt, b.createdAt);
 }
 

@@ -1,10 +1,10 @@
 import { isContractor, isOrderAuthor, mayWriteOrders } from '../access/actor';
-import { unitsOf } from '../model/enums';
+import { unitsOf, type Module } from '../model/enums';
 import { orderFields } from '../model/inputs';
 import { fieldMessages } from '../model/messages';
 import { newOrder, orderMove } from '../model/payloads';
 import type { Change } from '../model/protocol';
-import type { Order } from '../model/records';
+import type { Block, Order } from '../model/records';
 import { parseOrRefuse, refusal } from '../model/refusal';
 import { withoutNulls } from '../model/values';
 import {
@@ -27,19 +27,23 @@ export function checkEditable(context: Context, order: Order) {
     throw refusal(order.status === 'rejected' ? 'order_rejected' : 'order_not_draft');
 }
 
+/** Drops an expected quantity that the work is not measured in, such as m³ for planting. */
+export const suitedTo = (workType: Module, block: Block): Block =>
+  block.expectedUnit && !unitsOf[workType].includes(block.expectedUnit)
+    ? { ...block, expectedQuantity: undefined, expectedUnit: undefined }
+    : block;
+
 function editDraft(context: Context, order: Order, change: Change) {
   const { records } = context;
   checkEditable(context, order);
-  const { contractorId = order.contractorId } = change.payload;
-  if (contractorId !== order.contractorId) throw refusal('party_fixed');
+  const { contractorId = order.contractorId, customerId = order.customerId } = change.payload;
+  if (contractorId !== order.contractorId || customerId !== order.customerId)
+    throw refusal('party_fixed');
   const edited = { ...order, ...merge(context, 'order', order, orderFields, change) };
   if (edited.workType !== order.workType) {
     checkWorkType(context, edited);
     for (const block of records.where('block', 'orderId', order.id)) {
-      // Cubic metres mean nothing to a planting order.
-      if (block.expectedUnit && !unitsOf[edited.workType].includes(block.expectedUnit)) {
-        records.put('block', { ...block, expectedQuantity: null, expectedUnit: null });
-      }
+      records.put('block', suitedTo(edited.workType, block));
     }
   }
   return records.put('order', {

@@ -1,5 +1,5 @@
 import { metresOutside } from '../geometry/measure';
-import type { Block, Order } from '../model/records';
+import type { Block, Note, Order } from '../model/records';
 import { refusal } from '../model/refusal';
 import type { Records } from '../records/records';
 import { addToHistory, conflict, find, type Context } from './context';
@@ -20,14 +20,15 @@ export function blockToRework(context: Context, order: Order, blockId: string) {
   return block;
 }
 
+export const isPin = (note: Note) => note.kind !== undefined || note.lat !== undefined;
+
 /** Pins are copied here rather than by the sender, who cannot see the other side's internal ones. */
 function copyPins(context: Context, source: Block, order: Order) {
   const { records } = context;
   const blocks = records.where('block', 'orderId', order.id);
-  for (const note of records.where('note', 'blockId', source.id)) {
+  for (const note of records.where('note', 'blockId', source.id).filter(isPin)) {
     const { lat, lng } = note;
     const place = lat !== undefined && lng !== undefined && { lat, lng };
-    if (!place && !note.kind) continue;
     const distanceTo = (block: Block) => (place ? metresOutside(block, place) : 0);
     const nearest = blocks.reduce((best, block) =>
       distanceTo(block) < distanceTo(best) ? block : best,

@@ -16,12 +16,12 @@ const looks: Record<EventKind, Look> = {
   unassigned: { icon: 'minus-circle', tone: 'neutral' },
   block_started: blockStateLooks.in_progress,
   block_done: blockStateLooks.done,
-  block_shelved: { icon: 'archive', tone: 'neutral' },
-  block_unshelved: { icon: 'corner-up-left', tone: 'info' },
+  block_shelved: { icon: 'pause-circle', tone: 'neutral' },
+  block_unshelved: { icon: 'play-circle', tone: 'info' },
   plot_edited: { icon: 'edit-2', tone: 'warning' },
   plot_deleted: { icon: 'trash-2', tone: 'danger' },
   assessed: blockStateLooks.assessed,
-  rework_ordered: { icon: 'repeat', tone: 'warning' },
+  rework_ordered: { icon: 'rotate-ccw', tone: 'warning' },
 };
 
 export const eventLook = ({ kind, detail }: HistoryEvent) =>

@@ -1,7 +1,87 @@
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { everyOrder, isContractor, listOrders, passesOrderFilter } from '@standmark/domain';
+import { WhatsNew } from '@components/news/WhatsNew';
+import { orderTitle } from '@components/orders/orderTitle';
+import { Button } from '@components/shared/Button';
+import { CardList } from '@components/shared/CardList';
+import { EmptyState } from '@components/shared/EmptyState';
+import { matchesSearch, NoMatches, SearchBar } from '@components/shared/ListFilters';
 import { TabScreen } from '@components/status/TabScreen';
+import { useActor, useRecords } from '@hooks/useRecords';
+import { useToday } from '@hooks/useToday';
+import { go } from '@services/navigator';
+import { OrderCard } from './components/list/OrderCard';
+import { OrderChips, OrderCounts, OrderFilterSheet } from './components/list/OrderFilters';
 
 export function OrdersScreen() {
-  const { t } = useTranslation();
-  return <TabScreen title={t('tab.Orders')} />;
+  const { t } = useTranslation(['orders', 'common']);
+  const records = useRecords();
+  const actor = useActor();
+  const today = useToday();
+  const [search, setSearch] = useState('');
+  const [filter, setFilter] = useState(everyOrder);
+  const [isFiltering, setFiltering] = useState(false);
+
+  const orders = useMemo(() => listOrders(records, today), [records, today]);
+  const found = useMemo(() => {
+    if (search.trim() === '') return orders;
+    return orders.filter(({ order }) => {
+      const title = orderTitle(records, actor, order);
+      // Block by block, so that "Ridge 4" does not find an order with Ridge 1 and Bog 4.
+      return (
+        matchesSearch(search, title) ||
+        records.where('block', 'orderId', order.id).some(({ name }) => matchesSearch(search, name))
+      );
+    });
+  }, [orders, search, records, actor]);
+  const shown = found.filter((summary) => passesOrderFilter(actor, summary, filter));
+  const filtering = { filter, onChange: setFilter };
+
+  const header = (
+    <>
+      <SearchBar
+        label={t('list.search')}
+        value={search}
+        onChange={setSearch}
+        onFilters={() => setFiltering(true)}
+      />
+      <OrderCounts orders={found} {...filtering} />
+      <OrderChips {...filtering} />
+      {shown.length === orders.length && <WhatsNew />}
+    </>
+  );
+  const noOrders = (
+    <>
+      <EmptyState
+        icon="clipboard"
+        title={t('list.empty')}
+        hint={t(`list.emptyHint.${actor.kind}`)}
+      />
+    </>
+  );
+  return (
+    <TabScreen
+      title={t('common:tab.Orders')}
+      scroll={false}
+      footer={
+        <Button
+          icon="plus"
+          kind={isContractor(actor) ? 'secondary' : 'primary'}
+          label={t('list.add')}
+          onPress={() => go.to('OrderEditor')}
+        />
+      }
+    >
+      <CardList
+        items={shown}
+        renderItem={(summary) => <OrderCard summary={summary} />}
+        header={orders.length > 0 && header}
+        empty={orders.length > 0 ? <NoMatches /> : noOrders}
+      />
+      {isFiltering && (
+        <OrderFilterSheet {...filtering} count={shown.length} onClose={() => setFiltering(false)} />
+      )}
+    </TabScreen>
+  );
 }

@@ -1,0 +1,30 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { blockShape, notePins } from '@components/map/features';
+import { MapView } from '@components/map/MapView';
+import { useIsWide } from '@hooks/useIsWide';
+import { useRecords } from '@hooks/useRecords';
+
+const heights = { narrow: 200, wide: 280 };
+
+interface Props {
+  orderId: string;
+  onPressBlock: (blockId: string) => void;
+}
+
+export function OrderMap({ orderId, onPressBlock }: Props) {
+  const { t } = useTranslation('orders');
+  const records = useRecords();
+  const height = useIsWide() ? heights.wide : heights.narrow;
+  const features = useMemo(() => {
+    const blocks = records.where('block', 'orderId', orderId);
+    return {
+      shapes: blocks.map((block) => blockShape(block)),
+      pins: notePins(blocks.flatMap(({ id }) => records.where('note', 'blockId', id))),
+    };
+  }, [records, orderId]);
+  if (features.shapes.length === 0) return null;
+  return (
+    <MapView label={t('detail.map')} {...features} height={height} onPressShape={onPressBlock} />
+  );
+}

@@ -1,0 +1,78 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { changes, reasonFields, Refusal, type OrderSummary } from '@standmark/domain';
+import { SubmitBar } from '@components/form/FormScreen';
+import { TextField } from '@components/form/TextField';
+import { ProblemBanner } from '@components/shared/Banner';
+import { Button } from '@components/shared/Button';
+import { Row } from '@components/shared/Layout';
+import { Sheet } from '@components/shared/Sheet';
+import { useAction } from '@hooks/useAction';
+import { useEntryForm } from '@hooks/useEntryForm';
+import { refusedChange, save } from '@store/workspace';
+
+interface Props {
+  summary: OrderSummary;
+  fixChangeId?: string;
+}
+
+const refusedReason = (changeId?: string) => refusedChange(changeId)?.payload.rejectReason;
+
+function RejectSheet({ summary: { id }, fixChangeId, onClose }: Props & { onClose: () => void }) {
+  const { t } = useTranslation('orders');
+  const form = useEntryForm({
+    schema: reasonFields,
+    initial: { reason: refusedReason(fixChangeId) },
+    draftKey: `draft:rejection:${id}`,
+    onSubmit: ({ reason }) => save(changes.rejectOrder(id, reason), fixChangeId),
+    onDone: onClose,
+  });
+  return (
+    <Sheet
+      title={t('reject.title')}
+      onClose={onClose}
+      footer={<SubmitBar form={form} submitLabel={t('reject.confirm')} />}
+    >
+      <TextField
+        control={form.control}
+        name="reason"
+        label={t('reject.reason')}
+        hint={t('reject.hint')}
+        multiline
+      />
+    </Sheet>
+  );
+}
+
+/** The foot of an order that awaits the contractor's answer. */
+export function AnswerBar(props: Props) {
+  const { t } = useTranslation('orders');
+  const { summary, fixChangeId } = props;
+  const [isRejecting, setRejecting] = useState(refusedReason(fixChangeId) !== undefined);
+  const { run, isBusy, error } = useAction();
+  const isMended =
+    error instanceof Refusal &&
+    error.body.code === 'blocks_unassigned' &&
+    summary.toAssign.length === 0;
+  return (
+    <>
+      {!isMended && <ProblemBanner error={error} />}
+      <Row wrap>
+        <Button
+          grow
+          kind="secondary"
+          label={t('detail.reject')}
+          onPress={() => setRejecting(true)}
+        />
+        <Button
+          grow
+          icon="check"
+          label={t('detail.accept')}
+          busy={isBusy}
+          onPress={() => run(() => save(changes.acceptOrder(summary.id), fixChangeId))}
+        />
+      </Row>
+      {isRejecting && <RejectSheet {...props} onClose={() => setRejecting(false)} />}
+    </>
+  );
+}

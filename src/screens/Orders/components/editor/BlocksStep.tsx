@@ -1,0 +1,69 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Order } from '@standmark/domain';
+import { Banner } from '@components/shared/Banner';
+import { Button } from '@components/shared/Button';
+import { EmptyState } from '@components/shared/EmptyState';
+import { Row } from '@components/shared/Layout';
+import { useRecords } from '@hooks/useRecords';
+import { go } from '@services/navigator';
+import { BlockList } from '../BlockList';
+import { OrderMap } from '../OrderMap';
+import { DraftScreen, EditorSteps, goToStep, leaveEditor } from './EditorSteps';
+
+export function BlocksStep({ order }: { order: Order }) {
+  const { t } = useTranslation(['orders', 'common', 'rules']);
+  const orderId = order.id;
+  const blocks = useRecords().where('block', 'orderId', orderId);
+  const [hasTriedNext, setTriedNext] = useState(false);
+  const editBlock = (blockId: string) => go.to('DraftBlock', { orderId, blockId });
+
+  const footer = (
+    <>
+      {hasTriedNext && blocks.length === 0 && (
+        <Banner tone="danger" message={t('rules:order_needs_block')} />
+      )}
+      <Row wrap>
+        <Button
+          grow
+          kind="secondary"
+          label={t('editor.saveDraft')}
+          onPress={() => leaveEditor(orderId)}
+        />
+        <Button
+          grow
+          icon="check"
+          label={t('common:action.next')}
+          onPress={() => (blocks.length > 0 ? goToStep(orderId, 'preview') : setTriedNext(true))}
+        />
+      </Row>
+    </>
+  );
+  const above = (
+    <>
+      <EditorSteps current="blocks" />
+      <OrderMap orderId={orderId} onPressBlock={editBlock} />
+      <Row wrap>
+        <Button
+          grow
+          kind="secondary"
+          icon="plus"
+          label={t('editor.addBlock')}
+          onPress={() => go.to('DraftBlock', { orderId })}
+        />
+      </Row>
+    </>
+  );
+  return (
+    <DraftScreen order={order} onBack={() => goToStep(orderId, 'details')} footer={footer}>
+      <BlockList
+        orderId={orderId}
+        onPressBlock={editBlock}
+        above={above}
+        empty={
+          <EmptyState icon="map" title={t('editor.noBlocks')} hint={t('editor.noBlocksHint')} />
+        }
+      />
+    </DraftScreen>
+  );
+}
