@@ -1,6 +1,8 @@
 // Each file is read in a process of its own. A worker thread would not do: its memory limit
 // leaves out WebAssembly, which GDAL runs in.
 import { fork } from 'node:child_process';
+import { createRequire } from 'node:module';
+import { pathToFileURL } from 'node:url';
 import { Refusal, type ImportKind } from '@standmark/domain';
 import { tooLarge } from './problems';
 import type { Job, ReaderMessage } from './protocol';
@@ -30,7 +32,7 @@ export async function runReader(
   signal.throwIfAborted();
   const reader = fork(new URL(`./${kind}Process.ts`, import.meta.url), {
     execArgv: [
-      `--import=${import.meta.resolve('tsx')}`,
+      `--import=${pathToFileURL(createRequire(import.meta.url).resolve('tsx'))}`,
       `--max-old-space-size=${caps.heapMb}`,
       `--max-semi-space-size=${caps.youngMb}`,
       `--wasm-max-mem-pages=${caps.wasmMb * WASM_PAGES_PER_MB}`,

@@ -34,7 +34,7 @@ const ENTRY = 'gdal3.js/node';
 const failures: string[] = [];
 
 /** Loaded on first use, which KML, GPX and plain GeoJSON never come to. */
-const gdal = () =>
+export const gdal = () =>
   (require(ENTRY) as typeof initGdalJs)({
     path: relative(process.cwd(), dirname(require.resolve('gdal3.js'))),
     env: { SHAPE_RESTORE_SHX: 'YES' },

@@ -8,7 +8,7 @@ import { damaged, unreadable } from '../problems';
 import type { Source } from './archive';
 import { nameOf, readText, WGS84, type FeatureLayer } from './features';
 import { openLayers, type Crs, type GdalLayer } from './gdal';
-import { firstPlaceOf } from './outlines';
+import { firstPlaceOf, outlinesOf } from './outlines';
 import { crsNamed, placeLayer } from './placement';
 
 async function readWithGdal(source: Source, fallback?: Crs, known?: Partial<GdalLayer>) {
@@ -65,9 +65,14 @@ function legacyCode(crs: unknown) {
   return /CRS:?84/i.test(stated) ? '4326' : /EPSG.*?(\d{4,6})\b/i.exec(stated)?.[1];
 }
 
-/** GDAL picks its driver by a file's content, so no free text of the user's may reach it. */
-const withoutText = (key: string, value: unknown) =>
-  /\W/.test(key) || (typeof value === 'string' && /\W/.test(value)) ? undefined : value;
+/** GDAL picks its driver by a file's content, so it gets the numbers and none of the user's text. */
+const numbersOf = (geometry: unknown) => ({
+  type: 'GeometryCollection',
+  geometries: outlinesOf(geometry).map(({ rings, isLine }) => ({
+    type: isLine ? 'MultiLineString' : 'Polygon',
+    coordinates: rings.map((ring) => ring.map(({ lat, lng }) => [lng, lat])),
+  })),
+});
 
 export async function readGeoJson(source: Source, fallback?: Crs): Promise<FeatureLayer[]> {
   const json = await readJson(source);
@@ -77,17 +82,13 @@ export async function readGeoJson(source: Source, fallback?: Crs): Promise<Featu
   const code = legacyCode(json.crs);
   if (code === '4326' && firstPlaceOf(features)) return [{ name, features, crs: WGS84 }];
 
-  // GDAL gets the shapes alone, each with its place in the list.
   const path = `${source.path}.geojson`;
-  const shapes = features.map(({ geometry = null }, index) => ({
+  const shapes = features.map(({ geometry }, index) => ({
     type: 'Feature',
-    geometry,
+    geometry: numbersOf(geometry),
     properties: { index },
   }));
-  await writeFile(
-    path,
-    JSON.stringify({ type: 'FeatureCollection', features: shapes }, withoutText),
-  );
+  await writeFile(path, JSON.stringify({ type: 'FeatureCollection', features: shapes }));
   const crs = code ? await crsNamed(`EPSG:${code}`, dirname(path)) : undefined;
   const layers = await readWithGdal({ ...source, path }, fallback, { name, crs });
   for (const placed of layers.flatMap((layer) => layer.features))
