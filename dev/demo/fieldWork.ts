@@ -1,9 +1,9 @@
 // The logs, plots and assessment of one of the demo's blocks.
 import { randomUUID } from 'node:crypto';
-import { changes, type Verdict } from '@standmark/domain';
+import { changes, type Module, type Shape, type Verdict } from '@standmark/domain';
 import type { DemoOrder, Site } from './layOut';
 import type { DatedChange, Member } from './member';
-import { resourceSpecs, type ResourceKey } from './orderBook';
+import { resourceSpecs, workSpecs, type ResourceKey } from './orderBook';
 import { placesIn, rounded, type Between } from './terrain';
 
 export interface Scene {
@@ -57,13 +57,14 @@ function logsOf(
   });
 }
 
-function plotsOf(
-  { between }: Scene,
-  { work, module }: DemoOrder,
-  { block }: Site,
+export function plotsOf(
+  between: Between,
+  module: Module,
+  block: Shape & { id: string },
   count: number,
   verdict?: Verdict,
 ) {
+  const work = workSpecs[module];
   const { stemsPerHaMin, stemsPerHaMax } = work.targets;
   const typical =
     (verdict === 'rejected' ? stemsPerHaMax + 300 : (stemsPerHaMin + stemsPerHaMax) / 2) / 100;
@@ -89,14 +90,21 @@ export async function workOn(scene: Scene, order: DemoOrder, site: Site, verdict
   const lastDay = firstDay + days;
   await worker.save(...on(firstDay, changes.startBlock(block.id)), ...logsOf(scene, order, site));
   if (!site.isFinished) {
-    await worker.save(...on(-1, ...plotsOf(scene, order, site, 2)));
+    await worker.save(...on(-1, ...plotsOf(scene.between, order.module, block, 2)));
     return;
   }
   await worker.save(
-    ...on(lastDay, ...plotsOf(scene, order, site, 5, verdict), changes.finishBlock(block.id)),
+    ...on(
+      lastDay,
+      ...plotsOf(scene.between, order.module, block, 5, verdict),
+      changes.finishBlock(block.id),
+    ),
   );
   await inspector.save(
-    ...on(lastDay, ...plotsOf(scene, order, site, block.areaHa > 2.5 ? 4 : 0, verdict)),
+    ...on(
+      lastDay,
+      ...plotsOf(scene.between, order.module, block, block.areaHa > 2.5 ? 4 : 0, verdict),
+    ),
   );
   if (!verdict) return;
   await planner.save(

@@ -2,14 +2,7 @@
 import { randomUUID } from 'node:crypto';
 import { areaHaOf, groupBy, isoWeekday, addDays, sum } from '@standmark/domain';
 import { orderSpecs, resourceSpecs, workSpecs } from './orderBook';
-import { district, outline, rounded, type Between } from './terrain';
-
-const GOLDEN_ANGLE = 2.4;
-/** Points on a sunflower's spiral keep their distance, so blocks never overlap. */
-const spiral = (index: number, stepM: number) => ({
-  x: stepM * Math.sqrt(index + 0.5) * Math.cos(index * GOLDEN_ANGLE),
-  y: stepM * Math.sqrt(index + 0.5) * Math.sin(index * GOLDEN_ANGLE),
-});
+import { district, outline, rounded, spiral, type Between } from './terrain';
 
 /** The date of the nth working day from `today`, where day 0 is the last one that has begun. */
 export function workingDay(today: string, offset: number): string {

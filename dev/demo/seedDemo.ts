@@ -1,6 +1,5 @@
 // The demo, made through the API as its people would make it.
 import { randomUUID } from 'node:crypto';
-import { randomLcg } from 'd3-random';
 import { addDays, changes, type Verdict } from '@standmark/domain';
 import { localDay } from '@sync/localView';
 import { logins } from '../logins';
@@ -9,6 +8,7 @@ import { layOut, workingDay, type DemoOrder } from './layOut';
 import { found, hire, link, type Member, type SignIn } from './member';
 import { customerNames, resourceSpecs, type ResourceKey } from './orderBook';
 import { addRealLife } from './realLife';
+import { seededBetween } from './terrain';
 
 const verdictCycle: Verdict[] = [
   'accepted',
@@ -22,7 +22,7 @@ const verdictCycle: Verdict[] = [
   'accepted',
 ];
 
-async function foundCompanies(signIn: SignIn, founder: Member) {
+export async function foundCompanies(signIn: SignIn, founder: Member) {
   const admin = await found(founder, 'contractor', { name: 'Pine Ridge Harvesting' });
   const addCustomer = async (
     index: 0 | 1 | 2,
@@ -116,8 +116,7 @@ export async function seedDemo(signIn: SignIn, today = localDay(new Date())) {
     ),
   );
 
-  const random = randomLcg(2027);
-  const between: Scene['between'] = (low, high) => low + random() * (high - low);
+  const between = seededBetween(2027);
   const dateOf = (day: number) => workingDay(today, day);
   // Each change comes a little after the last, so that a day's history reads in order.
   let madeSoFar = 0;

@@ -1,8 +1,21 @@
 // Made-up ground for the demo, the same on every run.
+import { randomLcg } from 'd3-random';
 import { areaHaOf, centreOf, planeAt, type LatLng, type Shape } from '@standmark/domain';
 
 /** A number between two bounds, from a seeded generator. */
 export type Between = (low: number, high: number) => number;
+
+export function seededBetween(seed: number): Between {
+  const random = randomLcg(seed);
+  return (low, high) => low + random() * (high - low);
+}
+
+const GOLDEN_ANGLE = 2.4;
+/** Points on a sunflower's spiral keep their distance, so blocks never overlap. */
+export const spiral = (index: number, stepM: number) => ({
+  x: stepM * Math.sqrt(index + 0.5) * Math.cos(index * GOLDEN_ANGLE),
+  y: stepM * Math.sqrt(index + 0.5) * Math.sin(index * GOLDEN_ANGLE),
+});
 
 export const district = planeAt({ lat: 62.42, lng: 25.35 });
 

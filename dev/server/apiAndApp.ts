@@ -1,10 +1,9 @@
 // `npm run dev`
 import { spawn } from 'node:child_process';
 import { networkInterfaces } from 'node:os';
-import { parseArgs } from 'node:util';
-import { apiPort, loopbackOrigins, startApi } from './startApi';
+import { apiPort, flags, loopbackOrigins, startApi } from './startApi';
 
-const { lan } = parseArgs({ options: { lan: { type: 'boolean' } } }).values;
+const { lan } = flags;
 const appPort = process.env.APP_PORT ?? '8081';
 const lanAddress = () =>
   Object.values(networkInterfaces())
