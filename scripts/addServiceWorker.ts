@@ -17,7 +17,7 @@ async function addServiceWorker(folder: string) {
     globPatterns: ['**/*'],
     // The default would leave out the fonts, whose exported paths have node_modules in them.
     globIgnores: ['metadata.json', 'take-over.js'],
-    maximumFileSizeToCacheInBytes: Infinity,
+    maximumFileSizeToCacheInBytes: 20_000_000,
     dontCacheBustURLsMatching: /[\da-f]{32}/,
     // Metro asks for a chunk with a query that does not change its contents.
     ignoreURLParametersMatching: [/./],
