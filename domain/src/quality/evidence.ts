@@ -1,3 +1,4 @@
+import { dequal } from 'dequal';
 import type { CompanyKind } from '../model/enums';
 import type { Block, Order, QualityPlot } from '../model/records';
 import type { Records } from '../records/records';
@@ -10,7 +11,7 @@ export interface ListedPlot extends QualityPlot {
   isLate: boolean;
 }
 
-export const sideOfPlot = (plot: QualityPlot, order: Order | undefined): CompanyKind =>
+const sideOfPlot = (plot: QualityPlot, order: Order | undefined): CompanyKind =>
   plot.byCompanyId === order?.customerId ? 'customer' : 'contractor';
 
 /** A block's plots, and what its results rest on: once it is assessed, what the assessor saw. */
@@ -41,3 +42,10 @@ export function blockEvidence(records: Records, block: Block) {
 }
 
 export type BlockEvidence = ReturnType<typeof blockEvidence>;
+
+export const revisionsOf = (plots: readonly QualityPlot[]) =>
+  Object.fromEntries(plots.map(({ id, revision }) => [id, revision]));
+
+/** False once a plot has been added, edited or deleted. */
+export const areSamePlots = (seen: readonly QualityPlot[], now: readonly QualityPlot[]) =>
+  dequal(revisionsOf(seen), revisionsOf(now));

@@ -1,6 +1,8 @@
+export * from './chart';
 export { estimateMean } from './estimate';
 export * from './evidence';
 export * from './figures';
+export * from './files';
+export * from './overview';
 export * from './results';
 export * from './suggestedPlots';
-export * from './files';

@@ -116,16 +116,23 @@ function suggestsGaps(plots: readonly Measured[], density: Summary) {
   return plots.length > 2 && isClumped && plots.some((plot) => plot.stemsPerHa < density.mean / 2);
 }
 
+export const targetRanges = (targets: Targets): Record<Measure, TargetRange> => ({
+  density: { min: targets.stemsPerHaMin, max: targets.stemsPerHaMax },
+  damage: { max: targets.damagePctMax },
+  stripRoad: { max: targets.stripRoadMaxM },
+});
+
 /** The results of at least one plot. A measure that no plot speaks of is left out. */
 export function plotResults(plots: readonly Measured[], targets: Targets) {
+  const ranges = targetRanges(targets);
   const density = densitySummary(plots);
   const widths = plots.flatMap((plot) => plot.stripRoadWidthM ?? []);
   return {
-    density: judgeMean(density, { min: targets.stemsPerHaMin, max: targets.stemsPerHaMax }),
-    damage: judgeDamage(plots, { max: targets.damagePctMax }),
+    density: judgeMean(density, ranges.density),
+    damage: judgeDamage(plots, ranges.damage),
     stripRoad:
       widths.length > 0
-        ? judgeMean(summariseAtLeast(widths, LEAST_WIDTH_SD_M), { max: targets.stripRoadMaxM })
+        ? judgeMean(summariseAtLeast(widths, LEAST_WIDTH_SD_M), ranges.stripRoad)
         : undefined,
     hasMixedRadii: new Set(plots.map((plot) => plot.radiusM)).size > 1,
     suggestsGaps: suggestsGaps(plots, density),

@@ -5,12 +5,11 @@ import { newAssessment } from '../model/payloads';
 import type { ChangeRequest } from '../model/protocol';
 import type { QualityPlot } from '../model/records';
 import { refusal } from '../model/refusal';
+import { revisionsOf } from '../quality/evidence';
 import { assessmentObstacle, plotAverages } from '../quality/figures';
 import { addToHistory, allow, conflict, creating, find, type Rules } from './context';
 
 const idsOf = (plots: readonly QualityPlot[]) => plots.map(({ id }) => id).sort();
-const revisionsOf = (plots: readonly QualityPlot[]) =>
-  Object.fromEntries(plots.map(({ id, revision }) => [id, revision]));
 
 /** An assessment that holds only while the plots are those that the assessor saw. */
 export const assessmentChange = (

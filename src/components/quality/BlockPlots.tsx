@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import {
   decisiveResult,
-  isContractor,
   plotResults,
   type Block,
   type BlockEvidence,
@@ -11,14 +10,14 @@ import {
 } from '@standmark/domain';
 import { Button } from '@components/shared/Button';
 import { Card, Divided } from '@components/shared/Card';
-import { Column, Row } from '@components/shared/Layout';
+import { Column } from '@components/shared/Layout';
 import { dotted, ListRow } from '@components/shared/ListRow';
 import { Text } from '@components/shared/Text';
-import { useActor } from '@hooks/useRecords';
 import { go } from '@services/navigator';
 import { spacing } from '@theme/tokens';
 import { sideTones } from './looks';
 import { NextPoint } from './NextPoint';
+import { PlotActions } from './PlotActions';
 import { PlotMarks } from './PlotMarks';
 import { ReadingBadge } from './ReadingBadge';
 import { adviceText, valueText } from './resultText';
@@ -78,7 +77,6 @@ function ResultsRow({ block, evidence }: { block: Block; evidence: BlockEvidence
 /** The quality card of a block's screen. */
 export function BlockPlots({ block }: { block: Block }) {
   const { t } = useTranslation('quality');
-  const actor = useActor();
   const evidence = useEvidence(block);
   const { plots, assessment, takesPlots } = evidence;
   const { left, total } = useSuggestedPoints(block, evidence);
@@ -110,19 +108,7 @@ export function BlockPlots({ block }: { block: Block }) {
           </Text>
         )}
       </Divided>
-      {takesPlots && (
-        <Row wrap>
-          <Button grow kind="secondary" icon="plus" label={t('plots.measure')} onPress={measure} />
-          {block.state === 'done' && isContractor(actor) && (
-            <Button
-              grow
-              icon="award"
-              label={t('assessment.title')}
-              onPress={() => go.to('Assessment', { blockId: block.id })}
-            />
-          )}
-        </Row>
-      )}
+      {takesPlots && <PlotActions block={block} />}
     </Card>
   );
 }

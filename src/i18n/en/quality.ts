@@ -35,7 +35,7 @@ export const quality = {
   reading: { within: 'Within target', outside: 'Outside target', close: 'Too close to call' },
   results: {
     title: 'Quality results',
-    openBlock: 'Open block',
+    map: 'Map of the plots in {{name}}',
     interval: '90 % interval {{range}}',
     noInterval: 'One plot gives no interval',
     targetBetween: 'Target {{range}}',
@@ -44,7 +44,6 @@ export const quality = {
     noTarget: 'No target',
     notMeasured: 'Not measured',
     early: 'Early sign',
-    earlyHint: 'Early sign: fewer than {{count}} plots.',
     morePlots_one: 'About {{count}} more plot would settle it.',
     morePlots_other: 'About {{count}} more plots would settle it.',
     unsettled: 'No practical number of plots would settle it.',
@@ -72,7 +71,7 @@ export const quality = {
     plotsChanged:
       'The plots have changed since you saw them. Check the results again before you submit.',
     checked: 'Checked',
-    notYet: 'The contractor has not assessed this block yet.',
+    notYet: 'The contractor has not assessed this block yet',
     superseded:
       'This block was assessed before yours arrived. You chose “{{verdict}}”. {{comment}}',
     obstacle: {
@@ -123,8 +122,9 @@ export const quality = {
     awaiting_one: '{{count}} block awaits assessment',
     awaiting_other: '{{count}} blocks await assessment',
     period: 'Period',
-    span: { month: '6 months', quarter: '2 years', year: 'All years' },
+    span: { month: '6 months', quarter: '2 years', year: '6 years' },
     quarter: 'Q{{number}}',
+    mean: { damage: 'Mean damage', density: 'Mean density' },
     overTime: 'Over time',
     figure: 'Figure',
     breakdown: 'Compare',

@@ -1,5 +1,6 @@
 import { hasWork } from '@standmark/domain';
 import { QualityScreen } from '@screens/Quality/QualityScreen';
+import { lazyScreen } from './lazyScreen';
 import type { Routes, TabSpec } from './types';
 
 export const qualityTab: TabSpec = {
@@ -10,4 +11,20 @@ export const qualityTab: TabSpec = {
   isList: true,
 };
 
-export const qualityRoutes: Routes = {};
+const screens = () => import('@screens/Quality/detailScreens');
+
+export const qualityRoutes: Routes = {
+  BlockQuality: {
+    component: lazyScreen(async () => (await screens()).BlockQualityScreen),
+    path: 'block/:blockId/quality',
+  },
+  Assessment: {
+    component: lazyScreen(async () => (await screens()).AssessmentScreen),
+    path: 'block/:blockId/assessment',
+    isForm: true,
+  },
+  QualityOverview: {
+    component: lazyScreen(async () => (await screens()).OverviewScreen),
+    path: 'overview',
+  },
+};
