@@ -1,60 +1,65 @@
 import compress from '@fastify/compress';
 import cors from '@fastify/cors';
-import multipart from '@fastify/multipart';
 import { COMMIT_TAGS_HEADER, limits } from '@standmark/domain';
-import Fastify, { type FastifyServerOptions } from 'fastify';
-import { connect, runMigrations } from './db/connection';
+import Fastify, { type FastifyInstance } from 'fastify';
+import { createPool, runMigrations } from './db/connection';
 import { LiveUpdates } from './db/liveUpdates';
-import type { Api } from './http/api';
-import { requireSession } from './http/authentication';
-import { answerErrorsAlike } from './http/errors';
+import { drainOnClose } from './http/draining';
+import { answerError } from './http/errors';
+import { logging, type LogOptions } from './http/logging';
+import { addSecurityHeaders, requireTls } from './http/security';
 import { serveWebApp } from './http/webApp';
-import { changeRoutes } from './routes/changes';
-import { companyRoutes } from './routes/companies';
-import { importRoutes } from './routes/imports';
-import { photoRoutes } from './routes/photos';
-import { reportRoutes } from './routes/reports';
-import { publicRoutes, sessionRoutes } from './routes/sessions';
-import { syncRoutes } from './routes/sync';
-import type { IdentityProvider, Runtime } from './runtime';
+import { addApi } from './routes';
+import type { IdentityProvider } from './services/identity';
 
 export interface ServerOptions {
   databaseUrl: string;
   identity: IdentityProvider;
   photoDir: string;
+  /** Answer only calls that came over TLS: with this certificate, or through one of these proxies. */
+  tls?: { certificate?: { cert: Buffer; key: Buffer }; proxies?: string[] };
   /** The folder of the built web app, to serve it beside the API. */
   webRoot?: string;
   /** Web apps on other origins that may call the API. */
   allowedOrigins?: (string | RegExp)[];
   clock?: () => Date;
-  logger?: FastifyServerOptions['logger'];
+  logger?: LogOptions;
 }
 
-const signedInRoutes = [
-  sessionRoutes,
-  companyRoutes,
-  changeRoutes,
-  syncRoutes,
-  photoRoutes,
-  importRoutes,
-  reportRoutes,
-];
+/** An upload on a weak link may take any time, as long as it moves. */
+const SILENT_CONNECTION_MS = 300_000;
+
+function createHttpServer({ tls, logger }: ServerOptions): FastifyInstance {
+  const node = { maxHeaderSize: limits.headerBytes };
+  const options = {
+    ...logging(logger),
+    bodyLimit: limits.bodyBytes,
+    connectionTimeout: SILENT_CONNECTION_MS,
+    trustProxy: tls?.proxies,
+    frameworkErrors: answerError,
+    return503OnClosing: false,
+  };
+  return tls?.certificate
+    ? Fastify({ ...options, https: { ...node, ...tls.certificate } })
+    : Fastify({ ...options, http: node });
+}
 
 /** Migrates the database and builds the server. The caller makes it listen. */
 export async function createServer(options: ServerOptions) {
   const { databaseUrl, identity, photoDir, clock = () => new Date() } = options;
+  const server = createHttpServer(options);
   await runMigrations(databaseUrl);
 
-  const server = Fastify({ logger: options.logger, bodyLimit: limits.bodyBytes });
-  const warn = (error: unknown) => server.log.warn(error, 'Database connection trouble');
-  const { db, close } = connect(databaseUrl, warn);
+  const warn = (err: unknown) => server.log.warn({ err }, 'Database connection trouble');
+  const db = createPool(databaseUrl, warn);
   const live = new LiveUpdates(databaseUrl, db, warn);
-  const runtime: Runtime = { db, live, identity, photoDir, clock };
   await live.listen();
   server.addHook('preClose', () => live.close());
-  server.addHook('onClose', close);
+  server.addHook('onClose', () => db.$client.end());
+  drainOnClose(server);
 
-  answerErrorsAlike(server);
+  await addSecurityHeaders(server);
+  if (options.tls) requireTls(server);
   await server.register(cors, {
     origin: options.allowedOrigins ?? false,
     methods: ['GET', 'POST', 'PATCH'],
@@ -62,12 +67,7 @@ export async function createServer(options: ServerOptions) {
     maxAge: 7200,
   });
   await server.register(compress, { encodings: ['gzip'], globalDecompression: false });
-  await server.register(multipart);
+  await addApi(server, { db, live, identity, photoDir, clock });
   await serveWebApp(server, options.webRoot);
-  publicRoutes(server.withTypeProvider(), runtime);
-  await server.register(async (api: Api) => {
-    requireSession(api, runtime);
-    for (const addRoutes of signedInRoutes) addRoutes(api, runtime);
-  });
   return server;
 }

@@ -1,2 +1,2 @@
 export { createServer, type ServerOptions } from './createServer';
-export type { IdentityProvider } from './runtime';
+export type { IdentityProvider } from './services/identity';

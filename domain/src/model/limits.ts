@@ -15,6 +15,8 @@ export const limits = {
   photoBytes: 15 * 1024 * 1024,
   photoPixels: 70_000_000,
   jsonDepth: 16,
+  /** More than a full body of boundary points has. */
+  listItemsPerBody: 200_000,
   /** The address and the headers together. Both hold a position for each of a customer's contractors. */
   headerBytes: 64 * 1024,
   callsPerPersonMinute: 20_000,

@@ -58,6 +58,7 @@ export const errors = {
   too_large: [413, 'This is too large to send'],
   too_many_pixels: [413, `A photo can have at most ${limits.photoPixels / 1e6} megapixels`],
   invalid: [422, 'Check the marked fields'],
+  too_deep: [422, `JSON can be nested at most ${limits.jsonDepth} levels deep`],
   unsupported_change: [422, 'This kind of change is not possible'],
   already_member: [422, 'You already belong to a company'],
   cannot_leave: [422, 'Only the sole member of a company with no orders can leave it'],

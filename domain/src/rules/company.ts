@@ -24,7 +24,13 @@ export function replaceLinkCode(context: Context, companyId: string, linkCode: s
   return context.records.put('company', { ...company, linkCode });
 }
 
-const isActiveAdmin = (user: User) => user.role === 'admin' && user.status === 'active';
+const isActiveAdmin = (user: Pick<User, 'role' | 'status'>) =>
+  user.role === 'admin' && user.status === 'active';
+
+/** An admin has seen every code, and could come back in with one. */
+function withdrawUnusedInvites({ records }: Context) {
+  for (const { id, usedBy } of records.all('invite')) if (!usedBy) records.remove('invite', id);
+}
 
 export const userRules: Rules = {
   update(context, change) {
@@ -41,6 +47,8 @@ export const userRules: Rules = {
     });
     if (!records.where('user', 'companyId', user.companyId).some(isActiveAdmin))
       throw refusal('last_admin');
+    if (user.id !== actor.id && isActiveAdmin(user) && !isActiveAdmin(edited))
+      withdrawUnusedInvites(context);
     return saved;
   },
 };

@@ -27,6 +27,12 @@ function admit(
   return records.put('user', { ...account, companyId, role, modules, status: 'active' });
 }
 
+/** A deactivated user who joins another company leaves the old one's list. */
+export function releaseUser(records: Overlay, id: string) {
+  if (records.get('user', id)?.status === 'active') throw refusal('already_member');
+  records.remove('user', id);
+}
+
 export type Founding = z.output<typeof newCompany> &
   Pick<Company, 'id' | 'createdAt'> & { linkCode: string };
 

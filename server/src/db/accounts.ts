@@ -1,4 +1,11 @@
-import { actorOf, withoutNulls, type Account, type Actor, type Write } from '@standmark/domain';
+import {
+  actorOf,
+  refusal,
+  withoutNulls,
+  type Account,
+  type Actor,
+  type Write,
+} from '@standmark/domain';
 import { and, eq, isNotNull, lt } from 'drizzle-orm';
 import { companies, users } from './companyTables';
 import type { Database } from './connection';
@@ -9,6 +16,11 @@ export interface Person {
   account: Account;
   actor?: Actor;
   lastSyncAt: string | null;
+}
+
+export function activeActor({ actor, account }: Person) {
+  if (actor) return actor;
+  throw refusal(account.companyId ? 'deactivated' : 'no_company');
 }
 
 const personColumns = {

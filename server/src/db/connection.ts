@@ -1,22 +1,36 @@
 import { userInfo } from 'node:os';
 import { fileURLToPath } from 'node:url';
-import { sql } from 'drizzle-orm';
+import { DrizzleQueryError, sql } from 'drizzle-orm';
 import { drizzle, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
-import type { PgDatabase } from 'drizzle-orm/pg-core';
+import type { PgDatabase, PgTransactionConfig } from 'drizzle-orm/pg-core';
 import pg from 'pg';
 
 /** The database, or a transaction in it. */
 export type Database = PgDatabase<NodePgQueryResultHKT>;
+/** The database itself, on which a transaction can begin. */
+export type Pool = Database & { $client: pg.Pool };
 
 // As in psql, an address without a user means the system's user.
 pg.defaults.user ??= userInfo().username;
 
 const migrationsFolder = fileURLToPath(new URL('../../migrations', import.meta.url));
+const naming = { casing: 'snake_case' } as const;
+
+export const connectionSettings = (databaseUrl: string): pg.ClientConfig => ({
+  connectionString: databaseUrl,
+  // The timeout frees a company's lock when the server that holds it has vanished.
+  options: '-c TimeZone=UTC -c DateStyle=ISO -c idle_in_transaction_session_timeout=60s',
+  connectionTimeoutMillis: 10_000,
+  keepAlive: true,
+  keepAliveInitialDelayMillis: 10_000,
+});
 
 export async function runMigrations(databaseUrl: string) {
-  const client = new pg.Client(databaseUrl);
-  await client.connect();
+  const client = new pg.Client(connectionSettings(databaseUrl));
+  await client.connect().catch(({ message, code }: NodeJS.ErrnoException) => {
+    throw new Error(`The database at DATABASE_URL cannot be used (${message || code})`);
+  });
   try {
     // Servers that start together take turns. The lock ends with the connection.
     await client.query(`select pg_advisory_lock(hashtext('standmark migrations'))`);
@@ -26,20 +40,50 @@ export async function runMigrations(databaseUrl: string) {
   }
 }
 
-export function connect(databaseUrl: string, onError: (error: Error) => void) {
-  const pool = new pg.Pool({
-    connectionString: databaseUrl,
-    options: '-c TimeZone=UTC -c DateStyle=ISO',
-    connectionTimeoutMillis: 10_000,
-  });
+/** Connections open as they are needed. */
+export function createPool(databaseUrl: string, onError: (error: Error) => void): Pool {
+  const pool = new pg.Pool(connectionSettings(databaseUrl));
   // Without listeners, a connection that PostgreSQL drops would end the process.
   pool.on('error', onError).on('connect', (client) => client.on('error', onError));
-  const db: Database = drizzle(pool, { casing: 'snake_case' });
-  return { db, close: () => pool.end() };
+  return drizzle(pool, naming);
 }
 
 export const ping = (db: Database) => db.execute(sql`select 1`);
 
+class NoConnection extends Error {}
+
+const perClient = new WeakMap<pg.PoolClient, Database>();
+
+/** Not drizzle's transaction on the pool, which never returns a connection that dies at BEGIN. */
+export async function inTransaction<Result>(
+  pool: Pool,
+  work: (transaction: Database) => Promise<Result>,
+  config?: PgTransactionConfig,
+) {
+  const client = await pool.$client.connect().catch((cause: unknown) => {
+    throw new NoConnection('No connection to the database', { cause });
+  });
+  const db = perClient.get(client) ?? drizzle(client, naming);
+  perClient.set(client, db);
+  return db.transaction(work, config).finally(() => client.release());
+}
+
 /** Several reads that see the database at one moment. */
-export const inSnapshot = <Result>(db: Database, read: (snapshot: Database) => Promise<Result>) =>
-  db.transaction(read, { isolationLevel: 'repeatable read', accessMode: 'read only' });
+export const inSnapshot = <Result>(pool: Pool, read: (snapshot: Database) => Promise<Result>) =>
+  inTransaction(pool, read, { isolationLevel: 'repeatable read', accessMode: 'read only' });
+
+/** The code with which PostgreSQL refused a query. */
+export const sqlStateOf = (error: unknown) =>
+  error instanceof DrizzleQueryError && error.cause instanceof pg.DatabaseError
+    ? error.cause.code
+    : undefined;
+
+/** A broken connection, a lack of resources, a shutdown, or a standby that takes no writes. */
+const OUTAGE_STATES = /^(08|53|57|25006|25P03)/;
+
+/** Whether the database was away, as opposed to refusing a query. */
+export function isOutage(error: unknown) {
+  const state = sqlStateOf(error);
+  if (state) return OUTAGE_STATES.test(state);
+  return error instanceof NoConnection || error instanceof DrizzleQueryError;
+}

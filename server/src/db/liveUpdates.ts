@@ -1,7 +1,7 @@
 import { EventEmitter } from 'node:events';
 import { sql } from 'drizzle-orm';
 import pg from 'pg';
-import type { Database } from './connection';
+import { connectionSettings, type Database } from './connection';
 
 const CHANNEL = 'space_changed';
 const RECONNECT_MS = 1000;
@@ -21,10 +21,7 @@ export class LiveUpdates {
   ) {}
 
   async listen() {
-    const client = (this.client = new pg.Client({
-      connectionString: this.databaseUrl,
-      keepAlive: true,
-    }));
+    const client = (this.client = new pg.Client(connectionSettings(this.databaseUrl)));
     client.on('notification', ({ payload = '' }) => this.listeners.emit(payload));
     client.on('error', this.onError);
     client.on('end', () => {

@@ -96,10 +96,22 @@ export const sessions = pgTable(
     /** Ended sessions stay until they expire, so that their user can be told why. */
     endedByDeactivation: boolean().notNull().default(false),
   },
-  (t) => [index('sessions_by_account').on(t.accountId)],
+  (t) => [index('sessions_by_account').on(t.accountId), index('sessions_by_end').on(t.expiresAt)],
 );
 
-export const usedNonces = pgTable('used_nonces', {
-  nonceHash: text().primaryKey(),
-  expiresAt: instant().notNull(),
-});
+export const usedNonces = pgTable(
+  'used_nonces',
+  { nonceHash: text().primaryKey(), expiresAt: instant().notNull() },
+  (t) => [index('used_nonces_by_end').on(t.expiresAt)],
+);
+
+/** A row for each wrong invite or link code of the last few minutes. */
+export const wrongCodes = pgTable(
+  'wrong_codes',
+  { accountId: uuid().notNull(), address: text().notNull(), triedAt: instant().notNull() },
+  (t) => [
+    index('wrong_codes_by_account').on(t.accountId),
+    index('wrong_codes_by_address').on(t.address),
+    index('wrong_codes_by_time').on(t.triedAt),
+  ],
+);

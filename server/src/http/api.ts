@@ -1,5 +1,5 @@
 // What every route file uses.
-import { COMMIT_TAGS_HEADER, formatTags, refusal, type Tagged } from '@standmark/domain';
+import { COMMIT_TAGS_HEADER, formatTags, type Tagged } from '@standmark/domain';
 import type {
   FastifyBaseLogger,
   FastifyInstance,
@@ -10,6 +10,19 @@ import type {
   RawServerDefault,
 } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
+import { z } from 'zod';
+import { activeActor } from '../db/accounts';
+
+declare module 'fastify' {
+  /** For the OpenAPI document. */
+  interface FastifySchema {
+    reply?: z.ZodType;
+    /** The whole body, where the handler rather than `body` checks it. */
+    documentedBody?: z.ZodType;
+  }
+}
+
+export const fileReply = (...types: string[]) => ({ produces: types, reply: z.file() });
 
 export type Api = FastifyInstance<
   RawServerDefault,
@@ -20,10 +33,7 @@ export type Api = FastifyInstance<
 >;
 
 /** The caller, who must be an active member of a company. */
-export function actorIn({ person }: FastifyRequest) {
-  if (person.actor) return person.actor;
-  throw refusal(person.account.companyId ? 'deactivated' : 'no_company');
-}
+export const actorIn = ({ person }: FastifyRequest) => activeActor(person);
 
 export function withTags<Body>(reply: Pick<FastifyReply, 'header'>, { body, tags }: Tagged<Body>) {
   reply.header(COMMIT_TAGS_HEADER, formatTags(tags));

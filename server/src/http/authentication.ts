@@ -13,13 +13,12 @@ declare module 'fastify' {
 }
 
 export const bearerToken = ({ headers }: FastifyRequest) =>
-  /^Bearer (.+)$/i.exec(headers.authorization ?? '')?.[1] ?? '';
+  /^Bearer (.+)$/i.exec(headers.authorization ?? '')?.[1];
 
 /** Guards every route of `api`, before any body is read. */
 export function requireSession(api: Api, runtime: Runtime) {
   api.decorateRequest('person');
-  api.addHook('onRequest', async (request, reply) => {
-    reply.header('cache-control', 'no-store');
+  api.addHook('onRequest', async (request) => {
     request.person = await personWithToken(runtime, bearerToken(request));
     const seen = parseTags(String(request.headers[COMMIT_TAGS_HEADER] ?? ''));
     if (!(await knowsCommits(runtime.db, seen))) throw refusal('restored');

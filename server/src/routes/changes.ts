@@ -4,58 +4,96 @@ import {
   changes,
   changeSchema,
   companyFields,
+  errorBody,
   invalidInput,
   limits,
   newAssessment,
+  orderMove,
   parseOrRefuse,
   reasonFields,
-  type ChangeRequest,
+  recordSchemas,
+  type Change,
 } from '@standmark/domain';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { actorIn, withTags, type Api } from '../http/api';
+import { anyChange, savedRecord } from '../openapi/changes';
 import type { Runtime } from '../runtime';
 import { pushChange, pushChanges } from '../sync/push';
 
-const batch = z.object({
-  changes: z.array(z.looseObject({ id: z.string() })).max(limits.changesPerBatch),
-});
+const batchOf = <Item extends z.ZodType>(change: Item) =>
+  z.object({ changes: z.array(change).max(limits.changesPerBatch) });
 const dated = changeSchema.pick({ madeAt: true });
+/** The calls with a path of their own are changes too. Their id comes in a header. */
+const named = { headers: z.looseObject({ 'idempotency-key': changeSchema.shape.id.optional() }) };
+const onOrder = { ...named, params: byId, reply: recordSchemas.order.or(byId) };
+
+const calls = {
+  one: {
+    summary: 'Apply one change',
+    body: changeSchema,
+    documentedBody: anyChange,
+    reply: savedRecord,
+  },
+  batch: {
+    summary: 'Apply a backlog of changes in order',
+    // One malformed change is refused alone, so that it cannot hold a backlog up.
+    body: batchOf(z.looseObject({ id: z.string() })),
+    documentedBody: batchOf(anyChange),
+    reply: z.object({
+      results: z.array(
+        z.object({ id: z.string(), status: z.number(), body: errorBody.or(savedRecord) }),
+      ),
+    }),
+  },
+  editCompany: {
+    ...named,
+    summary: 'Edit a company',
+    params: byId,
+    body: companyFields.partial(),
+    reply: recordSchemas.company,
+  },
+  send: {
+    ...onOrder,
+    summary: 'Send a draft order',
+    body: dated.extend({ blockIds: orderMove.shape.blockIds }),
+  },
+  accept: { ...onOrder, summary: 'Accept an order whose blocks are all assigned', body: dated },
+  reject: {
+    ...onOrder,
+    summary: 'Reject a received order',
+    body: dated.extend(reasonFields.shape),
+  },
+  assess: {
+    ...named,
+    summary: 'Submit a block’s final assessment',
+    body: newAssessment.extend(changeSchema.pick({ base: true, madeAt: true }).shape),
+    reply: recordSchemas.assessment.or(byId),
+  },
+};
 
 export function changeRoutes(api: Api, runtime: Runtime) {
-  /** The calls with a path of their own are changes too. Their id comes as `Idempotency-Key`. */
   async function pushNamed(
     request: FastifyRequest,
     reply: FastifyReply,
-    change: ChangeRequest,
-    madeAt?: string | null,
+    asked: Omit<Change, 'id'>,
   ) {
     const id = request.headers['idempotency-key'] ?? randomUUID();
-    return withTags(
-      reply,
-      await pushChange(
-        runtime,
-        actorIn(request),
-        parseOrRefuse(changeSchema, { ...change, id, madeAt }),
-      ),
-    );
+    const change = parseOrRefuse(changeSchema, { ...asked, id });
+    return withTags(reply, await pushChange(runtime, actorIn(request), change));
   }
 
-  api.post('/changes', { schema: { body: changeSchema } }, async (request, reply) =>
+  api.post('/changes', { schema: calls.one }, async (request, reply) =>
     withTags(reply, await pushChange(runtime, actorIn(request), request.body)),
   );
 
-  api.post('/changes/batch', { schema: { body: batch } }, async (request, reply) => {
-    // One malformed change is refused alone, so that it cannot hold a backlog up.
+  api.post('/changes/batch', { schema: calls.batch }, async (request, reply) => {
     const parsed = request.body.changes.map((change) => ({
       id: change.id,
       ...changeSchema.safeParse(change),
     }));
-    const pushed = await pushChanges(
-      runtime,
-      actorIn(request),
-      parsed.flatMap(({ data }) => data ?? []),
-    );
+    const wellFormed = parsed.flatMap(({ data }) => data ?? []);
+    const pushed = await pushChanges(runtime, actorIn(request), wellFormed);
     const answers = withTags(reply, pushed).values();
     return {
       results: parsed.map(({ id, error }) =>
@@ -64,58 +102,27 @@ export function changeRoutes(api: Api, runtime: Runtime) {
     };
   });
 
-  api.patch(
-    '/companies/:id',
-    { schema: { params: byId, body: companyFields.partial() } },
-    (request, reply) =>
-      pushNamed(request, reply, {
-        entity: 'company',
-        op: 'update',
-        payload: { ...request.body, ...request.params },
-      }),
+  api.patch('/companies/:id', { schema: calls.editCompany }, (request, reply) => {
+    const payload = { ...request.body, ...request.params };
+    return pushNamed(request, reply, { entity: 'company', op: 'update', payload });
+  });
+
+  api.post('/orders/:id/send', { schema: calls.send }, (request, reply) => {
+    const { blockIds, madeAt } = request.body;
+    return pushNamed(request, reply, { ...changes.sendOrder(request.params.id, blockIds), madeAt });
+  });
+
+  api.post('/orders/:id/accept', { schema: calls.accept }, (request, reply) =>
+    pushNamed(request, reply, { ...changes.acceptOrder(request.params.id), ...request.body }),
   );
 
-  api.post(
-    '/orders/:id/send',
-    { schema: { params: byId, body: dated.extend({ blockIds: z.array(z.string()).optional() }) } },
-    (request, reply) =>
-      pushNamed(
-        request,
-        reply,
-        changes.sendOrder(request.params.id, request.body.blockIds),
-        request.body.madeAt,
-      ),
-  );
+  api.post('/orders/:id/reject', { schema: calls.reject }, (request, reply) => {
+    const { reason, madeAt } = request.body;
+    return pushNamed(request, reply, { ...changes.rejectOrder(request.params.id, reason), madeAt });
+  });
 
-  api.post('/orders/:id/accept', { schema: { params: byId, body: dated } }, (request, reply) =>
-    pushNamed(request, reply, changes.acceptOrder(request.params.id), request.body.madeAt),
-  );
-
-  api.post(
-    '/orders/:id/reject',
-    { schema: { params: byId, body: dated.extend(reasonFields.shape) } },
-    (request, reply) =>
-      pushNamed(
-        request,
-        reply,
-        changes.rejectOrder(request.params.id, request.body.reason),
-        request.body.madeAt,
-      ),
-  );
-
-  api.post(
-    '/assessments',
-    {
-      schema: { body: newAssessment.extend(changeSchema.pick({ base: true, madeAt: true }).shape) },
-    },
-    (request, reply) => {
-      const { base, madeAt, ...payload } = request.body;
-      return pushNamed(
-        request,
-        reply,
-        { entity: 'assessment', op: 'create', payload, base },
-        madeAt,
-      );
-    },
-  );
+  api.post('/assessments', { schema: calls.assess }, (request, reply) => {
+    const { base, madeAt, ...payload } = request.body;
+    return pushNamed(request, reply, { entity: 'assessment', op: 'create', payload, base, madeAt });
+  });
 }

@@ -1,36 +1,37 @@
-import { byId, fieldMessages, limits, parseOrRefuse, photoSizes } from '@standmark/domain';
+import { byId, limits, photoSizes, recordSchemas } from '@standmark/domain';
 import { z } from 'zod';
-import { actorIn, withTags, type Api } from '../http/api';
+import { actorIn, fileReply, withTags, type Api } from '../http/api';
+import { MULTIPART, readUpload, uploadedFile } from '../http/upload';
 import type { Runtime } from '../runtime';
 import { readPhoto, uploadPhoto } from '../services/photos';
 
-const upload = byId.extend({ file: z.instanceof(Buffer, { error: fieldMessages.required }) });
-const sizeQuery = z.object({ size: z.enum(photoSizes).default('full') });
+const upload = {
+  summary: 'Upload a photo’s file, after its record',
+  consumes: [MULTIPART],
+  body: byId.extend({ file: uploadedFile }),
+  reply: recordSchemas.photo.or(byId),
+};
+const download = {
+  summary: 'Get a photo or its thumbnail',
+  params: byId,
+  querystring: z.object({ size: z.enum(photoSizes).default('full') }),
+  ...fileReply('image/jpeg'),
+};
 
 export function photoRoutes(api: Api, runtime: Runtime) {
-  api.post('/photos', async (request, reply) => {
-    const actor = actorIn(request);
-    const parts = new Map<string, unknown>();
-    for await (const part of request.parts({
-      limits: { fileSize: limits.photoBytes, files: 1, fields: 10 },
-    })) {
-      parts.set(part.fieldname, part.type === 'file' ? await part.toBuffer() : part.value);
-    }
-    const { id, file } = parseOrRefuse(upload, Object.fromEntries(parts));
-    return withTags(reply, await uploadPhoto(runtime, actor, id, file));
-  });
-
-  api.get(
-    '/photos/:id',
-    { schema: { params: byId, querystring: sizeQuery } },
+  api.post(
+    '/photos',
+    { schema: upload, preValidation: readUpload(limits.photoBytes) },
     async (request, reply) => {
-      const picture = await readPhoto(
-        runtime,
-        actorIn(request),
-        request.params.id,
-        request.query.size,
-      );
-      return reply.type('image/jpeg').send(picture);
+      const { id, file } = request.body;
+      const bytes = Buffer.from(await file.arrayBuffer());
+      return withTags(reply, await uploadPhoto(runtime, actorIn(request), id, bytes));
     },
   );
+
+  api.get('/photos/:id', { schema: download }, async (request, reply) => {
+    const { params, query } = request;
+    const picture = await readPhoto(runtime, actorIn(request), params.id, query.size);
+    return reply.type('image/jpeg').send(picture);
+  });
 }

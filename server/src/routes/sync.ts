@@ -1,8 +1,7 @@
-import { pageBytes } from '@standmark/domain';
+import { entities, idSchema, pageBytes, recordSchemas, type Entity } from '@standmark/domain';
 import type { FastifyReply } from 'fastify';
 import { z } from 'zod';
 import { actorIn, withTags, type Api } from '../http/api';
-import { bearerToken } from '../http/authentication';
 import type { Runtime } from '../runtime';
 import { noteSync } from '../services/sessions';
 import { pull } from '../sync/pull';
@@ -13,6 +12,24 @@ const query = z.object({
   /** Seconds to wait for news when there is none. */
   wait: z.coerce.number().min(0).max(55).default(0),
 });
+
+const perEntity = (item: (entity: Entity) => z.ZodType) =>
+  z.object(
+    Object.fromEntries(entities.map((entity) => [entity, z.array(item(entity)).optional()])),
+  );
+
+const schema = {
+  summary: 'Get the next page of changed records',
+  querystring: query,
+  reply: z.object({
+    records: perEntity((entity) => recordSchemas[entity]),
+    removed: perEntity(() => idSchema),
+    cursor: z.string(),
+    more: z.boolean(),
+    reset: z.boolean(),
+    progress: z.number(),
+  }),
+};
 
 /** Aborts after `seconds`, or as soon as the caller has been answered or has left. */
 function patienceOf({ raw }: Pick<FastifyReply, 'raw'>, seconds: number) {
@@ -26,10 +43,10 @@ function patienceOf({ raw }: Pick<FastifyReply, 'raw'>, seconds: number) {
 }
 
 export function syncRoutes(api: Api, runtime: Runtime) {
-  api.get('/sync', { schema: { querystring: query } }, async (request, reply) => {
+  api.get('/sync', { schema }, async (request, reply) => {
     const actor = actorIn(request);
     const { wait } = request.query;
-    await noteSync(runtime, request.person, bearerToken(request));
+    await noteSync(runtime, request.person);
     return withTags(
       reply,
       await pull(runtime, actor, request.query, wait > 0 ? patienceOf(reply, wait) : undefined),

@@ -1,29 +1,35 @@
-import { randomBytes, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import * as domain from '@standmark/domain';
 import type { z } from 'zod';
 import { findPerson, lockPerson, setCompany } from '../db/accounts';
 import { spaceWithInvite, spaceWithLinkCode } from '../db/records';
 import { contractorsOf, createSpace } from '../db/spaces';
 import type { Runtime } from '../runtime';
-import { transact, type Transaction } from '../sync/transaction';
+import { actorNow, transact, type Transaction } from '../sync/transaction';
+import { newCode, tryCode } from './codes';
 
-export const newCode = () => domain.codeFromBytes(randomBytes(domain.CODE_LENGTH));
+/** A code, and the network address that it came from. */
+interface TypedCode {
+  code: string;
+  address: string;
+}
 
 /** Runs a rule in the actor's own space and answers with the record that it returns. */
 export async function runInOwnSpace(
-  { open }: Transaction,
-  actor: domain.Actor,
+  transaction: Transaction,
+  caller: domain.Actor,
   rule: (context: domain.Context) => domain.Ref,
 ) {
-  const writer = await open(actor.companyId);
+  const writer = await transaction.open(caller.companyId);
+  const actor = await actorNow(transaction, caller);
   const subject = await writer.editAs(actor, rule);
   return writer.read((records) => domain.replyFor(records, actor, subject));
 }
 
-/** A deactivated user who joins another company leaves the old one's list. */
 async function moveAccount({ db, open }: Transaction, account: domain.Account, companyId: string) {
   if (account.companyId && account.companyId !== companyId) {
-    await (await open(account.companyId)).edit((records) => records.remove('user', account.id));
+    const former = await open(account.companyId);
+    await former.edit((records) => domain.releaseUser(records, account.id));
   }
   await setCompany(db, account.id, companyId);
 }
@@ -55,19 +61,24 @@ export const createCompany = (
     });
   });
 
-export const joinCompany = (runtime: Runtime, accountId: string, code: string) =>
-  transact(runtime, async (transaction) => {
-    const { db, open } = transaction;
-    const { account } = await lockPerson(db, accountId);
-    const spaceId = await spaceWithInvite(db, code);
-    if (!spaceId) throw domain.fieldRefusal('code', 'invite_not_valid');
-    const issuer = await open(spaceId);
+export async function joinCompany(
+  runtime: Runtime,
+  accountId: string,
+  { code, address }: TypedCode,
+) {
+  const spaceId = await tryCode(runtime, { accountId, address }, (db) => spaceWithInvite(db, code));
+  if (!spaceId) throw domain.fieldRefusal('code', 'invite_not_valid');
+  const { tags } = await transact(runtime, async (transaction) => {
+    const { account } = await lockPerson(transaction.db, accountId);
+    const issuer = await transaction.open(spaceId);
     const handedOver = await issuer.edit((records) =>
       domain.redeemInvite(records, account, code, issuer.now),
     );
     if (handedOver) await found(transaction, account, handedOver);
     else await moveAccount(transaction, account, spaceId);
-  }).then(async ({ tags }) => ({ tags, body: (await findPerson(runtime.db, accountId)).account }));
+  });
+  return { tags, body: (await findPerson(runtime.db, accountId)).account };
+}
 
 export async function leaveCompany(runtime: Runtime, { id, companyId }: domain.Actor) {
   await transact(runtime, async ({ db, open }) => {
@@ -82,18 +93,23 @@ export async function leaveCompany(runtime: Runtime, { id, companyId }: domain.A
   return (await findPerson(runtime.db, id)).account;
 }
 
-export const linkCustomer = (runtime: Runtime, actor: domain.Actor, linkCode: string) =>
-  transact(runtime, async (transaction) => {
-    if (!domain.mayLinkCustomers(actor)) throw domain.refusal('forbidden');
-    const customerId = await spaceWithLinkCode(transaction.db, linkCode);
-    const home = customerId === undefined ? undefined : await transaction.open(customerId);
-    const customer = await home?.read((records) => records.get('company', customerId));
-    if (customer?.linkCode !== linkCode)
-      throw domain.fieldRefusal('linkCode', 'link_code_not_valid');
-    const others = (await contractorsOf(transaction.db, customer.id)).filter(
-      (id) => id !== actor.companyId,
-    );
-    if (others.length >= domain.limits.contractorsPerCustomer)
+export async function linkCustomer(
+  runtime: Runtime,
+  actor: domain.Actor,
+  { code, address }: TypedCode,
+) {
+  if (!domain.mayLinkCustomers(actor)) throw domain.refusal('forbidden');
+  const notValid = domain.fieldRefusal('linkCode', 'link_code_not_valid');
+  const guesser = { accountId: actor.id, address };
+  const customerId = await tryCode(runtime, guesser, (db) => spaceWithLinkCode(db, code));
+  if (!customerId) throw notValid;
+  return transact(runtime, async (transaction) => {
+    const home = await transaction.open(customerId);
+    const customer = await home.read((records) => records.get('company', customerId));
+    if (customer?.linkCode !== code) throw notValid;
+    const contractors = await contractorsOf(transaction.db, customer.id);
+    if (new Set(contractors).add(actor.companyId).size > domain.limits.contractorsPerCustomer)
       throw domain.fieldRefusal('linkCode', 'too_many_links');
     return runInOwnSpace(transaction, actor, (context) => domain.linkCustomer(context, customer));
   });
+}

@@ -11,34 +11,21 @@ import {
   type Actor,
   type PhotoSize,
 } from '@standmark/domain';
-import sharp from 'sharp';
 import writeFileAtomic from 'write-file-atomic';
 import type { Runtime } from '../runtime';
 import { readAround, spaceOf } from '../sync/locate';
-import { transact } from '../sync/transaction';
-
-/** The longer side, in pixels. */
-const sidePx = { full: 2560, thumbnail: 400 };
+import { actorNow, transact } from '../sync/transaction';
+import { renderPictures } from './pictures';
 
 export const photoPath = ({ photoDir }: Runtime, remoteKey: string, size: PhotoSize) =>
   join(photoDir, `${remoteKey}.${size}.jpg`);
 
-/** Decoding and encoding anew turns the picture upright and drops its metadata. */
-const render = (file: Buffer, size: PhotoSize) =>
-  sharp(file)
-    .autoOrient()
-    .resize(sidePx[size], sidePx[size], { fit: 'inside', withoutEnlargement: true })
-    .jpeg()
-    .toBuffer();
-
 async function storeFiles(runtime: Runtime, remoteKey: string, file: Buffer) {
+  const pictures = await renderPictures(file);
   for (const size of photoSizes) {
-    const picture = await Promise.resolve()
-      .then(() => render(file, size))
-      .catch(() => Promise.reject(refusal('not_an_image')));
     const path = photoPath(runtime, remoteKey, size);
     await mkdir(dirname(path), { recursive: true });
-    await writeFileAtomic(path, picture);
+    await writeFileAtomic(path, pictures[size]);
   }
 }
 
@@ -51,10 +38,11 @@ export async function uploadPhoto(runtime: Runtime, actor: Actor, id: string, fi
   const spaceId = await spaceOf(runtime.db, actor, ref);
   const remoteKey = `${spaceId}/${randomUUID()}`;
   if (!photo.remoteKey) await storeFiles(runtime, remoteKey, file);
-  return transact(runtime, async ({ open }) => {
-    const writer = await open(spaceId);
-    await writer.editAs(actor, (context) => markPhotoUploaded(context, id, remoteKey));
-    return writer.read((records) => replyFor(records, actor, ref));
+  return transact(runtime, async (transaction) => {
+    const writer = await transaction.open(spaceId);
+    const uploader = await actorNow(transaction, actor);
+    await writer.editAs(uploader, (context) => markPhotoUploaded(context, id, remoteKey));
+    return writer.read((records) => replyFor(records, uploader, ref));
   });
 }
 

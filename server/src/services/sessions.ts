@@ -1,89 +1,55 @@
 import { createHash, randomBytes } from 'node:crypto';
-import { DAY_MS, refusal, userFields } from '@standmark/domain';
-import { errors, jwtVerify, type JWTVerifyGetKey } from 'jose';
+import { DAY_MS, refusal } from '@standmark/domain';
 import { v5 as uuidFromName } from 'uuid';
 import * as accounts from '../db/accounts';
 import type { Runtime } from '../runtime';
+import { verifyIdToken } from './identity';
 
-/** Counted from the last sync: longer than any spell in the forest. */
+/** Counted from the last day of use: longer than any spell in the forest. */
 const SESSION_DAYS = 90;
 const LAST_SYNC_PRECISION_MS = 60_000;
 const ACCOUNT_NAMESPACE = '6f1c0f0e-8d0b-4b57-9a53-3f5d1c7be2a4';
 
 const hash = (secret: string) => createHash('sha256').update(secret).digest('base64url');
-const sessionEnd = (now: Date) => new Date(now.getTime() + SESSION_DAYS * DAY_MS).toISOString();
+const daysAfter = (time: Date, days: number) =>
+  new Date(time.getTime() + days * DAY_MS).toISOString();
 
-async function verifyIdToken({ identity, clock }: Runtime, idToken: string) {
-  // Keys that cannot be fetched are our trouble, not the user's.
-  const keys: JWTVerifyGetKey = async (...lookUp) => {
-    try {
-      return await identity.keys(...lookUp);
-    } catch (error) {
-      const isTokensFault =
-        error instanceof errors.JWKSNoMatchingKey ||
-        error instanceof errors.JWKSMultipleMatchingKeys;
-      throw isTokensFault ? error : refusal('unavailable');
-    }
-  };
-  try {
-    const { payload } = await jwtVerify<{ sub: string; nonce: unknown; exp: number }>(
-      idToken,
-      keys,
-      {
-        algorithms: ['RS256'],
-        issuer: identity.issuers,
-        audience: identity.clientIds,
-        requiredClaims: ['sub', 'nonce', 'exp'],
-        currentDate: clock(),
-      },
-    );
-    return payload;
-  } catch (error) {
-    throw error instanceof errors.JOSEError ? refusal('sign_in_failed') : error;
-  }
-}
-
-export async function signIn(runtime: Runtime, idToken: string) {
-  const { db, clock } = runtime;
-  const claims = await verifyIdToken(runtime, idToken);
-  const isFirstUse = await accounts.claimNonce(
-    db,
-    hash(String(claims.nonce)),
-    new Date(claims.exp * 1000).toISOString(),
-  );
+export async function signIn({ db, identity, clock }: Runtime, idToken: string) {
+  const now = clock();
+  const { sub, nonce, exp, name, email } = await verifyIdToken(identity, idToken, now);
+  // Remembered past the token's end, since servers' clocks differ.
+  const isFirstUse = await accounts.claimNonce(db, hash(nonce), daysAfter(new Date(exp * 1000), 1));
   if (!isFirstUse) throw refusal('sign_in_failed');
 
   // The id follows from the subject, so a device's queue finds its user again after a restore.
-  const id = uuidFromName(claims.sub, ACCOUNT_NAMESPACE);
-  const name = userFields.shape.name.catch(claims.sub).parse(claims.name ?? claims.email);
+  const id = uuidFromName(sub, ACCOUNT_NAMESPACE);
   const token = randomBytes(32).toString('base64url');
-  await accounts.saveAccount(db, { id, authSubject: claims.sub, name });
+  await accounts.saveAccount(db, { id, authSubject: sub, name: name ?? email ?? sub });
   await accounts.createSession(db, {
     tokenHash: hash(token),
     accountId: id,
-    expiresAt: sessionEnd(clock()),
+    expiresAt: daysAfter(now, SESSION_DAYS),
   });
-  await accounts.deleteExpired(db, clock().toISOString());
+  await accounts.deleteExpired(db, now.toISOString());
   return { token, user: (await accounts.findPerson(db, id)).account };
 }
 
-export async function personWithToken({ db, clock }: Runtime, token: string) {
-  const session = await accounts.findSession(db, hash(token));
-  if (!session || session.expiresAt <= clock().toISOString()) throw refusal('signed_out');
+/** Each day of use moves the session's end on. */
+export async function personWithToken({ db, clock }: Runtime, token: string | undefined) {
+  const now = clock();
+  const session = token && (await accounts.findSession(db, hash(token)));
+  if (!session || session.expiresAt <= now.toISOString()) throw refusal('signed_out');
   if (session.endedByDeactivation)
     throw refusal(session.person.actor ? 'signed_out' : 'deactivated');
+  if (session.expiresAt < daysAfter(now, SESSION_DAYS - 1))
+    await accounts.extendSession(db, session.tokenHash, daysAfter(now, SESSION_DAYS));
   return session.person;
 }
 
-export async function noteSync(
-  { db, clock }: Runtime,
-  { account, lastSyncAt }: accounts.Person,
-  token: string,
-) {
+export async function noteSync({ db, clock }: Runtime, { account, lastSyncAt }: accounts.Person) {
   const now = clock();
   if (lastSyncAt && now.getTime() - Date.parse(lastSyncAt) < LAST_SYNC_PRECISION_MS) return;
   await accounts.setLastSync(db, account.id, now.toISOString());
-  await accounts.extendSession(db, hash(token), sessionEnd(now));
 }
 
-export const signOut = ({ db }: Runtime, token: string) => accounts.deleteSession(db, hash(token));
+export const signOut = ({ db }: Runtime, token = '') => accounts.deleteSession(db, hash(token));

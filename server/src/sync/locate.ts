@@ -8,7 +8,7 @@ import {
   type Records,
   type Ref,
 } from '@standmark/domain';
-import { inSnapshot, type Database } from '../db/connection';
+import { inSnapshot, type Database, type Pool } from '../db/connection';
 import { locateForCustomer } from '../db/feed';
 import { contractorsOf } from '../db/spaces';
 import { SpaceRecords } from './spaceRecords';
@@ -28,7 +28,7 @@ export const spaceOf = async (db: Database, actor: Actor, ref: Ref) =>
 
 /** Reads from the space that holds `ref`, at one moment. `read` must filter with `viewOf`. */
 export const readAround = <Result>(
-  db: Database,
+  db: Pool,
   actor: Actor,
   ref: Ref,
   read: (records: Records) => Result,

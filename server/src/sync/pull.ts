@@ -3,7 +3,6 @@ import {
   groupBy,
   isInAudience,
   redact,
-  refusal,
   scopeOf,
   sum,
   type Actor,
@@ -11,8 +10,8 @@ import {
   type SyncPage,
   type Tagged,
 } from '@standmark/domain';
-import { findPerson } from '../db/accounts';
-import { inSnapshot, type Database } from '../db/connection';
+import { activeActor, findPerson } from '../db/accounts';
+import { inSnapshot, type Database, type Pool } from '../db/connection';
 import { pastAudience, readFeed, type FeedRow } from '../db/feed';
 import { selectRecords } from '../db/records';
 import { knowsCommits, latestCommits, spacesOf } from '../db/spaces';
@@ -101,11 +100,10 @@ const stillHolds = async (db: Database, cursor: Cursor, scope: string, latest: C
   Object.keys(cursor.tags).every((id) => id in latest) &&
   (await knowsCommits(db, cursor.tags));
 
-const readPage = (database: Database, actorId: string, { since, maxBytes }: PullRequest) =>
-  inSnapshot(database, async (db) => {
+const readPage = (pool: Pool, actorId: string, { since, maxBytes }: PullRequest) =>
+  inSnapshot(pool, async (db) => {
     // Read again here: the role that filters the page must be as new as the page.
-    const { actor, account } = await findPerson(db, actorId);
-    if (!actor) throw refusal(account.companyId ? 'deactivated' : 'no_company');
+    const actor = activeActor(await findPerson(db, actorId));
     const scope = scopeOf(actor);
     const tags = await latestCommits(db, await spacesOf(db, actor));
     const previous = since ? parseCursor(since) : undefined;

@@ -14,7 +14,7 @@ import { findReceipts, storeReceipts, type Receipts } from '../db/receipts';
 import type { Runtime } from '../runtime';
 import { runsBySpace } from './locate';
 import type { SpaceWriter } from './spaceWriter';
-import { transact, type Transaction } from './transaction';
+import { actorNow, transact, type Transaction } from './transaction';
 
 /** A dry run of a backlog loads its records in a few queries, instead of a few for each change. */
 const preload = (writer: SpaceWriter, actor: Actor, changes: Change[]) =>
@@ -29,12 +29,14 @@ const preload = (writer: SpaceWriter, actor: Actor, changes: Change[]) =>
   });
 
 async function applyRun(
-  { db, open }: Transaction,
-  actor: Actor,
+  transaction: Transaction,
+  caller: Actor,
   spaceId: string,
   changes: Change[],
 ) {
-  const writer = await open(spaceId, actor.companyId);
+  const { db, open } = transaction;
+  const writer = await open(spaceId, caller.companyId);
+  const actor = await actorNow(transaction, caller);
   const receipts = await findReceipts(
     db,
     spaceId,

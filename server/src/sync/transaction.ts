@@ -1,5 +1,6 @@
-import { copyCustomer, type Tagged } from '@standmark/domain';
-import type { Database } from '../db/connection';
+import { copyCustomer, refusal, type Actor, type Tagged } from '@standmark/domain';
+import { activeActor, findPerson } from '../db/accounts';
+import { inTransaction, sqlStateOf, type Database } from '../db/connection';
 import { contractorsOf, lockSpace } from '../db/spaces';
 import type { Runtime } from '../runtime';
 import { SpaceWriter } from './spaceWriter';
@@ -8,6 +9,17 @@ export interface Transaction {
   db: Database;
   /** Locks a space. To rule out deadlocks, open a customer's before its contractors'. */
   open(spaceId: string, homeSpaceId?: string): Promise<SpaceWriter>;
+}
+
+type Work<Body> = (transaction: Transaction) => Promise<Body>;
+
+const DEADLOCK = '40P01';
+
+/** Call it with the space locked: the caller may have lost their role while they waited for it. */
+export async function actorNow({ db }: Transaction, caller: Actor) {
+  const actor = activeActor(await findPerson(db, caller.id));
+  if (actor.companyId !== caller.companyId) throw refusal('signed_out');
+  return actor;
 }
 
 /** When a customer edits its company, each of its contractors' copies follows. */
@@ -21,14 +33,10 @@ async function updateCopies({ db, open }: Transaction, writer: SpaceWriter) {
   }
 }
 
-/** The one way to write records. No file or network I/O belongs inside `work`. */
-export async function transact<Body>(
-  runtime: Runtime,
-  work: (transaction: Transaction) => Promise<Body>,
-): Promise<Tagged<Body>> {
+async function attempt<Body>(runtime: Runtime, work: Work<Body>): Promise<Tagged<Body>> {
   const writers = new Map<string, SpaceWriter>();
   const changed: string[] = [];
-  const body = await runtime.db.transaction(async (db) => {
+  const body = await inTransaction(runtime.db, async (db) => {
     const transaction: Transaction = {
       db,
       async open(spaceId, homeSpaceId) {
@@ -55,3 +63,11 @@ export async function transact<Body>(
   );
   return { body, tags: Object.fromEntries(tags) };
 }
+
+/** The one way to write records. No file or network I/O belongs inside `work`. */
+export const transact = <Body>(runtime: Runtime, work: Work<Body>) =>
+  attempt(runtime, work).catch((error: unknown) => {
+    // Two people who swap companies at one moment lock the two in opposite orders.
+    if (sqlStateOf(error) !== DEADLOCK) throw error;
+    return attempt(runtime, work);
+  });

@@ -1,0 +1,45 @@
+import helmet from '@fastify/helmet';
+import { refusal } from '@standmark/domain';
+import type { FastifyInstance } from 'fastify';
+
+const SELF = "'self'";
+const NONE = "'none'";
+const mapCode = ['https://maps.googleapis.com', 'https://maps.gstatic.com'];
+/** Tiles, styles and satellite pictures come from numbered hosts. */
+const mapData = ['https://*.googleapis.com', 'https://*.gstatic.com'];
+/** Photos that are kept on the device. */
+const local = ['blob:', 'data:'];
+
+/** Sign-in needs no entry: Google's page opens in a window of its own. */
+const contentPolicy = {
+  defaultSrc: [SELF],
+  scriptSrc: [SELF, ...mapCode],
+  connectSrc: [SELF, ...local, ...mapData],
+  imgSrc: [SELF, ...local, ...mapData],
+  // react-native-web writes its styles into the page.
+  styleSrc: [SELF, "'unsafe-inline'"],
+  workerSrc: [SELF, 'blob:'],
+  objectSrc: [NONE],
+  baseUri: [NONE],
+  formAction: [NONE],
+  frameAncestors: [NONE],
+};
+
+export const addSecurityHeaders = (server: FastifyInstance) =>
+  server.register(helmet, {
+    contentSecurityPolicy: { useDefaults: false, directives: contentPolicy },
+    // Any opener policy would cut the sign-in window off from the app when it returns from Google.
+    crossOriginOpenerPolicy: false,
+    // Google checks the Maps key against the page's origin.
+    referrerPolicy: { policy: 'strict-origin' },
+    xFrameOptions: { action: 'deny' },
+  });
+
+/** Refuses what did not come over TLS, to this server or to a declared proxy. */
+export function requireTls(server: FastifyInstance) {
+  server.addHook('onRequest', async (request) => {
+    // A load balancer checks health past its own TLS.
+    if (request.protocol !== 'https' && request.routeOptions.url !== '/health')
+      throw refusal('tls_required');
+  });
+}
