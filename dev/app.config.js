@@ -1,3 +1,11 @@
-const production = require('../app.config');
+// Native binaries are built from the root, so this project needs none of their settings.
+const { android, ios, plugins, ...shared } = require('../app.config');
 
-module.exports = { ...production, extra: { ...production.extra } };
+const fromRoot = (path) => `../${path}`;
+
+module.exports = {
+  ...shared,
+  icon: fromRoot(shared.icon),
+  web: { ...shared.web, favicon: fromRoot(shared.web.favicon) },
+  extra: { ...shared.extra },
+};

@@ -46,6 +46,7 @@ export const errors = {
   bad_request: [400, 'The request could not be read'],
   signed_out: [401, 'Sign in again'],
   sign_in_failed: [401, 'The sign-in could not be verified. Try again'],
+  sign_in_blocked: [401, 'The browser blocked the sign-in window. Allow pop-ups for this site'],
   deactivated: [401, 'Your account has been deactivated. Ask your company’s admin'],
   forbidden: [403, 'Your role does not allow this'],
   no_company: [403, 'Create a company or enter an invite code first'],

@@ -14,7 +14,9 @@ export const readUpload = (maxBytes: number) => async (request: FastifyRequest) 
   try {
     for await (const part of request.parts({ limits })) {
       const value =
-        part.type === 'file' ? new File([await part.toBuffer()], part.filename) : part.value;
+        part.type === 'file'
+          ? new File([new Uint8Array(await part.toBuffer())], part.filename)
+          : part.value;
       fields.set(part.fieldname, value);
     }
   } catch (error) {
