@@ -1,7 +1,7 @@
 // Native binaries are built from the root, so this project needs none of their settings.
 const { android, ios, plugins, ...shared } = require('../app.config');
 
-const fromRoot = (path) => `../${path}`;
+const fromRoot = (path) => require.resolve(`../${path}`);
 
 module.exports = {
   ...shared,

@@ -36,7 +36,8 @@ export class FakeSpace {
       if (version <= position) continue;
       if (isInAudience(actor, audience))
         (page.records[entity] ??= []).push(redact(actor, entity, this.records.get(entity, id)));
-      else if (position > 0 && isInAudience(actor, ever, actor.ownModules)) (page.removed[entity] ??= []).push(id);
+      else if (position > 0 && isInAudience(actor, ever, actor.ownModules))
+        (page.removed[entity] ??= []).push(id);
     }
   }
 }

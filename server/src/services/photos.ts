@@ -17,8 +17,11 @@ import { readAround, spaceOf } from '../sync/locate';
 import { actorNow, transact } from '../sync/transaction';
 import { renderPictures } from './pictures';
 
-export const photoPath = ({ photoDir }: Runtime, remoteKey: string, size: PhotoSize) =>
-  join(photoDir, `${remoteKey}.${size}.jpg`);
+export const photoPath = (
+  { photoDir }: Pick<Runtime, 'photoDir'>,
+  remoteKey: string,
+  size: PhotoSize,
+) => join(photoDir, `${remoteKey}.${size}.jpg`);
 
 async function storeFiles(runtime: Runtime, remoteKey: string, file: Buffer) {
   const pictures = await renderPictures(file);

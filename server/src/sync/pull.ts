@@ -49,6 +49,10 @@ async function addRows(
   }
 }
 
+/** In any of their modules, since a draft can move to one that is switched off. */
+const mayHaveSeen = (actor: Actor, row: FeedRow) =>
+  isInAudience(actor, pastAudience(row), actor.ownModules);
+
 /** Reads on from `cursor.positions`, and moves them. */
 async function fillPage(db: Database, actor: Actor, { tags, positions }: Cursor, maxBytes: number) {
   const page: Contents = { records: {}, removed: {} };
@@ -69,7 +73,7 @@ async function fillPage(db: Database, actor: Actor, { tags, positions }: Cursor,
       if (room <= 0) break;
       positions[spaceId] = row.version;
       // A device that starts from nothing has nothing to remove.
-      if (!isInAudience(actor, from === 0 ? row : pastAudience(row))) continue;
+      if (!(from === 0 ? isInAudience(actor, row) : mayHaveSeen(actor, row))) continue;
       news.push(row);
       room -= row.size;
     }
