@@ -10,6 +10,7 @@ import {
 import type { ScreenParams } from '@app-types/navigation';
 import { History } from '@components/history/History';
 import { orderNumber, partyName } from '@components/orders/orderTitle';
+import { PlanNotice } from '@components/plan/PlanNotice';
 import { ReportRow } from '@components/reports/ReportRow';
 import { Card, Divided } from '@components/shared/Card';
 import { dotted } from '@components/shared/ListRow';
@@ -64,6 +65,7 @@ export function OrderScreen({ orderId, fixChangeId }: ScreenParams['Order']) {
         onPressBlock={openBlock}
         above={
           <>
+            <PlanNotice orderId={orderId} />
             <OrderMap orderId={orderId} onPressBlock={openBlock} />
             <OrderPrompts summary={summary} />
             {isAccepted(order) && <OrderProgress summary={summary} />}

@@ -1,6 +1,7 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { everyOrder, isContractor, listOrders, passesOrderFilter } from '@standmark/domain';
+import { NextSteps } from '@components/company/NextSteps';
 import { WhatsNew } from '@components/news/WhatsNew';
 import { orderTitle } from '@components/orders/orderTitle';
 import { Button } from '@components/shared/Button';
@@ -58,6 +59,7 @@ export function OrdersScreen() {
         title={t('list.empty')}
         hint={t(`list.emptyHint.${actor.kind}`)}
       />
+      <NextSteps />
     </>
   );
   return (

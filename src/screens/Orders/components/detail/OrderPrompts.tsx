@@ -58,7 +58,7 @@ function Planning({ summary: { order, toAssign } }: { summary: OrderSummary }) {
           kind="secondary"
           icon="plus"
           label={t('detail.assign')}
-          onPress={() => go.to('Assign', { blockIds: toAssign.map(({ id }) => id).join() })}
+          onPress={() => go.to('Assign', { orderId })}
         />
         <Button
           grow

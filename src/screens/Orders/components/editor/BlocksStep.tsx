@@ -1,12 +1,15 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Order } from '@standmark/domain';
+import { changes, type Order } from '@standmark/domain';
+import { BoundaryImport, type ImportedBlock } from '@components/imports/BoundaryImport';
 import { Banner } from '@components/shared/Banner';
 import { Button } from '@components/shared/Button';
 import { EmptyState } from '@components/shared/EmptyState';
 import { Row } from '@components/shared/Layout';
 import { useRecords } from '@hooks/useRecords';
 import { go } from '@services/navigator';
+import { newId } from '@store/services';
+import { save } from '@store/workspace';
 import { BlockList } from '../BlockList';
 import { OrderMap } from '../OrderMap';
 import { DraftScreen, EditorSteps, goToStep, leaveEditor } from './EditorSteps';
@@ -14,13 +17,30 @@ import { DraftScreen, EditorSteps, goToStep, leaveEditor } from './EditorSteps';
 export function BlocksStep({ order }: { order: Order }) {
   const { t } = useTranslation(['orders', 'common', 'rules']);
   const orderId = order.id;
-  const blocks = useRecords().where('block', 'orderId', orderId);
+  const records = useRecords();
+  const names = useMemo(
+    () => records.where('block', 'orderId', orderId).map(({ name }) => name),
+    [records, orderId],
+  );
+  const [isImporting, setImporting] = useState(false);
   const [hasTriedNext, setTriedNext] = useState(false);
   const editBlock = (blockId: string) => go.to('DraftBlock', { orderId, blockId });
 
+  async function addImported(imported: ImportedBlock[]) {
+    await save(
+      imported.map((block) => changes.create('block', { ...block, id: newId(), orderId })),
+    );
+    setImporting(false);
+  }
+  if (isImporting) {
+    return (
+      <BoundaryImport takenNames={names} onAdd={addImported} onClose={() => setImporting(false)} />
+    );
+  }
+
   const footer = (
     <>
-      {hasTriedNext && blocks.length === 0 && (
+      {hasTriedNext && names.length === 0 && (
         <Banner tone="danger" message={t('rules:order_needs_block')} />
       )}
       <Row wrap>
@@ -34,7 +54,7 @@ export function BlocksStep({ order }: { order: Order }) {
           grow
           icon="check"
           label={t('common:action.next')}
-          onPress={() => (blocks.length > 0 ? goToStep(orderId, 'preview') : setTriedNext(true))}
+          onPress={() => (names.length > 0 ? goToStep(orderId, 'preview') : setTriedNext(true))}
         />
       </Row>
     </>
@@ -50,6 +70,13 @@ export function BlocksStep({ order }: { order: Order }) {
           icon="plus"
           label={t('editor.addBlock')}
           onPress={() => go.to('DraftBlock', { orderId })}
+        />
+        <Button
+          grow
+          kind="secondary"
+          icon="upload"
+          label={t('editor.import')}
+          onPress={() => setImporting(true)}
         />
       </Row>
     </>
