@@ -30,6 +30,7 @@ module.exports = {
     resolver: 'react-native-worklets/jest/resolver',
     moduleNameMapper: Object.fromEntries(aliases),
     setupFiles: ['<rootDir>/test/support/jestSetup.ts'],
+    transform: { '\\.mjs$': 'babel-jest' },
     transformIgnorePatterns: [`/node_modules/(?!(${transpiled.join('|')}))`],
   })),
 };

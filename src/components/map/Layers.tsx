@@ -1,3 +1,4 @@
+import { Component, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GoogleMap } from './google/GoogleMap';
 import { useGoogle } from './google/useGoogle';
@@ -12,6 +13,28 @@ interface Props extends RendererProps {
   onLocate?: () => void;
 }
 
+/** What Google's map draws while it is covered. */
+const BARE: Partial<RendererProps> = {
+  scene: { outlines: [], marks: [], labels: [] },
+  lines: [],
+  handles: [],
+  fix: undefined,
+};
+
+/** An error in Google's code costs only its map, not the screen. */
+class Contained extends Component<{ onError(): void; children: ReactNode }> {
+  state = { hasFailed: false };
+  static getDerivedStateFromError = () => ({ hasFailed: true });
+  componentDidCatch() {
+    this.props.onError();
+  }
+  render() {
+    return (
+      !this.state.hasFailed && <View style={StyleSheet.absoluteFill}>{this.props.children}</View>
+    );
+  }
+}
+
 /**
  * The renderers and their controls. The plain map covers Google's until that has its tiles, so
  * there is a map to use at once, and still one if the tiles never come.
@@ -22,9 +45,9 @@ export function Layers({ onFit, onLocate, ...renderer }: Props) {
   return (
     <>
       {google.props && (
-        <View style={StyleSheet.absoluteFill}>
+        <Contained onError={google.props.onFailure}>
           <GoogleMap {...renderer} {...google.props} {...(!google.isShowing && BARE)} />
-        </View>
+        </Contained>
       )}
       {!google.isShowing && <PlainMap {...renderer} />}
       <ScaleBar camera={view} isRaised={google.isShowing} />
@@ -38,10 +61,3 @@ export function Layers({ onFit, onLocate, ...renderer }: Props) {
     </>
   );
 }
-
-const BARE: Partial<RendererProps> = {
-  scene: { outlines: [], marks: [], labels: [] },
-  lines: [],
-  handles: [],
-  fix: undefined,
-};

@@ -7,7 +7,7 @@ import { usePosition } from '@hooks/usePosition';
 import { colors, radii, shadows, sizes, spacing } from '@theme/tokens';
 import { Layers } from './Layers';
 import { markAt, shapeAt } from './scene/hits';
-import { sceneOf, type Content } from './scene/scene';
+import { boxOfCluster, sceneOf, type Content } from './scene/scene';
 import { boxAround, closeOn, fitted, toWorld, zoomed, type Viewport } from './scene/viewport';
 import type { MapHandle, MapLine } from './types';
 import { useLocate } from './useLocate';
@@ -82,7 +82,7 @@ export function MapView({ ref, ...props }: MapViewProps) {
       scene.marks.filter(({ kind }) => takesTaps[kind]),
       place,
     );
-    const members = mark?.extent && boxAround(mark.extent);
+    const members = mark && boxOfCluster(mark);
     if (members) {
       const { centre, zoom } = fitted(members, view);
       return moveTo(zoomed({ ...view, centre }, Math.max(1, zoom - view.zoom)));

@@ -5,6 +5,7 @@ export const map = {
   numberedPlot: 'Plot {{number}}, {{stems}} stems/ha',
   pins_one: '{{count}} pin',
   pins_other: '{{count}} pins',
+  thousands: '{{number}}k',
   button: {
     zoomIn: 'Zoom in',
     zoomOut: 'Zoom out',

@@ -43,7 +43,7 @@ export function MapScreen() {
     [found, state],
   );
   const ownToday = useOwnToday(agenda);
-  const onTop = useMemo(() => (search ? [] : ownToday), [search, ownToday]);
+  const onTop = search ? undefined : ownToday;
 
   const isField = actor.role === 'field';
   const hasBlocks = agenda.length > 0;
@@ -61,10 +61,8 @@ export function MapScreen() {
         <>
           {isField && <WhatsNew />}
           {searchBar}
-          {onTop.length > 0 && <GroupHeading group="today" />}
-          {onTop.map((entry, index) => (
-            <AgendaCard key={entry.id} entry={entry} isMain={index === 0} />
-          ))}
+          {onTop && <GroupHeading group="today" />}
+          {onTop && <AgendaCard entry={onTop} isMain />}
           {/* With the keyboard up, the map would push what was found out of sight. */}
           {!isWide && !search && (
             <BlocksMap {...mapProps} height={Math.round(height * MAP_SHARE)} />

@@ -30,3 +30,34 @@ export async function typeBoundary(page, points) {
     .fill(points.map(({ lat, lng }) => `${lat} ${lng}`).join('\n'));
   await button(page, 'Use these points').click();
 }
+
+export async function middleOf(locator) {
+  const { x, y, width, height } = await locator.boundingBox();
+  return { x: x + width / 2, y: y + height / 2 };
+}
+
+const STEPS = 12;
+
+export async function drag(page, locator, right, down) {
+  const { x, y } = await middleOf(locator);
+  await page.mouse.move(x, y);
+  await page.mouse.down();
+  await page.mouse.move(x + right, y + down, { steps: STEPS });
+  await page.mouse.up();
+}
+
+/** Moves one finger along each `[from, to]`, all at once. */
+export async function touch(page, ...strokes) {
+  const session = await page.context().newCDPSession(page);
+  for (let step = 0; step <= STEPS; step++) {
+    await session.send('Input.dispatchTouchEvent', {
+      type: step === 0 ? 'touchStart' : 'touchMove',
+      touchPoints: strokes.map(([from, to], id) => ({
+        id,
+        x: from.x + ((to.x - from.x) * step) / STEPS,
+        y: from.y + ((to.y - from.y) * step) / STEPS,
+      })),
+    });
+  }
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+}

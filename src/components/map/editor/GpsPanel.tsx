@@ -1,3 +1,4 @@
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { extendsTrack, ROUGHEST_WALK_FIX_M, type LatLng } from '@standmark/domain';
@@ -14,6 +15,12 @@ interface Props {
   onWalked(): void;
 }
 
+/** The GPS stops when the screen sleeps. A device may refuse to stay awake; the walk goes on. */
+function stayAwake() {
+  const awake = activateKeepAwakeAsync().catch(() => undefined);
+  return () => void awake.then(() => deactivateKeepAwake()).catch(() => undefined);
+}
+
 /** Takes a boundary's points from the GPS: one at each corner, or all along a walk. */
 export function GpsPanel({ track, onPoint, onWalked }: Props) {
   const { t } = useTranslation(['map', 'common']);
@@ -26,6 +33,7 @@ export function GpsPanel({ track, onPoint, onWalked }: Props) {
   useEffect(() => {
     if (isWalking && fix) step(fix);
   }, [isWalking, fix]);
+  useEffect(() => (isWalking ? stayAwake() : undefined), [isWalking]);
 
   const isRough = fix !== undefined && fix.accuracyM > ROUGHEST_WALK_FIX_M;
   const hasFailed = status === 'denied' || status === 'unavailable';

@@ -11,7 +11,7 @@ import NativeMap, {
 } from 'react-native-maps';
 import type { LatLng } from '@standmark/domain';
 import { tones } from '@theme/tokens';
-import { HandleFace, LabelFace, MarkFace, OwnFace } from '../Faces';
+import { arcsOf, HandleFace, LabelFace, MarkFace, OwnFace } from '../Faces';
 import { ACCURACY_FILL, LINE_WIDTH, shapePaint, type GoogleProps } from '../renderer';
 import { fromWorld } from '../scene/viewport';
 import { useGoogleCamera } from './useGoogleCamera';
@@ -123,7 +123,7 @@ export function GoogleMap(props: GoogleProps) {
       ))}
       {scene.marks.map((mark) => (
         <Standing
-          key={[mark.id, mark.title, mark.tone, mark.hollow].join()}
+          key={JSON.stringify([mark.id, mark.title, mark.tone, mark.hollow, arcsOf(mark)])}
           at={mark.position}
           zIndex={1}
           onPress={() => onPress(mark.position)}

@@ -16,8 +16,10 @@ import {
 } from './viewport';
 
 /** Running totals: outlines, then the marks of shapes, then pins. Labels bring it to 300. */
-const MOST = { outlines: 120, withShapeMarks: 170, withPins: 260 };
-const SMALLEST_OUTLINE_PX = 16;
+const MOST = { outlines: 180, withShapeMarks: 230, withPins: 260 };
+/** More marks than this would hide the ground. */
+const MOST_SHAPE_MARKS = 80;
+const SMALLEST_OUTLINE_PX = 6;
 const ROOM_FOR_PINS_PX = 90;
 
 export interface Content {
@@ -30,8 +32,7 @@ export interface Content {
 /** A pin, a shape that is too small to draw, or a cluster of either. */
 export interface Mark extends MapPin {
   kind: 'pin' | 'shape' | 'cluster';
-  /** Where a cluster's members are. */
-  extent?: LatLng[][];
+  members?: (MapShape | MapPin)[];
 }
 
 export interface Scene {
@@ -65,18 +66,22 @@ function shapesNear(view: Viewport, shapes: readonly MapShape[]) {
 }
 
 function clusterMark(position: LatLng, members: (MapShape | MapPin)[], title: string): Mark {
-  const [first] = members;
   return {
     kind: 'cluster',
-    id: `cluster-${first?.id}`,
+    id: `cluster-${members[0]?.id}`,
     position,
     title,
-    text: String(members.length),
-    tone: first && members.every(({ tone }) => tone === first.tone) ? first.tone : 'neutral',
-    hollow: true,
-    extent: members.map((member) => ('boundary' in member ? member.boundary : [member.position])),
+    text:
+      members.length < 1000
+        ? String(members.length)
+        : i18n.t('thousands', { ns: 'map', number: Math.round(members.length / 1000) }),
+    tone: 'neutral',
+    members,
   };
 }
+
+export const boxOfCluster = ({ members = [] }: Mark) =>
+  boxAround(members.map((member) => ('boundary' in member ? member.boundary : [member.position])));
 
 function shapeMark(position: LatLng, shapes: MapShape[]): Mark {
   const [shape] = shapes;
@@ -98,7 +103,12 @@ export function sceneOf(view: Viewport, { shapes, pins = [], pinsOf }: Content):
   const { zoom } = view;
   const near = shapesNear(view, shapes);
   const visible = near.filter(({ span }) => span >= SMALLEST_OUTLINE_PX);
-  const drawn = visible.sort((a, b) => b.span - a.span).slice(0, MOST.outlines);
+  // Clusters would cover small outlines among them, so in a crowd those are clustered too.
+  const isCrowded = visible.length > MOST.outlines || visible.length < 0.8 * near.length;
+  const drawn = visible
+    .filter(({ span }) => !isCrowded || span >= CLUSTER_PX)
+    .sort((a, b) => b.span - a.span)
+    .slice(0, MOST.outlines);
   const isDrawn = new Set(drawn);
 
   const shapeMarks = clustered(

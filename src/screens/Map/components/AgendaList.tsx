@@ -25,15 +25,15 @@ export const AgendaCard = (props: Parameters<typeof AgendaRow>[0]) => (
 
 interface Props {
   entries: AgendaEntry[];
-  /** Those of today's entries that the header shows. */
-  onTop: AgendaEntry[];
+  /** The one of today's entries that the header shows. */
+  onTop?: AgendaEntry;
   header: ReactNode;
   empty: ReactElement;
 }
 
 export function AgendaList({ entries, onTop, header, empty }: Props) {
   const items = useMemo(() => {
-    const rest = entries.filter((entry) => !onTop.includes(entry));
+    const rest = entries.filter((entry) => entry !== onTop);
     return [...groupBy(rest, ({ group }) => group)].flatMap(([id, group]) => [{ id }, ...group]);
   }, [entries, onTop]);
   return (
@@ -46,7 +46,7 @@ export function AgendaList({ entries, onTop, header, empty }: Props) {
         'block' in item ? (
           <AgendaCard entry={item} />
         ) : (
-          <GroupHeading group={item.id === 'today' && onTop.length > 0 ? 'alsoToday' : item.id} />
+          <GroupHeading group={item.id === 'today' && onTop ? 'alsoToday' : item.id} />
         )
       }
     />

@@ -4,8 +4,6 @@ import { useActor, useRecords } from '@hooks/useRecords';
 import { useToday } from '@hooks/useToday';
 import { byName } from '@i18n/format';
 
-const MOST_ON_TOP = 2;
-
 function soonestFirst(a: AgendaEntry, b: AgendaEntry) {
   const [first, second] = [a.period?.start ?? '', b.period?.start ?? ''];
   return first === second ? 0 : first < second ? -1 : 1;
@@ -28,13 +26,13 @@ export function useAgenda() {
   }, [records, role, today]);
 }
 
-/** The blocks that a field worker most likely opens the app for. */
+/** The block that a field worker most likely opens the app for. */
 export function useOwnToday(agenda: AgendaEntry[]) {
   const records = useRecords();
   const { id, role } = useActor();
   return useMemo(() => {
-    if (role !== 'field') return [];
+    if (role !== 'field') return undefined;
     const todays = agenda.filter(({ group }) => group === 'today');
-    return ownFirst(records, id, todays).slice(0, MOST_ON_TOP);
+    return ownFirst(records, id, todays)[0];
   }, [records, agenda, id, role]);
 }
