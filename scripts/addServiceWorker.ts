@@ -19,8 +19,6 @@ async function addServiceWorker(folder: string) {
     globIgnores: ['metadata.json', 'take-over.js'],
     maximumFileSizeToCacheInBytes: 20_000_000,
     dontCacheBustURLsMatching: /[\da-f]{32}/,
-    // Metro asks for a chunk with a query that does not change its contents.
-    ignoreURLParametersMatching: [/./],
     navigateFallback: '/index.html',
     navigateFallbackDenylist: [/^\/health$/, /^[^?]*\./],
     importScripts: ['/take-over.js'],

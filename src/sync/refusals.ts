@@ -1,5 +1,12 @@
 // "Not sent": what waits with a refused change, and what fixing, resending and discarding do.
-import { anchorOf, attachmentFields, type Change, type Records } from '@standmark/domain';
+import {
+  anchorOf,
+  attachmentFields,
+  changes,
+  photoOwners,
+  type Change,
+  type Records,
+} from '@standmark/domain';
 import type { PendingChange } from '@repositories/outbox';
 import { atTheEnd, isQueued, isRefused, type Entries } from './queue';
 
@@ -86,6 +93,15 @@ const givenUp = (entry: PendingChange): PendingChange =>
 
 export const discarded = (entries: Entries, entry: PendingChange) =>
   [entry, ...waitingFor(entries, entry)].map(givenUp);
+
+/** The edit that takes refused photos off their record, so that nobody waits for them. */
+export function photoRemoval({ change, sentAt, unsentPhotoIds }: PendingChange, records: Records) {
+  const entity = photoOwners.find((owner) => owner === change.entity);
+  const record = entity && records.get(entity, String(change.payload.id));
+  if (!sentAt || !record) return undefined;
+  const photoIds = record.photoIds.filter((id) => !unsentPhotoIds.includes(id));
+  return changes.update(entity, record, { photoIds });
+}
 
 /** Having seen the conflict, the user puts their values over the present ones. */
 function rebased(change: Change, records: Records): Change {

@@ -8,7 +8,7 @@ import type { Services } from '@services/services';
 import { admit, withoutRepeat } from './intake';
 import { LocalView } from './localView';
 import { atTheEnd, isObsoleteAt, isRefused, type Entries } from './queue';
-import { discarded, replaced, resent } from './refusals';
+import { discarded, photoRemoval, replaced, resent } from './refusals';
 
 export type DeviceServices = Pick<
   Services,
@@ -111,7 +111,11 @@ export class Replica {
 
   /** Gives up a refused change, with those that wait for it. */
   discard(changeId: string) {
-    return this.editRefused(changeId, discarded);
+    const entry = findRefused(this.outbox.entries, changeId);
+    const removal = entry && photoRemoval(entry, this.view.records);
+    return removal && !this.view.attempt({ ...removal, id: changeId }).refusal
+      ? this.submit([removal], changeId)
+      : this.editRefused(changeId, discarded);
   }
 
   /** Frees the room of old changes, of their unused photos and of what a kill left behind. */
