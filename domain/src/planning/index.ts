@@ -3,6 +3,8 @@ export { amountOfWork, assumedPerHa, durationOf, outputOf, outputUnitsOf } from 
 export * from './flags';
 export * from './moves';
 export * from './planChange';
+export * from './proposal';
+export { positionOfBlock, type ProposalRequest } from './proposalInput';
 export * from './sequence';
 export * from './work';
-export { defaultWorkdays, isWorkday, nearestWorkday, workdaysIn } from './workdays';
+export { defaultWorkdays, isWorkday, latestDay, workdaysIn } from './workdays';

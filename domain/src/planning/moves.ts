@@ -1,11 +1,12 @@
 // What dragging on the timeline does to a piece of work. Each gives nothing if it is not allowed.
+import { addDays } from '../calendar';
 import type { Period } from '../model/inputs';
 import type { NewAssignment } from '../model/payloads';
 import type { Assignment, Resource } from '../model/records';
 import { orderOfBlock, type Records } from '../records/records';
 import { durationOf, durationOn } from './durations';
 import { canTake, isWorkStarted } from './work';
-import { workPeriod } from './workdays';
+import { nearestWorkday, workPeriod } from './workdays';
 
 /** Puts work, new or already planned, on a resource from this day or its next working day. */
 export function placedAt(
@@ -36,4 +37,31 @@ export function stretchedTo(
   if (edge === 'end') return { ...work, end: day < work.start ? work.start : day };
   if (isWorkStarted(records, work)) return undefined;
   return { ...work, start: day > work.end ? work.end : day };
+}
+
+/**
+ * One step by key or button: a working day `across`, or `down` to the next of the listed resources
+ * that can take the work. With `shift`, only the end moves.
+ */
+export function nudged(
+  records: Records,
+  id: string,
+  { across, down, shift }: { across: number; down: number; shift: boolean },
+  resourceIds: string[],
+) {
+  const work = records.get('assignment', id);
+  const resource = records.get('resource', work?.resourceId);
+  if (!work || !resource) return undefined;
+  if (down !== 0) {
+    const inOrder = down > 0 ? resourceIds : [...resourceIds].reverse();
+    return inOrder
+      .slice(inOrder.indexOf(resource.id) + 1)
+      .flatMap((otherId) => records.get('resource', otherId) ?? [])
+      .map((other) => placedAt(records, work, other, work.start))
+      .find(Boolean);
+  }
+  const step = (day: string) => nearestWorkday(resource, addDays(day, across), across);
+  return shift
+    ? stretchedTo(records, work, 'end', step(work.end))
+    : placedAt(records, work, resource, step(work.start));
 }

@@ -4,6 +4,7 @@ import {
   type Placement,
   type PlanFlag,
   type Records,
+  type Resource,
 } from '@standmark/domain';
 import { quantityText } from '@components/block/quantityText';
 import { dotted } from '@components/shared/ListRow';
@@ -22,6 +23,12 @@ export const customerNameOf = (records: Records, { order }: Pick<BlockToPlan, 'o
 export function outputText(resource: Parameters<typeof outputOf>[0]) {
   const { quantity, unit } = outputOf(resource);
   return i18n.t('aDay', { ns: 'resources', amount: quantityText(quantity, unit) });
+}
+
+/** The present or next period out of service, if there is one. */
+export function outageText({ outages }: Resource, today: string) {
+  const next = outages?.find(({ end }) => end >= today);
+  return next && i18n.t('outage.during', { ns: 'resources', period: formatPeriod(next) });
 }
 
 /** "5.2 ha · due 12 Mar". */

@@ -24,6 +24,7 @@ export const resources = {
   outage: {
     title: 'Out of service',
     hint: 'Breakdowns, servicing and holidays. No work is proposed for these days.',
+    during: 'Out of service {{period}}',
     add: 'Mark out of service',
     first: 'First day',
     last: 'Last day',

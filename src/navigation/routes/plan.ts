@@ -19,4 +19,10 @@ export const planRoutes: Routes = {
     isForm: true,
     isFor: isPlanner,
   },
+  ProposePlan: {
+    component: lazyScreen(async () => (await screens()).ProposePlanScreen),
+    path: 'propose',
+    isForm: true,
+    isFor: isPlanner,
+  },
 };

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Resource } from '@standmark/domain';
+import { outageText, outputText } from '@components/plan/planText';
 import { Badge } from '@components/shared/Badge';
 import { Button } from '@components/shared/Button';
 import { Card, Divided } from '@components/shared/Card';
@@ -12,6 +13,7 @@ import { dotted, ListRow } from '@components/shared/ListRow';
 import { Screen } from '@components/shared/Screen';
 import { PendingBadge } from '@components/status/StateBadges';
 import { useActor, useRecords } from '@hooks/useRecords';
+import { useToday } from '@hooks/useToday';
 import { byName } from '@i18n/format';
 import { go } from '@services/navigator';
 import { resourceIcons } from '@theme/looks';
@@ -25,6 +27,7 @@ type Shown = keyof typeof looks;
 
 function ResourceCard({ resource }: { resource: Resource }) {
   const { t } = useTranslation(['resources', 'common']);
+  const today = useToday();
   const badges = (
     <Column gap="xs">
       <Badge label={t(`status.${resource.status}`)} {...looks[resource.status]} />
@@ -40,6 +43,8 @@ function ResourceCard({ resource }: { resource: Resource }) {
           subtitle={dotted(
             t(`common:resourceType.${resource.type}`),
             t(`common:module.${resource.module}`),
+            outputText(resource),
+            outageText(resource, today),
           )}
           aside={badges}
         />

@@ -1,22 +1,31 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { isWorkFinished, plannedWork, unplannedBlocks } from '@standmark/domain';
+import { PillTabs } from '@components/plan/PillTabs';
 import { PlanNotice } from '@components/plan/PlanNotice';
 import { byUrgency } from '@components/plan/planText';
+import { TIMELINE_FROM } from '@components/plan/timeline/layout';
 import { Button } from '@components/shared/Button';
-import { EmptyState } from '@components/shared/EmptyState';
+import { Row } from '@components/shared/Layout';
 import { TabScreen } from '@components/status/TabScreen';
 import { useIsWide } from '@hooks/useIsWide';
 import { useKept } from '@hooks/useKept';
 import { useRecords } from '@hooks/useRecords';
 import { go } from '@services/navigator';
+import { NoResources } from './components/NoResources';
+import { PlanDesk } from './components/PlanDesk';
 import { PlanList, UNPLANNED } from './components/PlanList';
 import { useResources } from './hooks/useResources';
 
+const views = ['list', 'timeline'] as const;
+
 export function PlanScreen() {
-  const { t } = useTranslation(['plan', 'resources', 'common']);
+  const { t } = useTranslation(['plan', 'common']);
   const records = useRecords();
   const isWide = useIsWide();
+  const hasRoom = useWindowDimensions().width >= TIMELINE_FROM;
+  const [view = 'timeline', setView] = useKept<(typeof views)[number]>('plan:view');
   const [pill, setPill] = useKept<string>('plan:pill');
   const all = useResources();
   // An inactive resource stays in view for as long as it has work to hand over.
@@ -34,12 +43,7 @@ export function PlanScreen() {
   if (resources.length === 0) {
     return (
       <TabScreen title={t('common:tab.Plan')} fullWidth>
-        <EmptyState
-          icon="truck"
-          title={t('resources:empty')}
-          hint={t('resources:emptyHint')}
-          action={{ icon: 'plus', label: t('resources:add'), onPress: () => go.to('Resource') }}
-        />
+        <NoResources />
       </TabScreen>
     );
   }
@@ -48,23 +52,60 @@ export function PlanScreen() {
     pill === UNPLANNED && !isWide
       ? undefined
       : (resources.find(({ id }) => id === pill) ?? resources[0]);
+  const isTimeline = hasRoom && view === 'timeline';
+  const buttons = (
+    <Row>
+      <Button
+        grow={!hasRoom}
+        kind="secondary"
+        icon="plus"
+        label={t('assign.title')}
+        onPress={() => go.to('Assign', listed && !isTimeline ? { resourceId: listed.id } : {})}
+      />
+      <Button
+        grow={!hasRoom}
+        icon="zap"
+        label={t('propose.title')}
+        onPress={() => go.to('ProposePlan')}
+      />
+    </Row>
+  );
   return (
     <TabScreen
       title={t('common:tab.Plan')}
       fullWidth
       scroll={false}
+      actions={
+        hasRoom && (
+          <>
+            <PillTabs
+              look="switch"
+              label={t('view.label')}
+              options={views.map((value) => ({ value, label: t(`view.${value}`) }))}
+              chosen={view}
+              onChoose={setView}
+            />
+            {buttons}
+          </>
+        )
+      }
       footer={
         <>
           <PlanNotice />
-          <Button
-            icon="plus"
-            label={t('assign.title')}
-            onPress={() => go.to('Assign', listed && { resourceId: listed.id })}
-          />
+          {!hasRoom && buttons}
         </>
       }
     >
-      <PlanList resources={resources} unplanned={unplanned} resource={listed} onChoose={setPill} />
+      {isTimeline ? (
+        <PlanDesk resources={resources} unplanned={unplanned} />
+      ) : (
+        <PlanList
+          resources={resources}
+          unplanned={unplanned}
+          resource={listed}
+          onChoose={setPill}
+        />
+      )}
     </TabScreen>
   );
 }

@@ -1,2 +1,3 @@
 export { AssignScreen } from './AssignScreen';
 export { PlanScreen } from './PlanScreen';
+export { ProposePlanScreen } from './ProposePlanScreen';

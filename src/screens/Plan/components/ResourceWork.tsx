@@ -8,7 +8,7 @@ import {
   workToReplan,
   type Resource,
 } from '@standmark/domain';
-import { outputText } from '@components/plan/planText';
+import { outageText, outputText } from '@components/plan/planText';
 import { ShortList } from '@components/plan/ShortList';
 import { Banner } from '@components/shared/Banner';
 import { Card, Divided } from '@components/shared/Card';
@@ -17,7 +17,6 @@ import { dotted, ListRow } from '@components/shared/ListRow';
 import { Text } from '@components/shared/Text';
 import { useRecords } from '@hooks/useRecords';
 import { useToday } from '@hooks/useToday';
-import { formatPeriod } from '@i18n/format';
 import { go } from '@services/navigator';
 import { resourceIcons } from '@theme/looks';
 import { spacing } from '@theme/tokens';
@@ -35,7 +34,6 @@ export function ResourceWork({ resource }: { resource: Resource }) {
   const { started, waiting } = workQueue(records, id);
   const finished = plannedWork(records, id).filter((work) => isWorkFinished(records, work));
   const stranded = workToReplan(records, resource, today).length;
-  const outage = resource.outages?.find(({ end }) => end >= today);
   return (
     <>
       <Animated.ScrollView ref={scroller} contentContainerStyle={styles.content}>
@@ -48,7 +46,7 @@ export function ResourceWork({ resource }: { resource: Resource }) {
                 resource.status === 'active'
                   ? outputText(resource)
                   : t('resources:status.inactive'),
-                outage && `${t('resources:outage.title')} ${formatPeriod(outage)}`,
+                outageText(resource, today),
               )}
               onPress={() => go.to('Resource', { resourceId: id })}
             />

@@ -1,17 +1,20 @@
 import { FlashList } from '@shopify/flash-list';
-import { useState, type ComponentType, type ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { isAccepted, type BlockToPlan } from '@standmark/domain';
+import { Draggable, useDragStore } from '@components/plan/timeline/Drag';
 import { Fact } from '@components/shared/Badge';
 import { Button } from '@components/shared/Button';
 import { Card } from '@components/shared/Card';
 import { toggled } from '@components/shared/Choices';
 import { EmptyState } from '@components/shared/EmptyState';
+import { Icon } from '@components/shared/Icon';
 import { NoMatches, SearchBar } from '@components/shared/ListFilters';
 import { dotted } from '@components/shared/ListRow';
 import { useRecords } from '@hooks/useRecords';
-import { colors, radii, spacing } from '@theme/tokens';
+import { newId } from '@store/services';
+import { colors, radii, sizes, spacing } from '@theme/tokens';
 import { openAssign } from '../selection';
 import { BlockTick, matching, SelectAll } from './BlockTick';
 
@@ -19,13 +22,28 @@ const SEARCH_FROM = 9;
 
 interface Props extends Pick<ViewProps, 'style'> {
   blocks: BlockToPlan[];
-  /** Wraps each block, to make it draggable. */
-  carrier?: ComponentType<{ blockId: string; children: ReactNode }>;
+  /** Beside a timeline, onto which the blocks can then be dragged. */
+  isDraggable?: boolean;
 }
 
-export function UnplannedList({ blocks, carrier: Carrier, style }: Props) {
+function Carrier({ blockId, children }: { blockId: string; children: ReactNode }) {
+  const loadAt = useCallback(() => ({ id: newId(), blockId }), [blockId]);
+  return (
+    <View style={styles.carrier}>
+      <Draggable loadAt={loadAt} style={styles.fill}>
+        {children}
+      </Draggable>
+      <Draggable eager testID="grip" loadAt={loadAt} style={styles.grip}>
+        <Icon name="move" size={18} ink="secondary" />
+      </Draggable>
+    </View>
+  );
+}
+
+export function UnplannedList({ blocks, isDraggable, style }: Props) {
   const { t } = useTranslation('plan');
   const records = useRecords();
+  const dragging = useDragStore();
   const [search, setSearch] = useState('');
   const [ticked, setTicked] = useState<string[]>([]);
   const isTicked = new Set(ticked);
@@ -39,7 +57,7 @@ export function UnplannedList({ blocks, carrier: Carrier, style }: Props) {
           records={records}
           item={item}
           checked={isTicked.has(item.id)}
-          onChange={() => setTicked(toggled(chosen, item.id))}
+          onChange={() => !dragging.getState().drag && setTicked(toggled(chosen, item.id))}
         />
         {isAccepted(item.order) && (
           <View style={styles.flag}>
@@ -49,13 +67,15 @@ export function UnplannedList({ blocks, carrier: Carrier, style }: Props) {
       </View>
     );
     return (
-      <View style={styles.row}>{Carrier ? <Carrier blockId={item.id}>{tick}</Carrier> : tick}</View>
+      <View style={styles.row}>
+        {isDraggable ? <Carrier blockId={item.id}>{tick}</Carrier> : tick}
+      </View>
     );
   }
 
   return (
     <Card title={dotted(t('unplanned.title'), String(blocks.length))} style={style}>
-      <View style={styles.list}>
+      <View style={styles.fill}>
         <FlashList
           data={found}
           keyExtractor={({ id }) => id}
@@ -98,7 +118,9 @@ export function UnplannedList({ blocks, carrier: Carrier, style }: Props) {
 }
 
 const styles = StyleSheet.create({
-  list: { flex: 1 },
+  fill: { flex: 1 },
+  carrier: { flexDirection: 'row' },
+  grip: { width: sizes.target, alignItems: 'center', justifyContent: 'center' },
   header: { padding: spacing.xs },
   all: { paddingLeft: spacing.sm },
   row: { marginBottom: spacing.sm, borderRadius: radii.lg, backgroundColor: colors.inset },

@@ -1,0 +1,162 @@
+import { memo, useCallback } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { flagsOf, shareDoneBy, type Assignment, type Records } from '@standmark/domain';
+import { Icon } from '@components/shared/Icon';
+import { dotted } from '@components/shared/ListRow';
+import { Tappable } from '@components/shared/Tappable';
+import { Text } from '@components/shared/Text';
+import { useIsPending } from '@hooks/useRecords';
+import { formatPeriod } from '@i18n/format';
+import { i18n } from '@i18n/index';
+import { blockStateLooks, type IconName } from '@theme/looks';
+import { colors, radii, spacing, tones, type Tone } from '@theme/tokens';
+import { arrowKeys, type Arrow } from '../arrowKeys';
+import { flagText } from '../planText';
+import { Draggable, type Load } from './Drag';
+
+const GRIP = 14;
+const NARROW = 56;
+
+export interface Box {
+  left: number;
+  top: number;
+  width: number;
+  height: number;
+}
+
+interface Props extends Box {
+  work: Assignment;
+  isSelected: boolean;
+  isLocked: boolean;
+  onSelect: (id: string) => void;
+  onArrow: (id: string, arrow: Arrow) => void;
+}
+
+interface Looks {
+  text: string;
+  description: string;
+  tone: Tone;
+  icon?: IconName;
+  share: number;
+  isFlagged: boolean;
+}
+
+const Face = memo(function Face(props: Props & Looks) {
+  const { work, left, top, width, height, isSelected, isLocked, tone, icon, isFlagged } = props;
+  const { id, blockId } = work;
+  const loadAt = useCallback(
+    (x: number): Load => {
+      const grip = Math.min(isSelected ? 2 * GRIP : GRIP, width / 4);
+      return { id, blockId, edge: x < grip ? 'start' : x > width - grip ? 'end' : undefined };
+    },
+    [id, blockId, width, isSelected],
+  );
+  const ink = isFlagged ? 'danger' : tone;
+  const isNarrow = width < NARROW;
+  const hasText = height >= spacing.lg + spacing.xs;
+  return (
+    <Draggable
+      loadAt={loadAt}
+      eager={isSelected}
+      style={[barStyles.place, { left, top, width, height }]}
+    >
+      <Tappable
+        testID="bar"
+        aria-label={props.description}
+        onPress={() => props.onSelect(id)}
+        {...arrowKeys((arrow) => props.onArrow(id, arrow))}
+        style={[
+          barStyles.bar,
+          isNarrow && styles.narrow,
+          { backgroundColor: isLocked ? colors.inset : tones[tone].tint },
+          isFlagged && styles.flagged,
+          isSelected && styles.selected,
+        ]}
+      >
+        {hasText && icon && <Icon name={icon} size={13} ink={ink} />}
+        {hasText && !(isNarrow && icon) && (
+          <Text variant="label" ink={ink} numberOfLines={isNarrow || height < 40 ? 1 : 2}>
+            {props.text}
+          </Text>
+        )}
+        {props.share > 0 && (
+          <View
+            style={[
+              styles.progress,
+              { width: width * props.share, backgroundColor: tones[tone].ink },
+            ]}
+          />
+        )}
+        {isSelected && !isLocked && !isNarrow && <View style={styles.grip} />}
+      </Tappable>
+    </Draggable>
+  );
+});
+
+/** Any edit renders this again, but only a bar whose looks have changed draws itself anew. */
+export const Bar = memo(function Bar({
+  records,
+  today,
+  ...props
+}: Props & { records: Records; today: string }) {
+  const { work, isLocked } = props;
+  const isPending = useIsPending('assignment', work.id);
+  const block = records.get('block', work.blockId);
+  const resource = records.get('resource', work.resourceId);
+  if (!block || !resource) return null;
+  const state = block.state === 'open' ? 'assigned' : block.state;
+  const flags = isLocked
+    ? []
+    : flagsOf(records, work, today).map((flag) => flagText(records, flag));
+  const stateIcon = state === 'assigned' ? undefined : blockStateLooks[state].icon;
+  return (
+    <Face
+      {...props}
+      text={dotted(block.name, flags[0])}
+      description={dotted(
+        block.name,
+        ...flags,
+        resource.name,
+        formatPeriod(work),
+        i18n.t(`blockState.${state}`),
+        isPending && i18n.t('pending'),
+      )}
+      tone={isLocked ? 'neutral' : blockStateLooks[state].tone}
+      icon={
+        flags[0] ? 'alert-triangle' : isPending ? 'upload-cloud' : work.pinned ? 'lock' : stateIcon
+      }
+      share={state === 'in_progress' ? shareDoneBy(records, block, resource) : 0}
+      isFlagged={flags.length > 0}
+    />
+  );
+});
+
+export const barStyles = StyleSheet.create({
+  place: { position: 'absolute' },
+  bar: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.sm - 2,
+    borderRadius: radii.md,
+    borderWidth: 2,
+    borderColor: 'transparent',
+    overflow: 'hidden',
+  },
+});
+
+const styles = StyleSheet.create({
+  narrow: { paddingHorizontal: 0, justifyContent: 'center', borderRadius: radii.sm },
+  flagged: { borderColor: colors.danger },
+  selected: { borderColor: colors.text },
+  progress: { position: 'absolute', left: 0, bottom: 0, height: 3, borderRadius: radii.pill },
+  grip: {
+    position: 'absolute',
+    right: 2,
+    width: 3,
+    height: '40%',
+    borderRadius: radii.pill,
+    backgroundColor: colors.textSecondary,
+  },
+});

@@ -1,0 +1,112 @@
+// The timeline's dates: their heading, and the days off behind the bars.
+import { parseISO } from 'date-fns/parseISO';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+import { addDays, daysBetween, isWorkday, type Resource } from '@standmark/domain';
+import { Text } from '@components/shared/Text';
+import { languageTag } from '@i18n/format';
+import { colors, radii, spacing, tones } from '@theme/tokens';
+import { dayWidths } from './layout';
+
+export const HEADING_HEIGHT = 48;
+
+const weekday = new Intl.DateTimeFormat(languageTag, { weekday: 'narrow' });
+const shortMonth = new Intl.DateTimeFormat(languageTag, { month: 'short' });
+
+interface Span {
+  /** A Monday. */
+  origin: string;
+  first: number;
+  last: number;
+  dayWidth: number;
+}
+
+const indexesIn = ({ first, last }: Span) =>
+  Array.from({ length: last - first + 1 }, (_, offset) => first + offset);
+
+/** Every day when there is room for it, and otherwise every Monday. */
+export const DateHeading = memo(function DateHeading({ today, ...span }: Span & { today: string }) {
+  const isDaily = span.dayWidth === dayWidths.weeks;
+  return indexesIn(span)
+    .filter((index) => isDaily || index % 7 === 0)
+    .map((index) => {
+      const day = addDays(span.origin, index);
+      const date = parseISO(day);
+      const ink = day === today ? 'inverse' : undefined;
+      const left = (index + 0.5) * span.dayWidth - dayWidths.weeks / 2;
+      return (
+        <View key={day} style={[styles.day, { left }, day === today && styles.today]}>
+          <Text variant="caption" ink={ink} numberOfLines={1}>
+            {(isDaily && date.getDate() > 1 ? weekday : shortMonth).format(date)}
+          </Text>
+          <Text variant="label" ink={ink}>
+            {date.getDate()}
+          </Text>
+        </View>
+      );
+    });
+});
+
+/** One row's weekly days off and its periods out of service. */
+export const DaysOff = memo(function DaysOff({
+  resource,
+  top,
+  height,
+  ...span
+}: Span & { resource: Resource; top: number; height: number }) {
+  const { t } = useTranslation('resources');
+  const { origin, first, last, dayWidth } = span;
+  const width = (last - first + 1) * dayWidth;
+  const works = [0, 1, 2, 3, 4, 5, 6].map((index) => isWorkday(resource, addDays(origin, index)));
+  const shading = indexesIn(span)
+    .filter((index) => !works[index % 7])
+    .map((index) => `M${(index - first) * dayWidth} 0h${dayWidth}v${height}h-${dayWidth}z`);
+  const outages = (resource.outages ?? [])
+    .map(({ start, end }) => ({
+      from: Math.max(first, daysBetween(origin, start)),
+      to: Math.min(last, daysBetween(origin, end)),
+    }))
+    .filter(({ from, to }) => from <= to);
+  return (
+    <View style={[styles.row, { top, height, width, left: first * dayWidth }]}>
+      <Svg width={width} height={height - 1}>
+        <Path d={shading.join('')} fill={colors.inset} />
+      </Svg>
+      {outages.map(({ from, to }, index) => (
+        <View
+          key={index}
+          style={[
+            styles.outage,
+            { left: (from - first) * dayWidth, width: (to - from + 1) * dayWidth },
+          ]}
+        >
+          <Text variant="caption" ink="danger" numberOfLines={1}>
+            {t('outage.title')}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  day: {
+    position: 'absolute',
+    width: dayWidths.weeks,
+    height: HEADING_HEIGHT - spacing.xs,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.md,
+  },
+  today: { backgroundColor: colors.accent },
+  row: { position: 'absolute', borderTopWidth: 1, borderColor: colors.line, pointerEvents: 'none' },
+  outage: {
+    position: 'absolute',
+    height: '100%',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.sm,
+    backgroundColor: tones.danger.tint,
+  },
+});

@@ -1,0 +1,89 @@
+import { useCallback, useLayoutEffect, useRef, useState } from 'react';
+import {
+  Animated,
+  Platform,
+  type LayoutChangeEvent,
+  type NativeScrollEvent,
+  type NativeSyntheticEvent,
+  type ScrollView,
+} from 'react-native';
+import { DAYS, dayWidths, NAMES_WIDTH, type Scale } from './layout';
+
+/** What is mounted changes in steps of this many px, with some to spare on each side. */
+const STEP = 168;
+
+type ScrollEvent = NativeSyntheticEvent<NativeScrollEvent>;
+
+/** The part of the timeline that is in view. It opens at `firstDay`. */
+export function useViewport(firstDay: number) {
+  const [scale, setScale] = useState<Scale>('weeks');
+  const dayWidth = dayWidths[scale];
+  const scroller = useRef<ScrollView>(null);
+  const position = useRef({ day: firstDay, y: 0 });
+  const [scrollX] = useState(() => new Animated.Value(firstDay * dayWidth));
+  const [headingShift] = useState(() => Animated.multiply(scrollX, -1));
+  const [width, setWidth] = useState(0);
+  const [height, setHeight] = useState(0);
+  const [day, setDay] = useState(firstDay);
+  const [y, setY] = useState(0);
+  const stepDays = Math.ceil(STEP / dayWidth);
+  const daysInView = Math.floor(width / dayWidth);
+  const isLaidOut = width > 0;
+
+  useLayoutEffect(() => {
+    scroller.current?.scrollTo({ x: position.current.day * dayWidth, animated: false });
+    const listener = scrollX.addListener(({ value }) => {
+      position.current.day = value / dayWidth;
+      setDay(Math.round(position.current.day / stepDays) * stepDays);
+    });
+    return () => scrollX.removeListener(listener);
+  }, [dayWidth, isLaidOut, scrollX, stepDays]);
+
+  const showDay = useCallback(
+    (index: number) => scroller.current?.scrollTo({ x: Math.round(index) * dayWidth }),
+    [dayWidth],
+  );
+  const reveal = useCallback(
+    (index: number) => {
+      const offset = index - position.current.day;
+      if (offset < 0 || offset >= daysInView) showDay(index - daysInView / 2);
+    },
+    [daysInView, showDay],
+  );
+
+  return {
+    scale,
+    day,
+    dayWidth,
+    scroller,
+    position,
+    headingShift,
+    showDay,
+    reveal,
+    mounted: {
+      first: Math.max(0, day - 2 * stepDays),
+      last: Math.min(DAYS - 1, day + daysInView + 2 * stepDays),
+      top: y - STEP,
+      bottom: isLaidOut ? y + height + STEP : 0,
+    },
+    page: (direction: number) => showDay(position.current.day + direction * (daysInView - 1)),
+    zoom(next: Scale, index = position.current.day) {
+      position.current.day = index;
+      setDay(Math.round(index));
+      setScale(next);
+    },
+    onLayout({ nativeEvent: { layout } }: LayoutChangeEvent) {
+      // A screen that is covered by another has no size.
+      if (layout.width === 0) return;
+      setWidth(layout.width - NAMES_WIDTH);
+      setHeight(layout.height);
+    },
+    onScrollAcross: Animated.event([{ nativeEvent: { contentOffset: { x: scrollX } } }], {
+      useNativeDriver: Platform.OS !== 'web',
+    }),
+    onScrollDown({ nativeEvent }: ScrollEvent) {
+      position.current.y = nativeEvent.contentOffset.y;
+      setY(Math.round(position.current.y / STEP) * STEP);
+    },
+  };
+}

@@ -1,0 +1,56 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  plannedWork,
+  positionOfBlock,
+  type Records,
+  type Resource,
+  type WorkProposal,
+} from '@standmark/domain';
+import { MapView } from '@components/map/MapView';
+import { Text } from '@components/shared/Text';
+
+const MAP_HEIGHT = 320;
+
+interface Props {
+  /** With the proposal laid over them. */
+  records: Records;
+  proposal: WorkProposal;
+  resource: Resource;
+}
+
+/** Where a resource goes, from where it is now. Stops that were planned before are hollow. */
+export function RouteMap({ records, proposal, resource }: Props) {
+  const { t } = useTranslation('plan');
+  const route = useMemo(() => {
+    const proposed = new Set(proposal.put.map(({ id }) => id));
+    const pins = plannedWork(records, resource.id)
+      .filter(({ id, end }) => end >= proposal.input.from || proposed.has(id))
+      .flatMap(({ id, blockId }, index) => {
+        const block = records.get('block', blockId);
+        if (!block) return [];
+        const stop = { id, position: positionOfBlock(block), title: block.name };
+        return {
+          ...stop,
+          tone: 'info' as const,
+          text: String(index + 1),
+          hollow: !proposed.has(id),
+        };
+      });
+    const start = proposal.input.resources.find(({ id }) => id === resource.id)?.position;
+    const points = [...(start ? [start] : []), ...pins.map(({ position }) => position)];
+    return { pins, fitTo: points, lines: [{ id: resource.id, points, tone: 'info' as const }] };
+  }, [records, proposal, resource]);
+  if (route.pins.length === 0) return <Text ink="secondary">{t('queue.empty')}</Text>;
+  return (
+    <>
+      <MapView
+        key={resource.id}
+        label={t('propose.route', { name: resource.name })}
+        height={MAP_HEIGHT}
+        {...route}
+      />
+      <Text variant="caption">{t('propose.routesHint')}</Text>
+    </>
+  );
+}
