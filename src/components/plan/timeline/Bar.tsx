@@ -16,8 +16,9 @@ import { Draggable, type Load } from './Drag';
 
 const GRIP = 14;
 const NARROW = 56;
+const TEXT_FROM = 22;
 
-export interface Box {
+interface Box {
   left: number;
   top: number;
   width: number;
@@ -26,6 +27,8 @@ export interface Box {
 
 interface Props extends Box {
   work: Assignment;
+  /** The part that is scrolled out of view on the left, which the name keeps out of. */
+  hiddenWidth: number;
   isSelected: boolean;
   isLocked: boolean;
   onSelect: (id: string) => void;
@@ -52,8 +55,9 @@ const Face = memo(function Face(props: Props & Looks) {
     [id, blockId, width, isSelected],
   );
   const ink = isFlagged ? 'danger' : tone;
-  const isNarrow = width < NARROW;
-  const hasText = height >= spacing.lg + spacing.xs;
+  const room = width - props.hiddenWidth;
+  const isNarrow = room < NARROW;
+  const hasText = Math.min(room, height) >= TEXT_FROM;
   return (
     <Draggable
       loadAt={loadAt}
@@ -68,7 +72,8 @@ const Face = memo(function Face(props: Props & Looks) {
         style={[
           barStyles.bar,
           isNarrow && styles.narrow,
-          { backgroundColor: isLocked ? colors.inset : tones[tone].tint },
+          { backgroundColor: tones[tone].tint },
+          props.hiddenWidth > 0 && hasText && { paddingLeft: props.hiddenWidth + spacing.xs },
           isFlagged && styles.flagged,
           isSelected && styles.selected,
         ]}

@@ -15,23 +15,36 @@ interface Props extends Pick<
   rows: TimelineRow[];
   period: Period;
   selectedId?: string;
+  viewLeft: number;
   spanOf: (period: Period) => { left: number; width: number };
   isLocked: (id: string) => boolean;
   /** A bar that stands for several was pressed. */
   onZoom: (day: string) => void;
 }
 
-export function Bars({ rows, period, selectedId, spanOf, isLocked, onZoom, ...shared }: Props) {
+export function Bars({
+  rows,
+  period,
+  selectedId,
+  viewLeft,
+  spanOf,
+  isLocked,
+  onZoom,
+  ...shared
+}: Props) {
   const { t } = useTranslation();
   return barsIn(rows, period).map(({ row, slots }) => {
     const { work } = slots[0];
     if (slots.length === 1) {
+      const span = spanOf(work);
+      const hidden = viewLeft - span.left;
       return (
         <Bar
           key={work.id}
           {...shared}
           {...laneBox(row, slots[0])}
-          {...spanOf(work)}
+          {...span}
+          hiddenWidth={hidden > 0 && hidden < span.width ? hidden : 0}
           work={work}
           isSelected={work.id === selectedId}
           isLocked={isLocked(work.id)}

@@ -1,4 +1,4 @@
-// The timeline's dates: their heading, and the days off behind the bars.
+// The timeline's dates: their heading, and the days without work.
 import { parseISO } from 'date-fns/parseISO';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,7 +8,7 @@ import { addDays, daysBetween, isWorkday, type Resource } from '@standmark/domai
 import { Text } from '@components/shared/Text';
 import { languageTag } from '@i18n/format';
 import { colors, radii, spacing, tones } from '@theme/tokens';
-import { dayWidths } from './layout';
+import { dayWidths, heightOf, type TimelineRow } from './layout';
 
 export const HEADING_HEIGHT = 48;
 
@@ -49,8 +49,28 @@ export const DateHeading = memo(function DateHeading({ today, ...span }: Span & 
     });
 });
 
-/** One row's weekly days off and its periods out of service. */
-export const DaysOff = memo(function DaysOff({
+/** Shades the weekdays that each resource does not work, over its bars too. */
+export function DaysOff({ rows, ...span }: Span & { rows: TimelineRow[] }) {
+  const { origin, first, last, dayWidth } = span;
+  const top = rows[0]?.top ?? 0;
+  const shading = rows.flatMap((row) => {
+    const works = [0, 1, 2, 3, 4, 5, 6].map((day) => isWorkday(row.resource, addDays(origin, day)));
+    const cell = `${row.top - top}h${dayWidth}v${row.height}h-${dayWidth}z`;
+    return indexesIn(span)
+      .filter((index) => !works[index % 7])
+      .map((index) => `M${(index - first) * dayWidth} ${cell}`);
+  });
+  return (
+    <View style={[styles.shading, { top, left: first * dayWidth }]}>
+      <Svg width={(last - first + 1) * dayWidth} height={heightOf(rows)}>
+        <Path d={shading.join('')} fill={colors.text} fillOpacity={0.04} />
+      </Svg>
+    </View>
+  );
+}
+
+/** What lies under one row's bars: its line, and its periods out of service. */
+export const RowGround = memo(function RowGround({
   resource,
   top,
   height,
@@ -59,10 +79,6 @@ export const DaysOff = memo(function DaysOff({
   const { t } = useTranslation('resources');
   const { origin, first, last, dayWidth } = span;
   const width = (last - first + 1) * dayWidth;
-  const works = [0, 1, 2, 3, 4, 5, 6].map((index) => isWorkday(resource, addDays(origin, index)));
-  const shading = indexesIn(span)
-    .filter((index) => !works[index % 7])
-    .map((index) => `M${(index - first) * dayWidth} 0h${dayWidth}v${height}h-${dayWidth}z`);
   const outages = (resource.outages ?? [])
     .map(({ start, end }) => ({
       from: Math.max(first, daysBetween(origin, start)),
@@ -71,9 +87,6 @@ export const DaysOff = memo(function DaysOff({
     .filter(({ from, to }) => from <= to);
   return (
     <View style={[styles.row, { top, height, width, left: first * dayWidth }]}>
-      <Svg width={width} height={height - 1}>
-        <Path d={shading.join('')} fill={colors.inset} />
-      </Svg>
       {outages.map(({ from, to }, index) => (
         <View
           key={index}
@@ -101,6 +114,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.md,
   },
   today: { backgroundColor: colors.accent },
+  shading: { position: 'absolute', pointerEvents: 'none' },
   row: { position: 'absolute', borderTopWidth: 1, borderColor: colors.line, pointerEvents: 'none' },
   outage: {
     position: 'absolute',

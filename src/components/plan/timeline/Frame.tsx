@@ -81,7 +81,7 @@ export const ResourceName = memo(function ResourceName({
         <Text variant="strong" numberOfLines={1}>
           {resource.name}
         </Text>
-        <Text variant="caption" numberOfLines={1}>
+        <Text variant="caption" numberOfLines={2}>
           {resource.status === 'active' ? outputText(resource) : t('status.inactive')}
         </Text>
       </Column>

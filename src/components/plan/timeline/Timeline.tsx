@@ -16,10 +16,10 @@ import { useToday } from '@hooks/useToday';
 import { colors, spacing } from '@theme/tokens';
 import type { Arrow } from '../arrowKeys';
 import { Bars } from './Bars';
-import { DateHeading, DaysOff, HEADING_HEIGHT } from './Calendar';
+import { DateHeading, DaysOff, HEADING_HEIGHT, RowGround } from './Calendar';
 import { DropTarget } from './DropTarget';
 import { ResourceName, Toolbar } from './Frame';
-import { DAYS, NAMES_WIDTH, rowsOf, WEEKS_BEFORE_TODAY } from './layout';
+import { DAYS, heightOf, NAMES_WIDTH, rowsOf, WEEKS_BEFORE_TODAY } from './layout';
 import { Selection } from './Selection';
 import { useViewport } from './useViewport';
 
@@ -53,7 +53,7 @@ export function Timeline(props: Props) {
   const selected = records.get('assignment', selectedId);
 
   const rows = useMemo(() => rowsOf(records, resources, today), [records, resources, today]);
-  const height = rows.reduce((sum, row) => sum + row.height, 0);
+  const height = heightOf(rows);
   const { dayWidth, mounted } = view;
   const shown = rows.filter(
     (row) => row.top < mounted.bottom && row.top + row.height > mounted.top,
@@ -82,7 +82,7 @@ export function Timeline(props: Props) {
   return (
     <Card style={[styles.card, style]}>
       <Toolbar
-        day={addDays(origin, view.day + LEAD_DAYS)}
+        day={addDays(origin, Math.round(view.restingDay) + LEAD_DAYS)}
         scale={view.scale}
         onScale={view.zoom}
         onPage={view.page}
@@ -115,16 +115,18 @@ export function Timeline(props: Props) {
           >
             <View style={[styles.canvas, { width: DAYS * dayWidth, height }]}>
               {shown.map(({ slots, ...row }) => (
-                <DaysOff key={row.resource.id} {...row} {...span} />
+                <RowGround key={row.resource.id} {...row} {...span} />
               ))}
               <View style={[styles.today, { left: (indexOf(today) + 0.5) * dayWidth - 1 }]} />
               <Bars
                 {...{ records, today, selectedId, spanOf, isLocked, onArrow }}
                 rows={shown}
+                viewLeft={view.restingDay * dayWidth}
                 period={{ start: addDays(origin, span.first), end: addDays(origin, span.last) }}
                 onSelect={select}
                 onZoom={(day) => view.zoom('weeks', indexOf(day) - 1)}
               />
+              <DaysOff rows={shown} {...span} />
               <DropTarget
                 {...{ records, rows, origin, dayWidth, frame, position, spanOf, isLocked }}
                 onDrop={async (work) => {

@@ -18,8 +18,8 @@ export const dayWidths = { weeks: 36, months: 12 };
 export type Scale = keyof typeof dayWidths;
 
 export const NAMES_WIDTH = 176;
-export const BAR_HEIGHT = sizes.target;
-export const BAR_GAP = spacing.xs;
+const BAR_HEIGHT = sizes.target;
+const BAR_GAP = spacing.xs;
 const MOST_LANES = 3;
 export const MOST_BARS = 300;
 
@@ -65,6 +65,8 @@ export function rowsOf(records: Records, resources: Resource[], today: string) {
     return { resource, slots, height, top: top - height };
   });
 }
+
+export const heightOf = (rows: TimelineRow[]) => rows.reduce((sum, row) => sum + row.height, 0);
 
 export function laneBox(row: TimelineRow, { lane, lanes } = { lane: 0, lanes: 1 }) {
   const pitch = Math.min(BAR_HEIGHT + BAR_GAP, (row.height - 2 * BAR_GAP) / lanes);

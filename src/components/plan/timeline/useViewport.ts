@@ -11,6 +11,7 @@ import { DAYS, dayWidths, NAMES_WIDTH, type Scale } from './layout';
 
 /** What is mounted changes in steps of this many px, with some to spare on each side. */
 const STEP = 168;
+const AT_REST_MS = 120;
 
 type ScrollEvent = NativeSyntheticEvent<NativeScrollEvent>;
 
@@ -25,6 +26,7 @@ export function useViewport(firstDay: number) {
   const [width, setWidth] = useState(0);
   const [height, setHeight] = useState(0);
   const [day, setDay] = useState(firstDay);
+  const [restingDay, setRestingDay] = useState(firstDay);
   const [y, setY] = useState(0);
   const stepDays = Math.ceil(STEP / dayWidth);
   const daysInView = Math.floor(width / dayWidth);
@@ -32,11 +34,17 @@ export function useViewport(firstDay: number) {
 
   useLayoutEffect(() => {
     scroller.current?.scrollTo({ x: position.current.day * dayWidth, animated: false });
+    let rest: ReturnType<typeof setTimeout> | undefined;
     const listener = scrollX.addListener(({ value }) => {
       position.current.day = value / dayWidth;
       setDay(Math.round(position.current.day / stepDays) * stepDays);
+      clearTimeout(rest);
+      rest = setTimeout(() => setRestingDay(position.current.day), AT_REST_MS);
     });
-    return () => scrollX.removeListener(listener);
+    return () => {
+      clearTimeout(rest);
+      scrollX.removeListener(listener);
+    };
   }, [dayWidth, isLaidOut, scrollX, stepDays]);
 
   const showDay = useCallback(
@@ -53,7 +61,8 @@ export function useViewport(firstDay: number) {
 
   return {
     scale,
-    day,
+    /** The first day in view when scrolling last paused. */
+    restingDay,
     dayWidth,
     scroller,
     position,

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { flagsOf, type Block, type Placement } from '@standmark/domain';
 import { Field } from '@components/form/Field';
 import { FlagBadges } from '@components/plan/FlagBadges';
@@ -15,6 +16,7 @@ import { useToday } from '@hooks/useToday';
 import { formatPeriod } from '@i18n/format';
 import { go } from '@services/navigator';
 import { blockStateLooks } from '@theme/looks';
+import { spacing } from '@theme/tokens';
 import { BlockChooser } from './BlockChooser';
 
 interface Props {
@@ -62,7 +64,7 @@ export function ChosenBlocks({ blocks, placements, error, onChange }: Props) {
             )
           }
         />
-        <Row wrap>
+        <Row wrap style={flags.length > 0 && styles.flags}>
           <FlagBadges records={records} flags={flags} />
         </Row>
       </Column>
@@ -90,3 +92,7 @@ export function ChosenBlocks({ blocks, placements, error, onChange }: Props) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  flags: { paddingBottom: spacing.sm },
+});

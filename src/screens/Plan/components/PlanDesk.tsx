@@ -42,7 +42,7 @@ export function PlanDesk({
           hint={t('timeline.hint')}
           onMove={move}
           onOpen={(assignmentId) => go.to('Assign', { assignmentId })}
-          style={isSideBySide && styles.fill}
+          style={isSideBySide && styles.timeline}
         />
         {unplanned.length > 0 && (
           <UnplannedList
@@ -59,7 +59,7 @@ export function PlanDesk({
 const styles = StyleSheet.create({
   desk: { flex: 1, gap: spacing.md, paddingHorizontal: spacing.lg },
   sideBySide: { flexDirection: 'row' },
-  fill: { flex: 1 },
+  timeline: { flex: 1, alignSelf: 'flex-start', maxHeight: '100%' },
   beside: { width: '27%', minWidth: 272, maxWidth: 360 },
   below: { flex: 1, minHeight: '34%' },
 });

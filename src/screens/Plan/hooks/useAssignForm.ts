@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
@@ -28,7 +28,7 @@ import { refusedChange } from '@store/workspace';
 import { selectedIds } from '../selection';
 import { useResources } from './useResources';
 
-type Params = ScreenParams['Assign'] & { orderId?: string };
+type Params = ScreenParams['Assign'];
 type Values = z.output<typeof assignFields>;
 type Entered = Typed<Values>;
 
@@ -67,8 +67,8 @@ export function useAssignForm(params: Params) {
   const [refused] = useState(
     () => refusedChange(params.fixChangeId)?.payload as Partial<Assignment> | undefined,
   );
-  const [id] = useState(() => params.assignmentId ?? refused?.id ?? newId());
-  const record = records.get('assignment', id);
+  const knownId = params.assignmentId ?? refused?.id;
+  const record = records.get('assignment', knownId);
 
   const resourcesFor = ([blockId]: string[]) =>
     resources.filter(
@@ -136,8 +136,12 @@ export function useAssignForm(params: Params) {
     onSubmit: (values, seen) => editPlan(() => stepFor(values, seen)),
     onDone: go.back,
   });
+  const id: string = knownId ?? form.draftId;
   const entered = useWatch({ control: form.control });
-  const [chosen, setChosen] = useState({ start: Boolean(record ?? refused), end: false });
+  const [chosen, setChosen] = useState({
+    start: knownId !== undefined || form.isRestored,
+    end: false,
+  });
 
   /** Sets what the planner chose. Dates that they have not chosen follow from it. */
   function choose(choice: Entered) {
@@ -151,13 +155,23 @@ export function useAssignForm(params: Params) {
       form.setValue(name, filled[name] ?? '', { shouldValidate: form.formState.isSubmitted });
   }
 
+  // The daily output and working days can be changed from this form, and the dates then follow.
+  const resource = records.get('resource', entered.resourceId);
+  const lastResource = useRef(resource);
+  const refill = useEffectEvent(() => choose({}));
+  useEffect(() => {
+    const before = lastResource.current;
+    lastResource.current = resource;
+    if (!knownId && resource !== before && resource?.id === before?.id) refill();
+  }, [resource, knownId]);
+
   const blockIds = entered.blockIds ?? [];
   return {
     form,
     record,
     choose,
     blocks: blockIds.flatMap((blockId) => records.get('block', blockId) ?? []),
-    resource: records.get('resource', entered.resourceId),
+    resource,
     offered: resourcesFor(blockIds),
     placements: placementsOf(records, entered, () => id),
   };

@@ -7,7 +7,9 @@ import {
   type Resource,
   type WorkProposal,
 } from '@standmark/domain';
+import { blockShape } from '@components/map/features';
 import { MapView } from '@components/map/MapView';
+import type { MapPin } from '@components/map/types';
 import { Text } from '@components/shared/Text';
 
 const MAP_HEIGHT = 320;
@@ -24,22 +26,29 @@ export function RouteMap({ records, proposal, resource }: Props) {
   const { t } = useTranslation('plan');
   const route = useMemo(() => {
     const proposed = new Set(proposal.put.map(({ id }) => id));
-    const pins = plannedWork(records, resource.id)
+    const stops = plannedWork(records, resource.id)
       .filter(({ id, end }) => end >= proposal.input.from || proposed.has(id))
-      .flatMap(({ id, blockId }, index) => {
+      .flatMap(({ id, blockId }) => {
         const block = records.get('block', blockId);
-        if (!block) return [];
-        const stop = { id, position: positionOfBlock(block), title: block.name };
-        return {
-          ...stop,
-          tone: 'info' as const,
-          text: String(index + 1),
-          hollow: !proposed.has(id),
-        };
+        return block ? { id, block } : [];
       });
+    const pins = stops.map(({ id, block }, index): MapPin => ({
+      id,
+      position: positionOfBlock(block),
+      title: block.name,
+      tone: 'info',
+      text: String(index + 1),
+      hollow: !proposed.has(id),
+    }));
+    const shapes = [...new Set(stops.map(({ block }) => block))].map(blockShape);
     const start = proposal.input.resources.find(({ id }) => id === resource.id)?.position;
     const points = [...(start ? [start] : []), ...pins.map(({ position }) => position)];
-    return { pins, fitTo: points, lines: [{ id: resource.id, points, tone: 'info' as const }] };
+    return {
+      shapes,
+      pins,
+      fitTo: points,
+      lines: [{ id: resource.id, points, tone: 'info' as const }],
+    };
   }, [records, proposal, resource]);
   if (route.pins.length === 0) return <Text ink="secondary">{t('queue.empty')}</Text>;
   return (
