@@ -1,4 +1,4 @@
 import { readBoundaries } from './boundaries/readBoundaries';
 import { answerJob } from './protocol';
 
-await answerJob(readBoundaries);
+void answerJob(readBoundaries);

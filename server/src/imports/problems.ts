@@ -2,7 +2,7 @@ import { refusal } from '@standmark/domain';
 
 export const unreadable = (message: string) => refusal('unreadable_file', { message });
 
-export const damaged = (what = 'The file', detail?: string) =>
+export const damaged = (what: string, detail?: string) =>
   unreadable(
     `${what} is cut short or damaged${detail ? ` (${detail})` : ''}. Export or copy it again`,
   );

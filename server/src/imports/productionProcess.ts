@@ -1,4 +1,4 @@
 import { readProduction } from './production/readProduction';
 import { answerJob, askLoggedKeys } from './protocol';
 
-await answerJob(({ path }) => readProduction(path, askLoggedKeys));
+void answerJob(({ path }) => readProduction(path, askLoggedKeys));

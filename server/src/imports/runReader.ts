@@ -1,11 +1,12 @@
 // Each file is read in a process of its own. A worker thread would not do: its memory limit
 // leaves out WebAssembly, which GDAL runs in.
-import { fork } from 'node:child_process';
+import { spawn } from 'node:child_process';
 import { createRequire } from 'node:module';
-import { pathToFileURL } from 'node:url';
 import { Refusal, type ImportKind } from '@standmark/domain';
 import { tooLarge } from './problems';
 import type { Job, ReaderMessage } from './protocol';
+
+const require = createRequire(import.meta.url);
 
 const WASM_PAGES_PER_MB = 16;
 const OUT_OF_MEMORY = /out of memory|Cannot enlarge memory/i;
@@ -13,7 +14,7 @@ const KEPT_LOG_LENGTH = 8000;
 
 export const readerCaps = {
   boundaries: { seconds: 90, heapMb: 1024, youngMb: 16, wasmMb: 512 },
-  production: { seconds: 120, heapMb: 256, youngMb: 4, wasmMb: 64 },
+  production: { seconds: 120, heapMb: 256, youngMb: 8, wasmMb: 64 },
 };
 
 interface Options {
@@ -30,13 +31,17 @@ export async function runReader(
   { signal, loggedKeys, caps = readerCaps[kind] }: Options,
 ) {
   signal.throwIfAborted();
-  const reader = fork(new URL(`./${kind}Process.ts`, import.meta.url), {
-    execArgv: [
-      `--import=${pathToFileURL(createRequire(import.meta.url).resolve('tsx'))}`,
-      `--max-old-space-size=${caps.heapMb}`,
-      `--max-semi-space-size=${caps.youngMb}`,
-      `--wasm-max-mem-pages=${caps.wasmMb * WASM_PAGES_PER_MB}`,
-    ],
+  const flags = [
+    `--max-old-space-size=${caps.heapMb}`,
+    `--max-semi-space-size=${caps.youngMb}`,
+    `--wasm-max-mem-pages=${caps.wasmMb * WASM_PAGES_PER_MB}`,
+    // Optimising all of GDAL's warm code costs more than one file gains from it.
+    '--wasm-tiering-budget=100000000',
+    // As CommonJS, tsx needs no loader thread, so the reader starts sooner and smaller.
+    `--require=${require.resolve('tsx/cjs')}`,
+    `--eval=require(${JSON.stringify(require.resolve(`./${kind}Process.ts`))})`,
+  ];
+  const reader = spawn(process.execPath, flags, {
     // None of the server's secrets go to the code that opens strangers' files.
     env: { NODE_ENV: 'production', TMPDIR: process.env.TMPDIR },
     stdio: ['ignore', 'ignore', 'pipe', 'ipc'],

@@ -8,7 +8,7 @@ import { damaged, unreadable } from '../problems';
 import type { Source } from './archive';
 import { nameOf, readText, WGS84, type FeatureLayer } from './features';
 import { openLayers, type Crs, type GdalLayer } from './gdal';
-import { firstPlaceOf, outlinesOf } from './outlines';
+import { firstPlaceOf, hasCoordinates, outlinesOf } from './outlines';
 import { crsNamed, placeLayer } from './placement';
 
 async function readWithGdal(source: Source, fallback?: Crs, known?: Partial<GdalLayer>) {
@@ -78,6 +78,7 @@ export async function readGeoJson(source: Source, fallback?: Crs): Promise<Featu
   const json = await readJson(source);
   const { data: features } = featuresOf.safeParse(json);
   if (!features) throw unreadable(`“${source.fileName}” is JSON, but not GeoJSON`);
+  if (!features.some(hasCoordinates)) return [];
   const name = typeof json.name === 'string' ? json.name : nameOf(source);
   const code = legacyCode(json.crs);
   if (code === '4326' && firstPlaceOf(features)) return [{ name, features, crs: WGS84 }];

@@ -36,6 +36,9 @@ export function outlinesOf(geometry: unknown): Outline[] {
   return outlines.flat();
 }
 
+export const hasCoordinates = ({ geometry }: Feature) =>
+  outlinesOf(geometry).some(({ rings }) => rings[0]?.some(({ lat }) => Number.isFinite(lat)));
+
 export const isOnEarth = ({ lat, lng }: LatLng) => Math.abs(lat) <= 90 && Math.abs(lng) <= 180;
 
 /** A point of the first shape that lies on Earth. There is none when the numbers are not degrees. */

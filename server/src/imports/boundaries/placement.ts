@@ -5,7 +5,7 @@ import { importLimits, type LatLng } from '@standmark/domain';
 import { checkCount, damaged } from '../problems';
 import type { FeatureLayer } from './features';
 import { latitudeIn, openLayers, type Crs, type CrsDescription, type GdalLayer } from './gdal';
-import { firstPlaceOf } from './outlines';
+import { firstPlaceOf, hasCoordinates } from './outlines';
 
 /** The radius of WGS 84's and GRS 80's ellipsoid. Datums on it agree to within about 2 m… */
 const MODERN_RADIUS_M = 6_378_137;
@@ -64,9 +64,8 @@ async function placeIn(layer: GdalLayer, crs: Crs | undefined): Promise<FeatureL
 
   const { features, failures } = await layer.readAs(crs);
   const place = firstPlaceOf(features);
-  if (
-    place ? !isInAreaOf(crs, place) : failures.length > 0 || features.some((each) => each.geometry)
-  )
+  const hadShapes = () => failures.length > 0 || features.some(hasCoordinates);
+  if (place ? !isInAreaOf(crs, place) : hadShapes())
     return unplaced(`The file’s coordinates do not fit the coordinate system “${system}”`);
   if (features.length < layer.count) throw damaged(`The layer “${name}”`);
   if (place && (await isDatumGuessed(crs, place)))

@@ -24,6 +24,13 @@ const wanted = new Set(
   Load LoadKey UnloadingTime PartialLoad LoadVolume`.split(/\s+/),
 );
 
+/**
+ * Most of a harvester's file, and of no use here. Cutting it out costs far less than parsing it.
+ * Only whole, well-formed elements match, so any damage is left for the parser to find.
+ */
+const MEASUREMENTS =
+  /<(StemDiameters|StemGrade|BoomPositioning|LogMeasurement|CuttingCategory)(?: [\w ="]*)?>\s*(?:<(\w+)(?: [\w ="]*)?>[\w ]*<\/\2>\s*)*<\/\1>\s*/g;
+
 /** The root and a Machine lie above each element that is handed out. */
 const RECORD_DEPTH = 2;
 
@@ -58,7 +65,7 @@ function parserInto(finished: Element[]) {
     (open.length > RECORD_DEPTH ? open.at(-1)?.children : finished)?.push(element);
   });
   parser.on('error', () => {
-    throw damaged('The file', `at line ${parser.line}`);
+    throw damaged('The file');
   });
   return parser;
 }
@@ -68,7 +75,8 @@ export async function* elementsOf(path: string) {
   const finished: Element[] = [];
   const parser = parserInto(finished);
   for await (const chunk of createReadStream(path, 'utf8')) {
-    parser.write(parser.position === 0 ? chunk.trimStart() : chunk);
+    const text = chunk.replace(MEASUREMENTS, '');
+    parser.write(parser.position === 0 ? text.trimStart() : text);
     yield finished.splice(0);
   }
   parser.close();

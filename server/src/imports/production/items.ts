@@ -35,21 +35,20 @@ function keyOf(item: Element) {
   throw unreadable(`A ${item.name}Key in the file is missing or not a whole number`);
 }
 
-/** The same wood is written in several categories. The first of `categories` that is there counts. */
-function volumeOf({ children }: Element, attribute: string, ...categories: string[]) {
-  for (const category of categories) {
-    const volumes = children.filter(
-      ({ attributes, text }) => attributes[attribute] === category && text,
-    );
-    const volume =
-      volumes.find(({ attributes }) => attributes.logMeasurementCategory === 'Machine') ??
-      volumes[0];
-    if (!volume) continue;
-    const m3 = Number(volume.text);
-    if (m3 >= 0 && m3 <= LARGEST_PIECE_M3) return Math.round(m3 * ML_PER_M3);
-    throw unreadable(`“${volume.text.slice(0, 40)}” in a ${volume.name} is not a volume in m³`);
+/** The same wood is written in several categories, and at times as measured by hand too. */
+function volumeOf({ children }: Element, category: string) {
+  let volume: Element | undefined;
+  for (const child of children) {
+    const { attributes, text } = child;
+    if (!text || (attributes.logVolumeCategory ?? attributes.loadVolumeCategory) !== category)
+      continue;
+    volume = child;
+    if (attributes.logMeasurementCategory === 'Machine') break;
   }
-  return undefined;
+  if (!volume) return undefined;
+  const m3 = Number(volume.text);
+  if (m3 >= 0 && m3 <= LARGEST_PIECE_M3) return Math.round(m3 * ML_PER_M3);
+  throw unreadable(`“${volume.text.slice(0, 40)}” in a ${volume.name} is not a volume in m³`);
 }
 
 function degreesOf(place: Element, name: string, attribute: string) {
@@ -83,8 +82,8 @@ export function readStem(stem: Element): Item {
     pieces: (processed ? childrenNamed(processed, 'Log') : []).map((log) => ({
       speciesKey,
       productKey: textOf(log, 'ProductKey'),
-      overBark: volumeOf(log, 'logVolumeCategory', 'm3sob', 'm3sobEstimated'),
-      underBark: volumeOf(log, 'logVolumeCategory', 'm3sub', 'm3subEstimated'),
+      overBark: volumeOf(log, 'm3sob') ?? volumeOf(log, 'm3sobEstimated'),
+      underBark: volumeOf(log, 'm3sub') ?? volumeOf(log, 'm3subEstimated'),
     })),
   };
 }
@@ -101,8 +100,8 @@ export function readLoad(load: Element, objectAt: (locationKey: string) => strin
     pieces: parts.map((part) => ({
       speciesKey: '',
       productKey: textOf(part, 'DeliveryKey'),
-      overBark: volumeOf(part, 'loadVolumeCategory', 'Volume, m3sob', 'm3sob'),
-      underBark: volumeOf(part, 'loadVolumeCategory', 'Volume, m3sub', 'm3sub'),
+      overBark: volumeOf(part, 'Volume, m3sob') ?? volumeOf(part, 'm3sob'),
+      underBark: volumeOf(part, 'Volume, m3sub') ?? volumeOf(part, 'm3sub'),
     })),
   }));
 }
