@@ -19,10 +19,10 @@ function ticksBetween(low: number, high: number) {
 /** Places run from 0 to 1 along the axis; a dot's `lift` is in dots above its row's middle. */
 export function densityChart({ sides }: SideComparison, { min, max }: TargetRange) {
   const values = sides.flatMap(({ plots }) => plots.map((plot) => plot.stemsPerHa));
-  const marks = [...values, ...[min, max].flatMap((limit) => limit ?? [])];
+  const ends = sides.flatMap(({ density: { interval } }) => [interval?.lower, interval?.upper]);
+  const marks = [...values, ...ends, min, max].flatMap((mark) => mark ?? []);
   const [lowest, highest] = [Math.min(...marks), Math.max(...marks)];
-  // Wide enough for most intervals. That of two plots may be huge, and runs off the ends.
-  const room = Math.max(100, (highest - lowest) * 0.25);
+  const room = Math.max(40, (highest - lowest) / 10);
   const [low, high] = [Math.max(lowest - room, -room / 4), highest + room];
   const at = (value: number) => Math.min(1, Math.max(0, (value - low) / (high - low)));
   const span = (lower: number, upper: number) => ({

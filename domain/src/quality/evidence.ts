@@ -1,4 +1,5 @@
 import { dequal } from 'dequal';
+import { isLiveOrder } from '../fieldwork/steps';
 import type { CompanyKind } from '../model/enums';
 import type { Block, Order, QualityPlot } from '../model/records';
 import type { Records } from '../records/records';
@@ -37,7 +38,7 @@ export function blockEvidence(records: Records, block: Block) {
     plots,
     counted: plots.filter((plot) => !plot.isLate),
     targets: assessment?.targets ?? order?.targets ?? {},
-    takesPlots: order !== undefined && order.status !== 'draft' && order.status !== 'rejected',
+    takesPlots: order !== undefined && isLiveOrder(order),
   };
 }
 

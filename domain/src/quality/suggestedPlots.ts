@@ -50,14 +50,16 @@ function stretchesInside(rings: XY[][], spacing: number, firstLine: number) {
   return stretches;
 }
 
-/** Lines that run along a narrow arm would miss it or crowd it, which shows in their length. */
+/** Lines along a narrow arm either miss it, which shortens their total, or make one long stretch. */
 function fairestLines(rings: XY[][], areaM2: number, spacing: number, dice: Dice) {
   return Array.from({ length: DIRECTIONS_TRIED }, (_, index) => {
     const angle = (dice.direction + index / DIRECTIONS_TRIED) * Math.PI;
     const turned = rings.map((ring) => ring.map(turnedBy(angle)));
     const stretches = stretchesInside(turned, spacing, dice.firstLine);
-    const totalM = sum(stretches.map(({ length }) => length));
-    const misfit = Math.abs(Math.log((totalM * spacing) / areaM2));
+    const lengths = stretches.map(({ length }) => length);
+    const totalM = sum(lengths);
+    const fairM = areaM2 / spacing;
+    const misfit = Math.abs(Math.log(totalM / fairM)) + Math.max(0, ...lengths) / fairM;
     return { angle, stretches, totalM, misfit };
   }).reduce((best, lines) => (lines.misfit < best.misfit - 1e-6 ? lines : best));
 }

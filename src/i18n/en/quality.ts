@@ -88,7 +88,6 @@ export const quality = {
     emptyHint:
       'A block shows here once it has a plot or is done. Open one from the map to measure.',
     toMap: 'Open the map',
-    sideCount: '{{side}} {{count}}',
   },
   stage: {
     all: 'All',

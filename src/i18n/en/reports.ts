@@ -10,8 +10,6 @@ export const reports = {
     title: 'Period',
     thisMonth: 'This month',
     lastMonth: 'Last month',
-    thisYear: 'This year',
-    lastYear: 'Last year',
     start: 'From',
     end: 'To',
   },

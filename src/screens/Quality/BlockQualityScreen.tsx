@@ -54,16 +54,14 @@ function BlockQuality({ block }: { block: Block }) {
         <Banner message={t('assessment.obstacle.no_stems')} />
       )}
       {counted.length > 0 ? (
-        <>
-          <Results evidence={evidence} />
-          <PlotsBySide block={block} evidence={evidence} />
-        </>
+        <Results evidence={evidence} />
       ) : (
         <Card>
           <EmptyState icon="target" title={t('plots.empty')} hint={t('plots.emptyHint')} />
         </Card>
       )}
       <PlotMap block={block} />
+      {counted.length > 0 && <PlotsBySide block={block} evidence={evidence} />}
       <Card>
         <Divided>
           <BlockRow

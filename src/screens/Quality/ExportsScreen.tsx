@@ -40,7 +40,13 @@ export function ExportsScreen() {
         <Choices
           look="pills"
           label={t('period.title')}
-          options={presetNames.map((value) => ({ value, label: t(`period.${value}`) }))}
+          options={presetNames.map((value) => ({
+            value,
+            label:
+              value === 'thisYear' || value === 'lastYear'
+                ? presets[value].start.slice(0, 4)
+                : t(`period.${value}`),
+          }))}
           chosen={presetNames.find(
             (name) => presets[name].start === start && presets[name].end === end,
           )}

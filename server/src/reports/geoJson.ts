@@ -1,0 +1,78 @@
+import {
+  edgesOf,
+  planeAt,
+  ringsOf,
+  sum,
+  type LatLng,
+  type ListedPlot,
+  type Records,
+} from '@standmark/domain';
+import { sitesIn, type Site } from './sites';
+
+const positionOf = ({ lat, lng }: LatLng) => [lng, lat];
+
+/** RFC 7946: a ring is closed, and runs anticlockwise unless it is a hole. */
+function linearRing(ring: LatLng[], index: number) {
+  const flat = ring.map(planeAt(ring[0] ?? { lat: 0, lng: 0 }).toXY);
+  const isClockwise = sum(edgesOf(flat).map(([a, b]) => a.x * b.y - b.x * a.y)) < 0;
+  const isHole = index > 0;
+  const wound = isClockwise === isHole ? ring : ring.toReversed();
+  return [...wound, ...wound.slice(0, 1)].map(positionOf);
+}
+
+const placeOf = ({ block, order, contractor, customer }: Site) => ({
+  blockId: block.id,
+  block: block.name,
+  order: order.number,
+  contractor,
+  customer,
+  workType: order.workType,
+});
+
+const blockFeature = (site: Site) => ({
+  type: 'Feature',
+  id: site.block.id,
+  geometry: { type: 'Polygon', coordinates: ringsOf(site.block).map(linearRing) },
+  properties: {
+    kind: 'block',
+    ...placeOf(site),
+    orderStatus: site.order.status,
+    state: site.block.state,
+    areaHa: site.block.areaHa,
+    plotCount: site.counted.length,
+    verdict: site.assessment?.verdict,
+    stemsPerHa: site.assessment?.avgStemsPerHa,
+    damagePct: site.assessment?.damagePct,
+  },
+});
+
+const plotFeature = (site: Site, plot: ListedPlot) => ({
+  type: 'Feature',
+  id: plot.id,
+  geometry: { type: 'Point', coordinates: positionOf(plot) },
+  properties: {
+    kind: 'plot',
+    ...placeOf(site),
+    number: plot.number,
+    side: plot.side,
+    measuredBy: plot.userName,
+    measuredAt: plot.createdAt,
+    accuracyM: plot.accuracyM,
+    radiusM: plot.radiusM,
+    stemCount: plot.stemCount,
+    damagedStems: plot.damagedStems,
+    stemsPerHa: plot.stemsPerHa,
+    meanHeightM: plot.meanHeightM,
+    stripRoadWidthM: plot.stripRoadWidthM,
+    afterAssessment: plot.isLate,
+    notes: plot.notes,
+  },
+});
+
+export const blocksAndPlots = (records: Records) => ({
+  type: 'FeatureCollection',
+  features: sitesIn(records).flatMap((site) => [
+    blockFeature(site),
+    ...site.plots.map((plot) => plotFeature(site, plot)),
+  ]),
+});

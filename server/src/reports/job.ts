@@ -1,0 +1,28 @@
+import type { Actor, ErrorBody, Period, Records } from '@standmark/domain';
+
+export type Subject =
+  | { kind: 'block' | 'order'; id: string }
+  | { kind: 'workLogs' | 'quality'; period: Period }
+  | { kind: 'geojson' };
+
+/** Who asks for a file, when, and in which time zone they read it. */
+export interface Occasion {
+  actor: Actor;
+  now: string;
+  timeZone: string;
+}
+
+export interface Job extends Occasion {
+  subject: Subject;
+  databaseUrl: string;
+  photoDir: string;
+}
+
+/** A Refusal loses its class between threads, so it travels as data. */
+export type JobResult = { file: Uint8Array } | { status: number; body: ErrorBody };
+
+/** What a file is made from. `records` holds only what the actor may see. */
+export interface Source extends Occasion {
+  records: Records;
+  photoDir: string;
+}
