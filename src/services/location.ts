@@ -1,5 +1,5 @@
 import { openReceiver } from './locationReceiver';
-import type { Fix, Position, Reading } from './locationTypes';
+import type { Fix, OpenReceiver, Position, Reading } from './locationTypes';
 
 export type { Fix, Position };
 
@@ -16,21 +16,26 @@ function freshFix(reading: Reading | undefined): Fix | undefined {
   return accuracy === null ? undefined : { lat: latitude, lng: longitude, accuracyM: accuracy };
 }
 
+/** Gives a way to close the receiver that also works while it is still opening. */
+function listen(listener: Parameters<OpenReceiver>[0]) {
+  let isClosed = false;
+  let receiver: { remove(): void } | void;
+  openReceiver(listener).then(
+    (opened) => (isClosed ? opened?.remove() : (receiver = opened)),
+    () => listener.onFailure('unavailable'),
+  );
+  return () => {
+    isClosed = true;
+    receiver?.remove();
+  };
+}
+
 /** Reports until it is stopped. After "unavailable" it keeps listening, and may yet find a fix. */
-export function watchPosition(mayAsk: boolean, report: (position: Position) => void) {
+function follow(mayAsk: boolean, report: (position: Position) => void) {
   let isStopped = false;
   let held: Reading | undefined;
   let timer = setTimeout(onSilence, LONGEST_WAIT_MS);
-  let receiver = open();
-
-  function open() {
-    return openReceiver({ mayAsk, onReading, onFailure }).catch(() => onFailure('unavailable'));
-  }
-
-  function close() {
-    clearTimeout(timer);
-    void receiver.then((opened) => opened?.remove());
-  }
+  let close = listen({ mayAsk, onReading, onFailure });
 
   function onReading(reading: Reading) {
     const fix = freshFix(reading);
@@ -47,19 +52,46 @@ export function watchPosition(mayAsk: boolean, report: (position: Position) => v
   }
 
   function onSilence() {
-    const isLost = !freshFix(held);
-    if (isLost) report({ status: 'unavailable' });
-    if (!held || isStopped) return;
     // A browser is silent both at rest and when it has lost the signal. A new watch tells which.
-    if (isLost) held = undefined;
-    close();
-    timer = setTimeout(onSilence, LONGEST_WAIT_MS);
-    receiver = open();
+    if (held) {
+      close();
+      timer = setTimeout(onSilence, LONGEST_WAIT_MS);
+      close = listen({ mayAsk: false, onReading, onFailure });
+    }
+    if (freshFix(held)) return;
+    held = undefined;
+    report({ status: 'unavailable' });
   }
 
   return () => {
     isStopped = true;
+    clearTimeout(timer);
     close();
+  };
+}
+
+const watchers = new Set<(position: Position) => void>();
+let shared: { stop(): void; position?: Position } | undefined;
+
+function reportToAll(position: Position) {
+  if (shared) shared.position = position;
+  watchers.forEach((watcher) => watcher(position));
+}
+
+/** All watchers share one receiver, since a browser tells a second nothing until the device moves. */
+export function watchPosition(mayAsk: boolean, report: (position: Position) => void) {
+  const known = shared?.position;
+  watchers.add(report);
+  if (known?.fix && freshFix(latest)) report(known);
+  else if (!shared || known || mayAsk) {
+    shared?.stop();
+    shared = { stop: follow(mayAsk, reportToAll) };
+  }
+  return () => {
+    watchers.delete(report);
+    if (watchers.size > 0) return;
+    shared?.stop();
+    shared = undefined;
   };
 }
 

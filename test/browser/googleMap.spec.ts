@@ -6,7 +6,7 @@ const standIn = (route) => route.fulfill({ path: join(__dirname, 'support/google
 
 /** The build under test has no key, so one is written into its settings on the way to the browser. */
 async function openWithKey(device, who, answerForGoogle) {
-  const page = await device(undefined, { path: 'about:blank', serviceWorkers: 'block' });
+  const page = await device(undefined, { path: 'about:blank' });
   await page.route('https://maps.googleapis.com/**', answerForGoogle);
   await page.route('**/index-*.js', async (route) => {
     const script = await (await route.fetch()).text();

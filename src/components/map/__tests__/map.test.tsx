@@ -4,7 +4,7 @@ import { changes } from '@standmark/domain';
 import { settings } from '@config/settings';
 import { usePosition } from '@hooks/usePosition';
 import { recentFix } from '@services/location';
-import { go, navigationRef } from '@services/navigator';
+import { navigationRef } from '@services/navigator';
 import { aLog, setUpJob } from '../../../../test/support/builders';
 import { fakeCompanies, press, renderApp } from '../../../../test/support/renderApp';
 
@@ -59,7 +59,6 @@ describe('the Map tab', () => {
 
     await act(async () => fireEvent.press(screen.getAllByRole('button', { name: 'Log work' })[0]));
     expect(navigationRef.getCurrentRoute()).toMatchObject({ name: 'WorkLog', params: { blockId } });
-    await act(async () => go.toTab('More'));
     expect(watchers.size).toBe(0);
   });
 
@@ -114,6 +113,15 @@ describe('the position', () => {
     const later = recentFix();
     await wait(3);
     expect(await later).toBeUndefined();
+  });
+
+  it('gives a second watcher the fix at once, from the same receiver', async () => {
+    renderHook(usePosition);
+    await wait(1);
+    await sendFix();
+    expect(renderHook(usePosition).result.current.status).toBe('found');
+    await wait(1);
+    expect(watchers.size).toBe(1);
   });
 
   it('reports a refusal, and asks again only on retry', async () => {
