@@ -64,7 +64,9 @@ const lineIdOf = (source: Source) =>
     ? [source.kind, source.orderId, source.detail?.verdict].join(':')
     : ['note', source.blockId, source.kind].join(':');
 
-/** Newest first. */
+const weightOf = ({ latest }: NewsLine) => Number(latest.kind === 'hazard');
+
+/** Hazards first, then the newest. */
 export function newsFor(records: Records, actor: Actor, look: LastLook, today: string) {
   const kinds: readonly NewsKind[] = mayWriteOrders(actor) ? officeKinds : fieldKinds;
   const madeFrom = look.contractors ? '' : addDays(today, -FIRST_LOOK_DAYS);
@@ -88,7 +90,9 @@ export function newsFor(records: Records, actor: Actor, look: LastLook, today: s
     if (lastHeardFirst(source, line.latest) < 0) line.latest = source;
     lines.set(id, line);
   }
-  return [...lines.values()].sort((a, b) => lastHeardFirst(a.latest, b.latest));
+  return [...lines.values()].sort(
+    (a, b) => weightOf(b) - weightOf(a) || lastHeardFirst(a.latest, b.latest),
+  );
 }
 
 function lastHeardFirst(a: Source, b: Source) {

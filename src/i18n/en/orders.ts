@@ -52,6 +52,7 @@ export const orders = {
     areaDone: '{{finished}} of {{total}}',
     shelved: '{{count}} shelved',
     blocks: 'Blocks',
+    expected: '{{quantity}} expected',
     findBlock: 'Search blocks',
     allBlocks: 'Show all {{count}} blocks',
     rejected: 'Rejected: {{reason}}',

@@ -4,6 +4,8 @@ import { OrdersScreen } from '@screens/Orders/OrdersScreen';
 import { lazyScreen } from './lazyScreen';
 import type { Routes, TabSpec } from './types';
 
+const screens = () => import('@screens/Orders');
+
 export const ordersTab: TabSpec = {
   name: 'Orders',
   icon: 'clipboard',
@@ -15,21 +17,17 @@ export const ordersTab: TabSpec = {
 
 export const ordersRoutes: Routes = {
   Order: {
-    component: lazyScreen(async () => (await import('@screens/Orders/OrderScreen')).OrderScreen),
+    component: lazyScreen(async () => (await screens()).OrderScreen),
     path: 'order/:orderId',
   },
   OrderEditor: {
-    component: lazyScreen(
-      async () => (await import('@screens/Orders/OrderEditorScreen')).OrderEditorScreen,
-    ),
+    component: lazyScreen(async () => (await screens()).OrderEditorScreen),
     path: 'draft',
     isForm: true,
     isFor: mayWriteOrders,
   },
   DraftBlock: {
-    component: lazyScreen(
-      async () => (await import('@screens/Orders/DraftBlockScreen')).DraftBlockScreen,
-    ),
+    component: lazyScreen(async () => (await screens()).DraftBlockScreen),
     path: 'draft/:orderId/block',
     isForm: true,
     isFor: mayWriteOrders,

@@ -1,10 +1,10 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { everyOrder, isContractor, listOrders, passesOrderFilter } from '@standmark/domain';
+import { everyOrder, isCustomer, listOrders, passesOrderFilter } from '@standmark/domain';
 import { NextSteps } from '@components/company/NextSteps';
 import { WhatsNew } from '@components/news/WhatsNew';
-import { orderTitle } from '@components/orders/orderTitle';
-import { Button } from '@components/shared/Button';
+import { orderNumber, partyName } from '@components/orders/orderTitle';
+import { Button, IconButton } from '@components/shared/Button';
 import { CardList } from '@components/shared/CardList';
 import { EmptyState } from '@components/shared/EmptyState';
 import { matchesSearch, NoMatches, SearchBar } from '@components/shared/ListFilters';
@@ -28,11 +28,13 @@ export function OrdersScreen() {
   const found = useMemo(() => {
     if (search.trim() === '') return orders;
     return orders.filter(({ order }) => {
-      const title = orderTitle(records, actor, order);
+      const party = partyName(records, actor, order);
       // Block by block, so that "Ridge 4" does not find an order with Ridge 1 and Bog 4.
       return (
-        matchesSearch(search, title) ||
-        records.where('block', 'orderId', order.id).some(({ name }) => matchesSearch(search, name))
+        matchesSearch(search, party, orderNumber(order)) ||
+        records
+          .where('block', 'orderId', order.id)
+          .some(({ name }) => matchesSearch(search, party, name))
       );
     });
   }, [orders, search, records, actor]);
@@ -62,18 +64,19 @@ export function OrdersScreen() {
       <NextSteps />
     </>
   );
+  const newOrder = {
+    icon: 'plus',
+    label: t('list.add'),
+    onPress: () => go.to('OrderEditor'),
+  } as const;
+  // A contractor mostly answers orders, and seldom writes one.
+  const isMainAction = isCustomer(actor) || orders.length === 0;
   return (
     <TabScreen
       title={t('common:tab.Orders')}
       scroll={false}
-      footer={
-        <Button
-          icon="plus"
-          kind={isContractor(actor) ? 'secondary' : 'primary'}
-          label={t('list.add')}
-          onPress={() => go.to('OrderEditor')}
-        />
-      }
+      actions={!isMainAction && <IconButton {...newOrder} />}
+      footer={isMainAction && <Button {...newOrder} />}
     >
       <CardList
         items={shown}

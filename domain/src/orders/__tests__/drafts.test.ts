@@ -12,7 +12,14 @@ import {
   workTypesWith,
 } from '@standmark/domain';
 import { found, link } from '../../../../dev/demo/member';
-import { aNote, inDays, newPerson, setUpJob } from '../../../../test/support/builders';
+import {
+  aNote,
+  anOrder,
+  idOf,
+  inDays,
+  newPerson,
+  setUpJob,
+} from '../../../../test/support/builders';
 import { setUpRejectedJob, targets } from '../../../../test/support/rejectedJob';
 import { office, viewpointOf } from './office';
 
@@ -157,4 +164,12 @@ test('a copy of a rework order that was turned down is rework too', async () => 
   await team.planner.save(changes.rejectOrder(copyOf, 'Not before May'));
   const { records, orderId } = await saveDetails(team.inspector, { copyOf });
   assert.equal(records.get('order', orderId).reworkOf, blockId);
+});
+
+test('the customer of a phoned-in draft cannot be changed in place', async () => {
+  const team = await office();
+  const order = anOrder({ customerId: team.buyer.companyId });
+  const payload = { id: idOf(order), customerId: randomUUID() };
+  const [, { body }] = await team.planner.push(order, { entity: 'order', op: 'update', payload });
+  assert.equal(body.code, 'party_fixed');
 });

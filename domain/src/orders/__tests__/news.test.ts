@@ -36,20 +36,20 @@ test('a note made weeks ago without a signal is news when it arrives', async () 
   assert.deepEqual(await gistFor(team.inspector, look), ['note 1']);
 });
 
-test('a hazard has a line of its own, and opening a line clears only that line', async () => {
+test('a hazard heads the news, and opening a line clears only that line', async () => {
   const team = await office();
   const { blockId } = await setUpJob(team, 'planned');
   const look = await lookNow(team.field);
   await team.inspector.save(aNote({ blockId, kind: 'hazard' }));
   await team.inspector.save(aNote({ blockId }), aNote({ blockId }));
   await team.planner.save(changes.shelveBlock(blockId, 'Soft ground'));
-  assert.deepEqual(await gistFor(team.field, look), ['block_shelved 1', 'note 2', 'note 1']);
+  assert.deepEqual(await gistFor(team.field, look), ['note 1', 'block_shelved 1', 'note 2']);
 
-  const [, plainNotes] = await linesFor(team.field, look);
+  const [, , plainNotes] = await linesFor(team.field, look);
   const later = afterOpening(look, plainNotes);
-  assert.deepEqual(await gistFor(team.field, later), ['block_shelved 1', 'note 1']);
+  assert.deepEqual(await gistFor(team.field, later), ['note 1', 'block_shelved 1']);
   await team.inspector.save(aNote({ blockId }));
-  assert.deepEqual(await gistFor(team.field, later), ['note 1', 'block_shelved 1', 'note 1']);
+  assert.deepEqual(await gistFor(team.field, later), ['note 1', 'note 1', 'block_shelved 1']);
 });
 
 test('every event is news exactly once, however unevenly contractors are synced', () => {

@@ -26,7 +26,9 @@ function BlockCard({ block, onPress }: { block: Block; onPress: () => void }) {
     .where('assignment', 'blockId', block.id)
     .sort((a, b) => compareNames(a.start, b.start) || compareNames(a.end, b.end));
   const expected =
-    expectedQuantity && expectedUnit ? quantityText(expectedQuantity, expectedUnit) : undefined;
+    expectedQuantity && expectedUnit
+      ? t('detail.expected', { quantity: quantityText(expectedQuantity, expectedUnit) })
+      : undefined;
   return (
     <Card>
       <Divided>

@@ -10,7 +10,6 @@ import { dotted } from '@components/shared/ListRow';
 import { Text } from '@components/shared/Text';
 import { OrderStatusBadge, PendingBadge } from '@components/status/StateBadges';
 import { formatDay, formatNumber } from '@i18n/format';
-import { spacing } from '@theme/tokens';
 import { targetInputs } from '../targetInputs';
 import { OverdueBadge } from './OverdueBadge';
 
@@ -38,7 +37,7 @@ function TargetCells({ targets }: { targets: Targets }) {
     <>
       <Divider />
       <Text variant="strong">{t('targets.title')}</Text>
-      <Row wrap top gap="none" style={styles.grid}>
+      <Row wrap top gap="md">
         {cells}
       </Row>
     </>
@@ -57,7 +56,7 @@ export function OrderFacts({ summary }: { summary: OrderSummary }) {
   );
   return (
     <Card title={orderNumber(order) ?? t('detail.facts')} aside={badges}>
-      <Row wrap top gap="none" style={styles.grid}>
+      <Row wrap top gap="md">
         <Cell label={t('field.workType')} value={t(`common:module.${order.workType}`)} />
         <Cell
           label={t('field.size')}
@@ -82,6 +81,5 @@ export function OrderFacts({ summary }: { summary: OrderSummary }) {
 }
 
 const styles = StyleSheet.create({
-  grid: { rowGap: spacing.md },
-  cell: { width: '50%', alignItems: 'flex-start', paddingRight: spacing.sm },
+  cell: { width: '47%', alignItems: 'flex-start' },
 });

@@ -66,6 +66,7 @@ export function AnswerBar(props: Props) {
         />
         <Button
           grow
+          kind={summary.toAssign.length > 0 ? 'secondary' : 'primary'}
           icon="check"
           label={t('detail.accept')}
           busy={isBusy}

@@ -1,0 +1,3 @@
+export { DraftBlockScreen } from './DraftBlockScreen';
+export { OrderEditorScreen } from './OrderEditorScreen';
+export { OrderScreen } from './OrderScreen';
