@@ -13,6 +13,7 @@ import { reopeningForms } from './reopeningForms';
 import { tabs } from './routes';
 import { TabBar } from './TabBar';
 import { TabStack } from './TabStack';
+import { usePreloadedScreens } from './usePreloadedScreens';
 
 // Off by default on the web, where the transparent tabs would then show through each other.
 enableScreens();
@@ -28,6 +29,7 @@ export function Tabs() {
   const actor = useActor();
   const isWide = useIsWide();
   const [reopening] = useState(reopeningForms);
+  usePreloadedScreens();
   return (
     <NavigationContainer
       ref={navigationRef}

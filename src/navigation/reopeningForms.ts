@@ -15,7 +15,7 @@ export function reopeningForms() {
   return {
     initialState: kept<InitialState>(KEY),
     onStateChange(state: InitialState | undefined) {
-      const open: { name: string } | undefined = navigationRef.getCurrentRoute();
+      const open = navigationRef.getCurrentRoute();
       void keep(KEY, open && routes[open.name]?.isForm ? state : undefined);
     },
   };

@@ -2,6 +2,7 @@ import {
   CommonActions,
   createNavigationContainerRef,
   StackActions,
+  type ParamListBase,
 } from '@react-navigation/native';
 import type { ScreenName, ScreenParams, TabName } from '@app-types/navigation';
 

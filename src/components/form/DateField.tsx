@@ -1,4 +1,4 @@
-import { lazy, Suspense, useState } from 'react';
+import { Suspense, useState } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -8,12 +8,13 @@ import { Sheet } from '@components/shared/Sheet';
 import { Tappable } from '@components/shared/Tappable';
 import { Text } from '@components/shared/Text';
 import { formatDay } from '@i18n/format';
+import { lazyScreen } from '@services/lazyScreen';
 import { spacing } from '@theme/tokens';
 import { Field, type Bound, type FieldLook } from './Field';
 import { boxStyles } from './TextField';
 
 // The calendar is large, and few screens need it.
-const MonthCalendar = lazy(() => import('./MonthCalendar'));
+const MonthCalendar = lazyScreen(async () => (await import('./MonthCalendar')).MonthCalendar);
 
 interface Props extends FieldLook {
   value: string | null | undefined;

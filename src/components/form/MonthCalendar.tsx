@@ -56,7 +56,7 @@ function Day({
   );
 }
 
-export default function MonthCalendar({
+export function MonthCalendar({
   chosen,
   onChoose,
 }: {

@@ -1,5 +1,5 @@
 import { isAdmin, isPlanner, mayLinkCustomers } from '@standmark/domain';
-import { lazyScreen } from './lazyScreen';
+import { lazyScreen } from '@services/lazyScreen';
 import type { Routes, TabSpec } from './types';
 
 const More = lazyScreen(async () => (await import('@screens/More/MoreScreen')).MoreScreen);
