@@ -15,11 +15,10 @@ import { dotted, ListRow } from '@components/shared/ListRow';
 import { Text } from '@components/shared/Text';
 import { go } from '@services/navigator';
 import { spacing } from '@theme/tokens';
-import { sideTones } from './looks';
+import { readingLooks, sideTones } from './looks';
 import { NextPoint } from './NextPoint';
 import { PlotActions } from './PlotActions';
 import { PlotMarks } from './PlotMarks';
-import { ReadingBadge } from './ReadingBadge';
 import { adviceText, valueText } from './resultText';
 import { useEvidence } from './useEvidence';
 import { useSuggestedPoints } from './useSuggestedPoints';
@@ -59,16 +58,19 @@ function ResultsRow({ block, evidence }: { block: Block; evidence: BlockEvidence
     () => decisiveResult(plotResults(evidence.counted, evidence.targets)),
     [evidence],
   );
+  const { reading } = result;
   return (
     <ListRow
       icon="bar-chart-2"
-      tone="info"
-      title={t('results.title')}
+      tone={reading ? readingLooks[reading].tone : 'info'}
+      title={
+        reading ? t('results.brief', { reading: t(`reading.${reading}`) }) : t('results.title')
+      }
       subtitle={dotted(
+        reading && result.isEarly && t('results.early'),
         `${t(`measure.${measure}`)} ${valueText(measure, result.value)}`,
         !evidence.assessment && adviceText(result),
       )}
-      aside={<ReadingBadge result={result} />}
       onPress={() => go.to('BlockQuality', { blockId: block.id })}
     />
   );

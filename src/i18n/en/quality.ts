@@ -35,6 +35,7 @@ export const quality = {
   reading: { within: 'Within target', outside: 'Outside target', close: 'Too close to call' },
   results: {
     title: 'Quality results',
+    brief: 'Result: {{reading}}',
     map: 'Map of the plots in {{name}}',
     interval: '90 % interval {{range}}',
     noInterval: 'One plot gives no interval',

@@ -10,7 +10,6 @@ import {
   type MeasureResult,
   type SideComparison,
 } from '@standmark/domain';
-import { ReadingBadge } from '@components/quality/ReadingBadge';
 import { readingLooks } from '@components/quality/looks';
 import { adviceText, intervalText, targetText, valueText } from '@components/quality/resultText';
 import { Banner } from '@components/shared/Banner';
@@ -20,6 +19,7 @@ import { Column, Row } from '@components/shared/Layout';
 import { Text } from '@components/shared/Text';
 import { formatStems } from '@i18n/format';
 import { spacing } from '@theme/tokens';
+import { ReadingBadge } from './ReadingBadge';
 import { SidesChart } from './SidesChart';
 
 interface MeasureProps {

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { MeasureResult } from '@standmark/domain';
+import { readingLooks } from '@components/quality/looks';
 import { Badge } from '@components/shared/Badge';
 import { Column } from '@components/shared/Layout';
 import { Text } from '@components/shared/Text';
-import { readingLooks } from './looks';
 
 export function ReadingBadge({ result: { reading, isEarly } }: { result: MeasureResult }) {
   const { t } = useTranslation('quality');
