@@ -4,7 +4,7 @@ import { JPEG_QUALITY, storedSize, type ExifTags } from './photoFormat';
 
 /**
  * The browser scales the picture itself. expo-image-manipulator's web side loops over every pixel
- * in JavaScript, which freezes the page for seconds on a camera's picture.
+ * in JavaScript, and the page cannot answer meanwhile.
  */
 export async function shrink({ uri }: ImagePickerAsset) {
   const upright = await createImageBitmap(await (await fetch(uri)).blob());

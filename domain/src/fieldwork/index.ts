@@ -1,3 +1,4 @@
+export * from './agenda';
 export * from './logging';
 export * from './notes';
 export * from './place';

@@ -86,7 +86,8 @@ export function usePhotoPicking({ formKey, onAdding }: PickingOptions) {
     setCameraRefused(isRefused);
     setProblem(room() > 0 ? undefined : t('rules:too_many_photos'));
     if (isRefused || room() <= 0) return;
-    await keep(OPEN_PICKER, { formKey, source } satisfies OpenPicker);
+    // Not awaited: a browser opens its picker only right after the tap.
+    void keep(OPEN_PICKER, { formKey, source } satisfies OpenPicker);
     await receive(pickPictures(source, room()), source);
   }
 

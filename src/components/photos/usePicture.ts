@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import type { PhotoSize } from '@standmark/domain';
 import { useRecords } from '@hooks/useRecords';
+import { Unreachable } from '@services/http';
 import { online } from '@store/session';
 import { replica, useWorkspace } from '@store/workspace';
 import { fetchPhoto, storedPhoto } from './photoCache';
@@ -8,7 +9,7 @@ import { fetchPhoto, storedPhoto } from './photoCache';
 /** With neither, the picture is on its way. */
 interface Picture {
   uri?: string;
-  missing?: 'unsent' | 'unreachable';
+  missing?: 'unsent' | 'unreachable' | 'failed';
 }
 
 async function load(id: string, size: PhotoSize, isOnServer: boolean): Promise<Picture> {
@@ -17,8 +18,8 @@ async function load(id: string, size: PhotoSize, isOnServer: boolean): Promise<P
     if (uri) return { uri };
     if (!isOnServer) return { missing: 'unsent' };
     return { uri: await online((api) => fetchPhoto(replica(), api, id, size)) };
-  } catch {
-    return { missing: 'unreachable' };
+  } catch (error) {
+    return { missing: error instanceof Unreachable ? 'unreachable' : 'failed' };
   }
 }
 

@@ -58,6 +58,7 @@ export const block = {
     title: 'Work log',
     none: 'No work logged yet',
     today: 'Today',
+    imported: 'From a machine file',
     date: 'Date',
     futureDate: 'This day is still to come.',
     hours: 'Hours',

@@ -16,8 +16,7 @@ export const plot = {
     below: 'Below target {{min}}',
     above: 'Above target {{max}}',
   },
-  farOutside:
-    'This plot lies more than {{limit}} outside the block. Check its position; you can still save it.',
+  farOutside: 'This plot lies more than {{limit}} outside the block. It can still be saved.',
   afterAssessment:
     'The block is already assessed. A new plot is kept, but does not change the verdict.',
   position: {

@@ -5,6 +5,7 @@ import { Hazards } from '@components/block/Hazards';
 import { quantityText } from '@components/block/quantityText';
 import { History } from '@components/history/History';
 import { partyName } from '@components/orders/orderTitle';
+import { PlanNotice } from '@components/plan/PlanNotice';
 import { BlockPlots } from '@components/quality/BlockPlots';
 import { ReportRow } from '@components/reports/ReportRow';
 import { Banner } from '@components/shared/Banner';
@@ -49,6 +50,7 @@ export function BlockScreen({ blockId }: ScreenParams['Block']) {
         <Banner tone="danger" icon="rotate-ccw" message={t('rework.banner')} />
       )}
       {order.status === 'rejected' && <Banner icon="lock" message={t('rules:order_rejected')} />}
+      <PlanNotice orderId={order.id} />
       <BlockMap block={block} />
       <ProgressCard block={block} />
       <Instructions {...site} />

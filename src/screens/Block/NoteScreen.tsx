@@ -15,6 +15,7 @@ import { TextField } from '@components/form/TextField';
 import { Card } from '@components/shared/Card';
 import { Choices, TickRow } from '@components/shared/Choices';
 import { Screen } from '@components/shared/Screen';
+import { Text } from '@components/shared/Text';
 import { useRecordForm } from '@hooks/useRecordForm';
 import { useMember } from '@hooks/useRecords';
 import { go } from '@services/navigator';
@@ -91,10 +92,10 @@ function NoteDetails({ note }: { note: Note }) {
       title={t(note.kind ? `common:noteKind.${note.kind}` : 'note.title')}
       subtitle={site?.block.name}
     >
-      {site && place && <PinMap block={site.block} kind={note.kind} place={place} />}
+      {site && place && <PinMap block={site.block} kind={note.kind} place={place} inView={place} />}
       <EntryFacts
         entry={note}
-        text={note.text}
+        head={<Text selectable>{note.text}</Text>}
         facts={[
           [t('plot:position.title'), place && coordinatesText(place)],
           [t('note.internal'), note.internal && t('note.internalHint', { company: company.name })],

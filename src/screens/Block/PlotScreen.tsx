@@ -3,9 +3,9 @@ import { FormProvider, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import {
+  blockEvidence,
   isPlotLocked,
   lastRadiusM,
-  newestFirst,
   plotFields,
   stemsPerHa,
   type QualityPlot,
@@ -146,8 +146,8 @@ export function PlotScreen(params: ScreenParams['Plot']) {
   // As on opening: an assessment that arrives meanwhile must not take a half-made correction away.
   const [isLocked] = useState(() => plot !== undefined && isPlotLocked(records, plot));
   const [number] = useState(() => {
-    const plots = records.where('qualityPlot', 'blockId', blockId).sort(newestFirst);
-    return plots.length - plots.findIndex(({ id }) => id === plotId);
+    const plots = site ? blockEvidence(records, site.block).plots : [];
+    return plots.find(({ id }) => id === plotId)?.number ?? plots.length + 1;
   });
   const heading = { site, subtitle: dotted(site?.block.name, site && t('number', { number })) };
   return plot && (isOthers || isLocked) ? (

@@ -14,6 +14,7 @@ import { quantityText } from '@components/block/quantityText';
 import { ChoiceField } from '@components/form/ChoiceField';
 import { DateField } from '@components/form/DateField';
 import { NumberField } from '@components/form/TextField';
+import { LogSplit } from '@components/imports/LogSplit';
 import { Card } from '@components/shared/Card';
 import { Row } from '@components/shared/Layout';
 import { GoneScreen, Screen } from '@components/shared/Screen';
@@ -107,6 +108,7 @@ function WorkLogForm({ blockId, logId, fixChangeId }: ScreenParams['WorkLog']) {
           />
           {site && <ResourceChoice site={site} log={form.record} />}
         </Card>
+        <LogSplit log={form.record} />
       </EntryScreen>
     </FormProvider>
   );
@@ -127,6 +129,7 @@ function WorkLogDetails({ log }: { log: WorkLog }) {
           [t('log.resource'), log.resourceName],
         ]}
       />
+      <LogSplit log={log} />
     </Screen>
   );
 }

@@ -1,13 +1,16 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
-import { neighboursOf, type Block } from '@standmark/domain';
+import { metresOutside, neighboursOf, type Block } from '@standmark/domain';
 import { blockShape, notePins } from '@components/map/features';
 import { MapView } from '@components/map/MapView';
 import { usePlotPins } from '@components/quality/usePlotPins';
 import { useRecords } from '@hooks/useRecords';
+import { go } from '@services/navigator';
 
 const LEAST_HEIGHT = 220;
+/** A landing or a hazard this close to the block is brought into view with it. */
+const NEARBY_M = 300;
 
 export function BlockMap({ block }: { block: Block }) {
   const { t } = useTranslation('block');
@@ -24,17 +27,27 @@ export function BlockMap({ block }: { block: Block }) {
     ],
     [records, block],
   );
-  const pins = useMemo(
-    () => [...plotPins, ...notePins(records.where('note', 'blockId', block.id))],
-    [plotPins, records, block.id],
+  const blockId = block.id;
+  const noted = useMemo(
+    () => notePins(records.where('note', 'blockId', blockId)),
+    [records, blockId],
   );
+  const pins = useMemo(() => [...plotPins, ...noted], [plotPins, noted]);
+  const nearby = noted
+    .map(({ position }) => position)
+    .filter((position) => metresOutside(block, position) <= NEARBY_M);
+  function openPin(id: string) {
+    if (records.get('note', id)) go.to('Note', { blockId, noteId: id });
+    else if (records.get('qualityPlot', id)) go.to('Plot', { blockId, plotId: id });
+  }
   return (
     <MapView
       label={t('map', { name: block.name })}
       height={Math.max(LEAST_HEIGHT, Math.round(height * 0.3))}
       shapes={shapes}
       pins={pins}
-      fitTo={block.boundary}
+      fitTo={[...block.boundary, ...nearby]}
+      onPressPin={openPin}
       showOwnPosition
     />
   );

@@ -46,8 +46,7 @@ export function Counter({ name, isMain }: { name: Count; isMain?: boolean }) {
           inputMode="numeric"
           selectTextOnFocus
           maxFontSizeMultiplier={1.2}
-          placeholder="–"
-          placeholderTextColor={colors.textSecondary}
+
           value={value ?? ''}
           onChangeText={onChange}
           onBlur={onBlur}

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Block, LatLng, NoteKind } from '@standmark/domain';
 import { blockShape } from '@components/map/features';
@@ -17,12 +17,14 @@ interface Props {
   kind?: NoteKind;
 }
 
-export function PinMap({
-  block,
-  kind,
-  place,
-  onPlace,
-}: Props & { place?: LatLng; onPlace?: (place: LatLng) => void }) {
+interface PinMapProps extends Props {
+  place?: LatLng;
+  /** Kept in view along with the block. */
+  inView?: LatLng;
+  onPlace?: (place: LatLng) => void;
+}
+
+export function PinMap({ block, kind, place, inView, onPlace }: PinMapProps) {
   const { t } = useTranslation('block');
   const shapes = useMemo(() => [{ ...blockShape(block), label: undefined }], [block]);
   return (
@@ -33,7 +35,7 @@ export function PinMap({
       pins={
         place ? [{ id: 'note', position: place, title: t('note.title'), ...noteLook(kind) }] : []
       }
-      fitTo={block.boundary}
+      fitTo={block.boundary.concat(inView ?? [])}
       showOwnPosition
       onPressMap={onPlace}
     />
@@ -45,15 +47,20 @@ export function NotePin(props: Props) {
   const { t } = useTranslation(['block', 'plot', 'common']);
   const { place, setPlace } = usePlace();
   const gps = usePosition();
+  const [inView, setInView] = useState(place);
+  function takeFix() {
+    setPlace(gps.fix);
+    setInView(gps.fix);
+  }
   return (
     <Card title={t('note.pin')} aside={<Text variant="caption">{t('common:optional')}</Text>}>
-      <PinMap {...props} place={place} onPlace={setPlace} />
+      <PinMap {...props} place={place} inView={inView} onPlace={setPlace} />
       <Text variant="caption">
         {t(gps.status === 'denied' ? 'note.pinHintNoGps' : 'note.pinHint')}
       </Text>
       <CoordinateFields />
       <Row wrap>
-        <GpsButton gps={gps} onTake={() => setPlace(gps.fix)} />
+        <GpsButton gps={gps} onTake={takeFix} />
         {place && (
           <Button
             grow

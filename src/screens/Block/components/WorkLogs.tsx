@@ -28,7 +28,12 @@ export function WorkLogs({ block, order }: Site) {
         log.hours !== undefined && quantityText(log.hours, 'h'),
         quantityText(log.quantity, log.unit),
       )}
-      subtitle={dotted(log.stage && t(`common:stage.${log.stage}`), log.resourceName, log.userName)}
+      subtitle={dotted(
+        log.stage && t(`common:stage.${log.stage}`),
+        log.resourceName,
+        log.userName,
+        log.machineKey && t('log.imported'),
+      )}
       aside={<PendingBadge entity="workLog" id={log.id} />}
       onPress={() => go.to('WorkLog', { blockId: block.id, logId: log.id })}
     />

@@ -12,6 +12,7 @@ import { ListRow } from '@components/shared/ListRow';
 import { useAction } from '@hooks/useAction';
 import { useRecords } from '@hooks/useRecords';
 import { save } from '@store/workspace';
+import { useHasSettled } from '../hooks/useHasSettled';
 import type { Site } from '../hooks/useSite';
 
 export function StartWork({ block, order }: Site) {
@@ -51,6 +52,8 @@ export function MarkDone({ block, children }: { block: Block; children: ReactNod
   const records = useRecords();
   const [question, setQuestion] = useState<'log' | 'stragglers'>();
   const action = useAction();
+  // This cannot be undone, and it appears where "Start work" or "Save log" just was.
+  const hasSettled = useHasSettled();
   const hasLog = records.where('workLog', 'blockId', block.id).length > 0;
   const stragglers = stragglersOf(records, block);
   const finish = () => save(changes.finishBlock(block.id));
@@ -71,6 +74,7 @@ export function MarkDone({ block, children }: { block: Block; children: ReactNod
           kind="secondary"
           label={t('finish.action')}
           busy={action.isBusy}
+          disabled={!hasSettled}
           onPress={press}
         />
         {children}

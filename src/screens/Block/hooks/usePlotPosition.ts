@@ -22,7 +22,7 @@ export function usePlotPosition(isNew: boolean) {
   const { fix } = gps;
   const accuracyM =
     fromTyped(accuracyField, { accuracyM: accuracy }).values?.accuracyM ?? undefined;
-  const hasBegun = Boolean(stemCount) || isSubmitted;
+  const hasBegun = stemCount !== undefined || isSubmitted;
 
   function takeFix() {
     if (!fix) return;
