@@ -1,11 +1,12 @@
 import { join } from 'node:path';
-import { setUpJob } from '../support/builders';
-import { button, expect, signInAs, test } from './support/fixtures';
+import { setUpJob, square } from '../support/builders';
+import { drag } from './support/drawing';
+import { button, expect, shown, signInAs, test } from './support/fixtures';
 
 const standIn = (route) => route.fulfill({ path: join(__dirname, 'support/googleMapsStandIn.js') });
 
 /** The build under test has no key, so one is written into its settings on the way to the browser. */
-async function openWithKey(device, who, answerForGoogle) {
+async function openWithKey(device, who, answerForGoogle, path = '/') {
   const page = await device(undefined, { path: 'about:blank' });
   await page.route('https://maps.googleapis.com/**', answerForGoogle);
   await page.route('**/index-*.js', async (route) => {
@@ -16,7 +17,7 @@ async function openWithKey(device, who, answerForGoogle) {
     );
     await route.fulfill({ body, contentType: 'text/javascript; charset=utf-8' });
   });
-  await page.goto('/');
+  await page.goto(path);
   const request = page.waitForRequest(/maps\.googleapis\.com.*key=test-key/);
   await signInAs(page, who);
   await (await request).response();
@@ -74,4 +75,17 @@ test('the plain map stays when the script fails to load', async ({ device }) => 
   const page = await openWithKey(device, 'Field worker', (route) => route.abort());
   await expect(page.getByTestId('plain-map').getByRole('img').first()).toBeVisible();
   await expect(button(page, 'Satellite view')).toBeHidden();
+});
+
+test('a boundary is drawn on Google’s map too', async ({ device, team }) => {
+  const { orderId } = await setUpJob(team, 'draft');
+  const page = await openWithKey(device, team.inspector, standIn, `/orders/draft/${orderId}/block`);
+  await deliverTiles(page);
+  for (const [index, corner] of square().entries()) {
+    await page.evaluate((place) => window.standInMap.click(place), corner);
+    await expect(shown(page, `${index + 1} point`)).toBeVisible();
+  }
+  await expect(shown(page, '4 points · 2.26 ha')).toBeVisible();
+  await drag(page, page.getByRole('img', { name: 'Point 1', exact: true }), -80, 0);
+  await expect(shown(page, /4 points · 2\.[78]\d? ha/)).toBeVisible();
 });

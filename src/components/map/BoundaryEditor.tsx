@@ -1,16 +1,7 @@
 import { useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
-import {
-  areaHaOf,
-  cleanRing,
-  crossingEdges,
-  fieldMessages,
-  ringsOf,
-  shapeProblem,
-  type LatLng,
-  type Shape,
-} from '@standmark/domain';
+import { cleanRing, courseBetween, fieldMessages, type Shape } from '@standmark/domain';
 import { Badge } from '@components/shared/Badge';
 import { Banner } from '@components/shared/Banner';
 import { Column, Row } from '@components/shared/Layout';
@@ -22,10 +13,15 @@ import { formatNumber } from '@i18n/format';
 import { CoordinatesSheet } from './editor/CoordinatesSheet';
 import { extended } from './editor/corners';
 import { GpsPanel } from './editor/GpsPanel';
+import { review } from './editor/review';
 import { Tool } from './editor/Tool';
 import { useDrawing } from './editor/useDrawing';
 import { MapView, type MapControl } from './MapView';
-import type { MapLine, MapShape } from './types';
+import type { MapShape } from './types';
+import { DEFAULT_PLACE } from './useViewport';
+
+/** How far the map reaches before anyone has moved it. */
+const DEFAULT_VIEW_M = 500;
 
 interface Props {
   value: Shape;
@@ -33,20 +29,6 @@ interface Props {
   /** Other blocks, shown faintly to draw beside. */
   neighbours?: readonly (Shape & Partial<MapShape>)[];
   error?: string;
-}
-
-/** Judges a drawing as saving it would, and gives the edges to mark. */
-function review(points: LatLng[], holes: Shape['holes']) {
-  const shape = { boundary: cleanRing(points), holes: holes?.map(cleanRing) };
-  const problem = shapeProblem(shape);
-  const crossings = problem === 'edges_cross' ? crossingEdges(shape) : [];
-  const lines = crossings.map(({ ring, index }): MapLine => {
-    const corners = ringsOf(shape)[ring] ?? [];
-    const edge = [...corners.slice(index, index + 2), ...corners.slice(0, 1)].slice(0, 2);
-    return { id: `crossing-${ring}-${index}`, points: edge, tone: 'danger' };
-  });
-  if (points.length === 2) lines.push({ id: 'start', points, tone: 'accent' });
-  return { problem, lines, areaHa: problem ? undefined : areaHaOf(shape) } as const;
 }
 
 /** Draws a boundary by tapping, from the GPS or from typed coordinates. */
@@ -83,6 +65,11 @@ export function BoundaryEditor({ value, onChange, neighbours, error }: Props) {
 
   // Too few points is how every drawing starts, so only a refused save mentions it.
   const message = error ?? (problem && problem !== 'too_few_points' && fieldMessages[problem]);
+  const [start] = boundary;
+  const isAdrift =
+    !knownPlace && !!start && courseBetween(start, DEFAULT_PLACE).distanceM < DEFAULT_VIEW_M;
+  const firstHint = knownPlace || start ? 'start' : 'findPlace';
+  const hint = drawing.isRepaired ? 'repaired' : boundary.length >= 3 ? 'adjust' : firstHint;
   const changeAndFit = (shape: Shape) => {
     drawing.change(shape);
     map.current?.fit();
@@ -98,7 +85,6 @@ export function BoundaryEditor({ value, onChange, neighbours, error }: Props) {
         lines={lines}
         fitTo={value.boundary.length > 0 ? value.boundary : knownPlace}
         showOwnPosition
-        asksForPosition={usesGps}
         handlesIn={drawing.handlesIn}
         onPressMap={(place) => drawing.change(extended(value, place))}
       />
@@ -142,11 +128,17 @@ export function BoundaryEditor({ value, onChange, neighbours, error }: Props) {
         </Text>
         {drawing.isRepaired && <Badge icon="tool" tone="info" label={t('editor.repaired')} />}
       </Row>
-      <Text variant="caption">
-        {t(
-          `editor.hint.${drawing.isRepaired ? 'repaired' : boundary.length >= 3 ? 'adjust' : knownPlace ? 'start' : 'findPlace'}`,
-        )}
-      </Text>
+      {usesGps && (
+        <GpsPanel
+          track={value.boundary}
+          onPoint={(place) => changeAndFit(extended(value, place))}
+          onWalked={drawing.repair}
+        />
+      )}
+      {(!usesGps || drawing.isRepaired) && (
+        <Text variant="caption">{t(`editor.hint.${hint}`)}</Text>
+      )}
+      {isAdrift && <Banner tone="warning" message={t('editor.adrift')} />}
       {message ? (
         <Banner
           tone="danger"
@@ -158,13 +150,6 @@ export function BoundaryEditor({ value, onChange, neighbours, error }: Props) {
           }
         />
       ) : null}
-      {usesGps && (
-        <GpsPanel
-          track={value.boundary}
-          onPoint={(place) => changeAndFit(extended(value, place))}
-          onWalked={drawing.repair}
-        />
-      )}
       <CoordinatesSheet
         purpose="boundary"
         isOpen={sheet === 'boundary'}

@@ -1,14 +1,23 @@
 import { useImperativeHandle, useMemo, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { LatLng } from '@standmark/domain';
+import { writeCoordinates, type LatLng } from '@standmark/domain';
 import { Banner } from '@components/shared/Banner';
+import { Text } from '@components/shared/Text';
 import { usePosition } from '@hooks/usePosition';
 import { colors, radii, shadows, sizes, spacing } from '@theme/tokens';
 import { Layers } from './Layers';
 import { markAt, shapeAt } from './scene/hits';
 import { boxOfCluster, sceneOf, type Content } from './scene/scene';
-import { boxAround, closeOn, fitted, toWorld, zoomed, type Viewport } from './scene/viewport';
+import {
+  boxAround,
+  closeOn,
+  fitted,
+  fromWorld,
+  toWorld,
+  zoomed,
+  type Viewport,
+} from './scene/viewport';
 import type { MapHandle, MapLine } from './types';
 import { useLocate } from './useLocate';
 import { useViewport } from './useViewport';
@@ -27,8 +36,6 @@ export interface MapViewProps extends Content {
   /** What to keep in view; all that is on the map, if left out. The map follows when it changes. */
   fitTo?: readonly LatLng[];
   showOwnPosition?: boolean;
-  /** Asks for the location permission at once, instead of when the user presses the button. */
-  asksForPosition?: boolean;
   /** Makes it a map to draw on, which holds still while the drawing changes. */
   handlesIn?: (view: Viewport) => MapHandle[];
   onPressShape?: (id: string) => void;
@@ -43,11 +50,11 @@ const NONE: never[] = [];
 
 export function MapView({ ref, ...props }: MapViewProps) {
   const { label, shapes, pins = NONE, pinsOf, lines = NONE, fitTo = NONE, height } = props;
-  const { showOwnPosition = false, asksForPosition = false, handlesIn } = props;
+  const { showOwnPosition = false, handlesIn } = props;
   const { onPressShape, onPressPin, onPressMap } = props;
   const { t } = useTranslation('map');
 
-  const own = usePosition({ enabled: showOwnPosition, ask: asksForPosition });
+  const own = usePosition({ enabled: showOwnPosition, ask: false });
   const wanted = useMemo(() => boxAround([fitTo]), [fitTo]);
   const box = useMemo(
     () =>
@@ -120,6 +127,11 @@ export function MapView({ ref, ...props }: MapViewProps) {
           onLocate={showOwnPosition ? locating.start : undefined}
         />
       )}
+      {view && onPressMap && (
+        <Text variant="caption" style={styles.centre}>
+          {writeCoordinates([fromWorld(view.centre)], 4)}
+        </Text>
+      )}
       {locating.obstacle && (
         <View style={styles.message}>
           <Banner
@@ -149,6 +161,16 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     borderWidth: 2,
     borderColor: colors.surface,
+    pointerEvents: 'none',
+  },
+  // On the plain background nothing else says where a tap will land.
+  centre: {
+    position: 'absolute',
+    top: spacing.sm,
+    left: spacing.sm,
+    paddingHorizontal: spacing.sm,
+    borderRadius: radii.pill,
+    backgroundColor: colors.frosted,
     pointerEvents: 'none',
   },
   message: {

@@ -59,6 +59,8 @@ export const map = {
     goTo: 'Go to',
     repair: 'Repair',
     repaired: 'Repaired',
+    adrift:
+      'This is drawn where the map starts, in central Finland. If the site is elsewhere, clear it and use Go to or GPS.',
     hint: {
       findPlace: 'First bring the map to the site with Go to or GPS. Then tap each corner in turn.',
       start: 'Tap each corner in turn, walk the edge with GPS, or type the coordinates.',

@@ -1,6 +1,5 @@
 // Answers in place of Google's script, with the documented calls that the app makes. It shows how
 // the app treats tiles, refusal and failure, not that Google accepts those calls.
-/* global document, window */
 (() => {
   const maps = window.google.maps;
   const latLng = (place) => ({ toJSON: () => place });

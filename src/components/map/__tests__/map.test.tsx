@@ -5,7 +5,7 @@ import { settings } from '@config/settings';
 import { usePosition } from '@hooks/usePosition';
 import { recentFix } from '@services/location';
 import { navigationRef } from '@services/navigator';
-import { aLog, setUpJob } from '../../../../test/support/builders';
+import { aLog, setUpJob, square } from '../../../../test/support/builders';
 import { fakeCompanies, press, renderApp } from '../../../../test/support/renderApp';
 
 jest.mock('expo-location', () => ({
@@ -38,14 +38,40 @@ beforeEach(() => {
   });
 });
 
+async function measureMap() {
+  const layout = { width: 358, height: 400 };
+  fireEvent(await screen.findByTestId('map'), 'layout', { nativeEvent: { layout } });
+}
+
+const fireAt = (element, name, { lat, lng }) =>
+  act(async () =>
+    fireEvent(element, name, { nativeEvent: { coordinate: { latitude: lat, longitude: lng } } }),
+  );
+
+it('draws a boundary on Google’s map', async () => {
+  settings.googleMapsKeys = { ios: 'key', android: 'key' };
+  const { fake, team } = await fakeCompanies();
+  const { orderId } = await setUpJob(team, 'draft');
+  await renderApp(fake, team.inspector, 'DraftBlock', { orderId });
+  await measureMap();
+  const google = screen.getByTestId('google-map');
+  fireEvent(google, 'mapLoaded');
+  for (const corner of square()) await fireAt(google, 'press', corner);
+  expect(screen.getByText('4 points · 2.26 ha')).toBeOnTheScreen();
+
+  await fireAt(screen.getByLabelText('Point 1'), 'dragEnd', { lat: 62.24, lng: 25.737 });
+  expect(screen.getByText('4 points · 3.39 ha')).toBeOnTheScreen();
+  await press('Delete point');
+  expect(screen.getByText('3 points · 1.13 ha')).toBeOnTheScreen();
+});
+
 describe('the Map tab', () => {
   async function openMap() {
     const { fake, team } = await fakeCompanies();
     const { blockIds } = await setUpJob(team, 'in_progress', { blocks: [{}, {}] });
     await team.field.save(changes.startBlock(blockIds[1]), aLog({ blockId: blockIds[1] }));
     await renderApp(fake, team.field);
-    const layout = { width: 358, height: 400 };
-    fireEvent(await screen.findByTestId('map'), 'layout', { nativeEvent: { layout } });
+    await measureMap();
     return blockIds;
   }
 
@@ -78,8 +104,7 @@ describe('the Map tab', () => {
     await press('Satellite view');
     expect(google).toHaveProp('mapType', 'hybrid');
 
-    const coordinate = { latitude: 62.2402, longitude: 25.7415 };
-    await act(async () => fireEvent(google, 'press', { nativeEvent: { coordinate } }));
+    await fireAt(google, 'press', { lat: 62.2402, lng: 25.7415 });
     expect(navigationRef.getCurrentRoute()).toMatchObject({ name: 'Block', params: { blockId } });
   });
 });

@@ -113,7 +113,11 @@ export function sceneOf(view: Viewport, { shapes, pins = [], pinsOf }: Content):
 
   const shapeMarks = clustered(
     near.filter((each) => !isDrawn.has(each)),
-    { zoom, radiusPx: CLUSTER_PX, most: MOST.withShapeMarks - drawn.length },
+    {
+      zoom,
+      radiusPx: CLUSTER_PX,
+      most: Math.min(MOST_SHAPE_MARKS, MOST.withShapeMarks - drawn.length),
+    },
   ).map(({ position, members }) =>
     shapeMark(
       position,
