@@ -1,11 +1,12 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { blockShape, notePins } from '@components/map/features';
 import { MapView } from '@components/map/MapView';
-import { useIsWide } from '@hooks/useIsWide';
 import { useRecords } from '@hooks/useRecords';
 
-const heights = { narrow: 200, wide: 280 };
+const LEAST_HEIGHT = 200;
+const SHARE_OF_WINDOW = 0.28;
 
 interface Props {
   orderId: string;
@@ -15,7 +16,7 @@ interface Props {
 export function OrderMap({ orderId, onPressBlock }: Props) {
   const { t } = useTranslation('orders');
   const records = useRecords();
-  const height = useIsWide() ? heights.wide : heights.narrow;
+  const height = Math.max(LEAST_HEIGHT, Math.round(SHARE_OF_WINDOW * useWindowDimensions().height));
   const features = useMemo(() => {
     const blocks = records.where('block', 'orderId', orderId);
     return {
