@@ -7,4 +7,4 @@ export * from './proposal';
 export { positionOfBlock, type ProposalRequest } from './proposalInput';
 export * from './sequence';
 export * from './work';
-export { defaultWorkdays, isWorkday, latestDay, workdaysIn } from './workdays';
+export { defaultWorkdays, isWorkday, latestDay } from './workdays';

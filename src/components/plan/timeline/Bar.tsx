@@ -58,43 +58,46 @@ const Face = memo(function Face(props: Props & Looks) {
   const room = width - props.hiddenWidth;
   const isNarrow = room < NARROW;
   const hasText = Math.min(room, height) >= TEXT_FROM;
+  const place = [barStyles.place, { left, top, width, height }];
   return (
-    <Draggable
-      loadAt={loadAt}
-      eager={isSelected}
-      style={[barStyles.place, { left, top, width, height }]}
-    >
-      <Tappable
-        testID="bar"
-        aria-label={props.description}
-        onPress={() => props.onSelect(id)}
-        {...arrowKeys((arrow) => props.onArrow(id, arrow))}
-        style={[
-          barStyles.bar,
-          isNarrow && styles.narrow,
-          { backgroundColor: tones[tone].tint },
-          props.hiddenWidth > 0 && hasText && { paddingLeft: props.hiddenWidth + spacing.xs },
-          isFlagged && styles.flagged,
-          isSelected && styles.selected,
-        ]}
-      >
-        {hasText && icon && <Icon name={icon} size={13} ink={ink} />}
-        {hasText && !(isNarrow && icon) && (
-          <Text variant="label" ink={ink} numberOfLines={isNarrow || height < 40 ? 1 : 2}>
-            {props.text}
-          </Text>
-        )}
-        {props.share > 0 && (
-          <View
-            style={[
-              styles.progress,
-              { width: width * props.share, backgroundColor: tones[tone].ink },
-            ]}
-          />
-        )}
-        {isSelected && !isLocked && !isNarrow && <View style={styles.grip} />}
-      </Tappable>
-    </Draggable>
+    <>
+      <Draggable loadAt={loadAt} style={place}>
+        <Tappable
+          testID="bar"
+          aria-label={props.description}
+          onPress={() => props.onSelect(id)}
+          {...arrowKeys((arrow) => props.onArrow(id, arrow))}
+          style={[
+            barStyles.bar,
+            isNarrow && styles.narrow,
+            { backgroundColor: tones[tone].tint },
+            props.hiddenWidth > 0 && hasText && { paddingLeft: props.hiddenWidth + spacing.xs },
+            isFlagged && styles.flagged,
+            isSelected && styles.selected,
+          ]}
+        >
+          {hasText && icon && <Icon name={icon} size={13} ink={ink} />}
+          {hasText && !(isNarrow && icon) && (
+            <Text variant="label" ink={ink} numberOfLines={isNarrow || height < 40 ? 1 : 2}>
+              {props.text}
+            </Text>
+          )}
+          {props.share > 0 && (
+            <View
+              style={[
+                styles.progress,
+                { width: width * props.share, backgroundColor: tones[tone].ink },
+              ]}
+            />
+          )}
+        </Tappable>
+      </Draggable>
+      {isSelected && !isLocked && (
+        <Draggable eager loadAt={loadAt} style={place}>
+          {!isNarrow && <View style={styles.grip} />}
+        </Draggable>
+      )}
+    </>
   );
 });
 
@@ -158,7 +161,8 @@ const styles = StyleSheet.create({
   progress: { position: 'absolute', left: 0, bottom: 0, height: 3, borderRadius: radii.pill },
   grip: {
     position: 'absolute',
-    right: 2,
+    right: spacing.xs + 1,
+    top: '30%',
     width: 3,
     height: '40%',
     borderRadius: radii.pill,

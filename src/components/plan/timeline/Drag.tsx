@@ -36,10 +36,10 @@ export function DragArea({ children }: { children: ReactNode }) {
 const LONG_PRESS_MS = 300;
 const SLACK = 6;
 
-interface Props extends Pick<ViewProps, 'style' | 'children' | 'testID'> {
+interface Props extends Pick<ViewProps, 'style' | 'children'> {
   /** What is picked up this far from the left side. */
   loadAt: (x: number) => Load;
-  /** Whether a finger drags it at once. Otherwise a finger scrolls, as it does elsewhere. */
+  /** Whether a finger drags it at once, instead of scrolling. A browser is told only on mounting. */
   eager?: boolean;
 }
 

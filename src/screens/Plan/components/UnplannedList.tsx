@@ -33,7 +33,7 @@ function Carrier({ blockId, children }: { blockId: string; children: ReactNode }
       <Draggable loadAt={loadAt} style={styles.fill}>
         {children}
       </Draggable>
-      <Draggable eager testID="grip" loadAt={loadAt} style={styles.grip}>
+      <Draggable eager loadAt={loadAt} style={styles.grip}>
         <Icon name="move" size={18} ink="secondary" />
       </Draggable>
     </View>
