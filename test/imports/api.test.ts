@@ -58,6 +58,23 @@ test('the boundary call takes a file and an EPSG code, and refuses bad requests'
     );
 });
 
+test('a form that is cut off, lacks the file or is no form is refused', async () => {
+  const part = '--x\r\nContent-Disposition: form-data; name="file"; filename="a.hpr"\r\n\r\n<';
+  for (const [type, body, status] of [
+    ['multipart/form-data; boundary=x', part, 400],
+    ['multipart/form-data; boundary=x', '--x--\r\n', 422],
+    ['application/json', '{}', 400],
+  ]) {
+    const headers = { authorization: `Bearer ${team.field.token}`, 'content-type': type };
+    const response = await fetch(`${server.url}/imports/production`, {
+      method: 'POST',
+      headers,
+      body,
+    });
+    assert.equal(response.status, status, body);
+  }
+});
+
 test('stems count once across files, devices and blocks, until their log is deleted', async () => {
   const { blockId: hidden } = await setUpJob(team, 'received');
   const { blockId } = await setUpJob(team, 'in_progress');

@@ -58,6 +58,9 @@ test('a Shapefile keeps its holes and its text, and each part becomes a block', 
   assertNear(blocks[0].areaHa, 3 * HECTARE, 1e-5);
   assert.equal(blocks[0].boundary[0].lng, 27);
 
+  const { 'stands.dbf': _table, ...withoutTable } = standFiles;
+  assert.deepEqual((await blocksIn('a.zip', withoutTable))[0], { ...blocks[0], attributes: {} });
+
   const { 'stands.shx': _index, ...withoutIndex } = standFiles;
   const repacked = Object.entries(withoutIndex).flatMap(([name, bytes]) => [
     [`Maps 2.0\\${name.toUpperCase()}`, bytes],

@@ -29,7 +29,7 @@ export function nameFieldsOf(blocks: readonly Attributed[]) {
       return { field, fit };
     })
     .sort((a, b) => b.fit - a.fit)
-    .map(({ field }) => field);
+    .map(({ field, fit }) => ({ field, isLikely: fit > 0.5 }));
 }
 
 /** A name for each block, unlike the others and `taken`. Missing and repeated ones are numbered. */

@@ -3,6 +3,8 @@ export const MEGABYTE = 1024 * 1024;
 /** Sizes above any real file. A file past them is refused. */
 export const importLimits = {
   uploadMb: { boundaries: 50, production: 300 },
+  /** Nothing moves on the connection while a file waits for its turn and is read. */
+  waitMs: 240_000,
   unpackedMb: 250,
   filesInZip: 2000,
   layers: 200,

@@ -17,8 +17,6 @@ import { z } from 'zod';
 import { unreadable } from './problems';
 import type { Job } from './protocol';
 
-const STALL_MS = 60_000;
-
 const form = z.object({
   file: z.object({ filename: z.string().default('') }, 'Send a file in the field “file”'),
   epsg: epsgCode.optional(),
@@ -30,8 +28,6 @@ async function storeForm(request: FastifyRequest, kind: ImportKind, path: string
   if (Number(request.headers['content-length']) > fileSize + MEGABYTE) throw overLimit;
   const fields = new Map<string, unknown>();
   const cutOff = new AbortController();
-  // A stalled upload must not hold its place for ever.
-  request.socket.setTimeout(STALL_MS);
   try {
     for await (const part of request.parts({ limits: { fileSize, files: 1, fields: 10 } })) {
       fields.set(part.fieldname, part.type === 'file' ? part : part.value);
@@ -45,8 +41,6 @@ async function storeForm(request: FastifyRequest, kind: ImportKind, path: string
     throw isOurDisk
       ? error
       : refusal('bad_request', { message: 'Send the whole file as multipart/form-data' });
-  } finally {
-    request.socket.setTimeout(0);
   }
   return parseOrRefuse(form, Object.fromEntries(fields));
 }

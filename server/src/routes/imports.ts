@@ -1,5 +1,6 @@
 import {
   boundaryPreview,
+  epsgCode,
   isContractor,
   loggedKeys,
   mayWriteOrders,
@@ -7,7 +8,9 @@ import {
   refusal,
   type Actor,
 } from '@standmark/domain';
+import { z } from 'zod';
 import { actorIn, type Api } from '../http/api';
+import { MULTIPART, uploadedFile } from '../http/upload';
 import { createAdmission } from '../imports/admission';
 import { receiveFile } from '../imports/receiveFile';
 import { runReader } from '../imports/runReader';
@@ -17,14 +20,16 @@ import { readAround } from '../sync/locate';
 const calls = [
   {
     kind: 'boundaries',
-    summary: 'Preview the blocks in a GIS file (multipart `file`, optional `epsg`)',
-    preview: boundaryPreview,
+    summary: 'Preview the blocks in a GIS file',
+    documentedBody: z.object({ file: uploadedFile, epsg: epsgCode.optional() }),
+    reply: boundaryPreview,
     isFor: mayWriteOrders,
   },
   {
     kind: 'production',
-    summary: 'Preview the work logs in a StanForD 2010 .hpr or .fpr file (multipart `file`)',
-    preview: productionPreview,
+    summary: 'Preview the work logs in a StanForD 2010 .hpr or .fpr file',
+    documentedBody: z.object({ file: uploadedFile }),
+    reply: productionPreview,
     isFor: (actor: Actor) => isContractor(actor) && actor.ownModules.includes('harvesting'),
   },
 ] as const;
@@ -32,9 +37,9 @@ const calls = [
 export function importRoutes(api: Api, { db }: Runtime) {
   const { admit, inTurn } = createAdmission();
 
-  for (const { kind, summary, preview, isFor } of calls) {
-    const schema = { summary, consumes: ['multipart/form-data'], response: { 200: preview } };
-    api.post<{ Reply: unknown }>(`/imports/${kind}`, { schema }, async (request, reply) => {
+  for (const { kind, isFor, ...description } of calls) {
+    const schema = { ...description, consumes: [MULTIPART] };
+    api.post(`/imports/${kind}`, { schema }, async (request, reply) => {
       const actor = actorIn(request);
       if (!isFor(actor)) throw refusal('forbidden');
       const caller = new AbortController();

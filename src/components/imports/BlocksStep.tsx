@@ -125,33 +125,33 @@ export function BlocksStep({ steps, layer, names, ticked, onTick, room, onAdd, .
     <>
       <StepHeader steps={steps} current={2} />
       {!isWide && map}
-      <Row spread>
-        <Column gap="xs" grow>
+      <Card>
+        <Row spread>
           <Text variant="strong" role="status">
             {dotted(
               t('blocks.chosen', { chosen: chosen.length, all: rows.length }),
               areaText(chosen),
             )}
           </Text>
-          {centre && (
-            <Fact
-              icon="map-pin"
-              label={dotted(
-                t('blocks.near', {
-                  lat: formatNumber(centre.lat, 2),
-                  lng: formatNumber(centre.lng, 2),
-                }),
-                layer.crs,
-              )}
-            />
-          )}
-        </Column>
-        <Button
-          kind="secondary"
-          label={t(chosen.length > 0 ? 'blocks.none' : 'blocks.all')}
-          onPress={() => onTick(chosen.length > 0 ? [] : suggestedIn(layer))}
-        />
-      </Row>
+          <Button
+            kind="inset"
+            label={t(chosen.length > 0 ? 'blocks.none' : 'blocks.all')}
+            onPress={() => onTick(chosen.length > 0 ? [] : suggestedIn(layer))}
+          />
+        </Row>{' '}
+        {centre && (
+          <Fact
+            icon="map-pin"
+            label={dotted(
+              t('blocks.near', {
+                latitude: formatNumber(centre.lat, 2),
+                longitude: formatNumber(centre.lng, 2),
+              }),
+              layer.crs,
+            )}
+          />
+        )}
+      </Card>
       {layer.blocks.some(({ repaired }) => repaired) && (
         <Banner message={t('blocks.repairedHint')} />
       )}

@@ -57,9 +57,9 @@ function Choosing({ steps, reading, preview, takenNames, onAdd }: ChoosingProps)
   const layer = layers[choice.layer] ?? NO_LAYER;
   const fields = useMemo(() => nameFieldsOf(layer.blocks), [layer]);
   const suggested = useMemo(() => suggestedIn(layer), [layer]);
-  const { field = 0, ticked = suggested } = choice;
+  const { field = fields[0]?.isLikely ? 0 : NUMBERS_ONLY, ticked = suggested } = choice;
   const names = useMemo(
-    () => nameBlocks(layer.blocks, fields[field], takenNames, t('names.word')),
+    () => nameBlocks(layer.blocks, fields[field]?.field, takenNames, t('names.word')),
     [layer, fields, field, takenNames, t],
   );
   const screen = { title: t('boundaries.title'), subtitle: reading.file?.name };
@@ -118,10 +118,10 @@ function Choosing({ steps, reading, preview, takenNames, onAdd }: ChoosingProps)
           label={t('names.label')}
           look="pills"
           options={[
-            ...fields.map((label, value) => ({ label, value })),
+            ...fields.map(({ field: label }, value) => ({ label, value })),
             { label: t('names.numbers'), value: NUMBERS_ONLY },
           ]}
-          chosen={fields.length > 0 ? field : NUMBERS_ONLY}
+          chosen={field}
           onChoose={(index) => setChoice({ ...choice, field: index })}
         />
       </Card>

@@ -7,7 +7,7 @@ export const importedArea = (areaHa: number) =>
 
 export function areaText(blocks: readonly { areaHa: number }[]) {
   const areaHa = blocks.reduce((sum, block) => sum + block.areaHa, 0);
-  return `${formatNumber(areaHa, areaHa < 0.1 ? 4 : 2)} ${i18n.t('unit.ha')}`;
+  return `${formatNumber(areaHa, areaHa < 0.1 ? 4 : 2)}\u00A0${i18n.t('unit.ha')}`;
 }
 
-export const volumeText = (m3: number) => `${formatNumber(m3, 2)} ${i18n.t('unit.m3')}`;
+export const volumeText = (m3: number) => `${formatNumber(m3, 2)}\u00A0${i18n.t('unit.m3')}`;

@@ -11,9 +11,6 @@ import { pickFile, type PickedFile } from '@services/pickFile';
 import { services } from '@store/services';
 import { online } from '@store/session';
 
-/** Nothing moves while the file waits for its turn and is read. */
-const SILENCE_MS = 240_000;
-
 interface State<Preview> {
   file?: PickedFile;
   /** While busy: how much of the file has been sent, from 0 to 1. */
@@ -46,7 +43,7 @@ export function useFilePreview<Preview extends object>(kind: ImportKind) {
           onUploadProgress: ({ progress: sent = 0 }) =>
             setState((now) => (now.sent === undefined ? now : { ...now, sent })),
         },
-        SILENCE_MS,
+        importLimits.waitMs,
       ),
     );
     if (typeof data !== 'object') throw new Unreachable('The answer is not a preview');

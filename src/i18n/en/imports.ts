@@ -50,7 +50,7 @@ export const imports = {
     step: 'Blocks',
     map: 'Map of the blocks in the file',
     chosen: '{{chosen}} of {{all}} chosen',
-    near: 'Near {{lat}}°, {{lng}}°',
+    near: 'Near {{latitude}}°, {{longitude}}°',
     all: 'Tick all',
     none: 'Untick all',
     sliver: 'Sliver',

@@ -69,5 +69,9 @@ test('a field of distinct codes is offered first, and an empty one not at all', 
     code,
     note: null,
   }));
-  assert.deepEqual(nameFieldsOf(blocksWith(rows)), ['code', 'farm', 'area']);
+  assert.deepEqual(nameFieldsOf(blocksWith(rows)).map(Object.values), [
+    ['code', true],
+    ['farm', false],
+    ['area', false],
+  ]);
 });
