@@ -9,7 +9,7 @@ import { entities, limits, photoSizes } from '@standmark/domain';
 import { query } from '../../dev/server/database';
 import { refusedWith } from '../contract/backends';
 import { aLog, aResource, idOf, newPerson, setUpCompanies } from '../support/builders';
-import { createScratchStore } from '../support/testServer';
+import { createScratchStore } from '../support/scratchStore';
 import { createDeployment } from './support/deployment';
 import { setUpFinishedJob } from './support/world';
 

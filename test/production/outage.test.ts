@@ -4,7 +4,8 @@ import { after, before, describe, it } from 'node:test';
 import { Client } from 'pg';
 import { query } from '../../dev/server/database';
 import { aResource, idOf, setUpCompanies } from '../support/builders';
-import { createScratchStore, startTestServer } from '../support/testServer';
+import { createScratchStore } from '../support/scratchStore';
+import { startTestServer } from '../support/testServer';
 import { call, change, get, holdCompany, outcome, post, until } from './support/calls';
 import { listenOnLoopback } from './support/google';
 

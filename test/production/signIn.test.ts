@@ -6,7 +6,7 @@ import { DAY_MS } from '@standmark/domain';
 import { createServer } from '@standmark/server';
 import { query } from '../../dev/server/database';
 import { googleIdentity } from '../../server/src/services/identity';
-import { createScratchStore } from '../support/testServer';
+import { createScratchStore } from '../support/scratchStore';
 import { call, change, get, outcome, post, update } from './support/calls';
 import { clientIds, createSigner, listenOnLoopback } from './support/google';
 

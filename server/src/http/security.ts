@@ -6,7 +6,7 @@ const SELF = "'self'";
 const NONE = "'none'";
 const mapCode = ['https://maps.googleapis.com', 'https://maps.gstatic.com'];
 /** Tiles, styles and satellite pictures come from numbered hosts. */
-const mapData = ['https://*.googleapis.com', 'https://*.gstatic.com'];
+const mapData = ['https://*.googleapis.com', 'https://*.gstatic.com', 'https://*.google.com'];
 /** Photos that are kept on the device. */
 const local = ['blob:', 'data:'];
 

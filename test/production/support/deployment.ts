@@ -14,7 +14,7 @@ import { createHttp } from '@services/http';
 import { createHttpApi } from '@services/httpApi';
 import { memberOf } from '../../../dev/demo/member';
 import { scripts } from '../../../package.json';
-import { createScratchStore } from '../../support/testServer';
+import { createScratchStore } from '../../support/scratchStore';
 import { clientIds, createSigner, listenOnLoopback } from './google';
 
 /** Blank values for the other settings keep a developer's own `.env` out. */

@@ -62,16 +62,23 @@ export async function setUpWorld(signIn) {
   // A competitor that works for the same customer, and another customer of the same contractor.
   await link(linked.admin, own.buyer);
   await link(own.admin, linked.buyer);
-  const deactivated = await hire(own.admin, await newPerson(signIn), 'admin');
-  await own.admin.save(update('user', { id: deactivated.id, status: 'deactivated' }));
   return {
     signIn,
     own,
     linked,
     unrelated,
-    deactivated: await signIn(deactivated),
-    newcomer: await newPerson(signIn),
     planter: await hire(own.admin, await newPerson(signIn), 'field', ['improvement']),
     job: await setUpFinishedJob(own),
+  };
+}
+
+/** People who belong to no company. */
+export async function setUpStrangers({ own, signIn }) {
+  const deactivated = await hire(own.admin, await newPerson(signIn), 'admin');
+  await own.admin.save(update('user', { id: deactivated.id, status: 'deactivated' }));
+  return {
+    signedOut: undefined,
+    newcomer: await newPerson(signIn),
+    deactivated: await signIn(deactivated),
   };
 }

@@ -1,0 +1,103 @@
+import assert from 'node:assert/strict';
+import { after, before, beforeEach, describe, it } from 'node:test';
+import { hire } from '../../dev/demo/member';
+import { anAssessment, aResource, newPerson, setUpCompanies } from '../support/builders';
+import { startTestServer } from '../support/testServer';
+import { call, change, holdCompany, outcome, post, update } from './support/calls';
+import { setUpAssessableJob, setUpStrangers } from './support/world';
+
+describe('Calls that race', { timeout: 120_000 }, () => {
+  let server, team;
+  before(async () => {
+    server = await startTestServer();
+  });
+  beforeEach(async () => {
+    team = await setUpCompanies(server.signIn);
+  });
+  after(() => server.stop());
+
+  /** Every call is past its sign-in check before the first may write. They then go in order. */
+  async function race(entries, companyIds = [team.admin.companyId]) {
+    const locks = await Promise.all(companyIds.map((id) => holdCompany(server.databaseUrl, id)));
+    const replies = [];
+    for (const [who, request] of entries)
+      await locks[0].untilWaiting(replies.push(call(server, who, request)));
+    await Promise.all(locks.map(({ release }) => release()));
+    return (await Promise.all(replies)).map(outcome);
+  }
+
+  const newcomer = () => newPerson(server.signIn);
+  const edit = ({ id }, fields) => change(update('user', { id, ...fields }));
+  const redeeming = async (admin, role = 'field') =>
+    post('/invites/redeem', await admin.api.createInvite({ role }));
+
+  it('give an invite to one person', async () => {
+    const redeem = await redeeming(team.admin);
+    assert.deepEqual(
+      await race([
+        [await newcomer(), redeem],
+        [await newcomer(), redeem],
+      ]),
+      ['200', '404 invite_not_valid'],
+    );
+  });
+
+  it('give a block one assessment', async () => {
+    const { blockId } = await setUpAssessableJob(team);
+    const entries = [team.planner, team.field].map((who) => [
+      who,
+      change(anAssessment({ blockId })),
+    ]);
+    assert.deepEqual(await race(entries), ['200', '409 conflict']);
+  });
+
+  it('leave one of two admins who both step down', async () => {
+    const admins = [team.admin, await hire(team.admin, await newcomer(), 'admin')];
+    assert.deepEqual(await race(admins.map((who) => [who, edit(who, { role: 'planner' })])), [
+      '200',
+      '422 last_admin',
+    ]);
+  });
+
+  it('leave one of two admins who deactivate each other, and no code to come back with', async () => {
+    const other = await hire(team.admin, await newcomer(), 'admin');
+    const wayBack = await redeeming(other, 'admin');
+    const status = 'deactivated';
+    const entries = [
+      [team.admin, edit(other, { status })],
+      [other, edit(team.admin, { status })],
+      [other, post('/invites', { role: 'admin' })],
+    ];
+    assert.deepEqual(await race(entries), ['200', '401 deactivated', '401 deactivated']);
+    assert.equal(
+      outcome(await call(server, await server.signIn(other), wayBack)),
+      '404 invite_not_valid',
+    );
+  });
+
+  it('judge a write by the role that its author has once it may write', async () => {
+    const entries = [
+      [team.admin, edit(team.planner, { role: 'field' })],
+      [team.planner, change(aResource())],
+    ];
+    assert.deepEqual(await race(entries), ['200', '403 forbidden']);
+  });
+
+  it('let two seasonal workers swap companies', async () => {
+    const teams = [team, await setUpCompanies(server.signIn)];
+    const [first, second] = await Promise.all(
+      teams.map((own) => setUpStrangers({ own, signIn: server.signIn })),
+    );
+    const entries = [
+      [first.deactivated, await redeeming(teams[1].admin)],
+      [second.deactivated, await redeeming(teams[0].admin)],
+    ];
+    assert.deepEqual(
+      await race(
+        entries,
+        teams.map(({ admin }) => admin.companyId),
+      ),
+      ['200', '200'],
+    );
+  });
+});

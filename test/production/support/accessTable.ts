@@ -1,0 +1,318 @@
+// Who may do what to one job's companies and records. A row's statuses read
+//   own companies | linked companies | unrelated companies (as linked, when left out)
+// and within each: admin, planner, field, customer's admin, inspector. Own companies add a field
+// user of another module. One status stands for all. A row's function makes a fresh target.
+import { randomUUID } from 'node:crypto';
+import { changes, modules } from '@standmark/domain';
+import { found, hire } from '../../../dev/demo/member';
+import * as build from '../../support/builders';
+import { change, get, photoUpload, picture, post, update, upload } from './calls';
+import { saved, setUpAssessableJob } from './world';
+
+const company = { name: 'Spruce', businessId: '1', country: 'Finland', modules };
+const period = `start=${build.inDays(-1)}&end=${build.inDays(1)}`;
+const patch = (id) => ({ method: 'PATCH', url: `/companies/${id}`, body: { name: randomUUID() } });
+const onJob =
+  (stage, request) =>
+  async ({ own }) =>
+    request(await build.setUpJob(own, stage), own);
+const newInvite = ({ own }) => own.admin.api.createInvite({ role: 'field' });
+const newWorker = async ({ own, signIn }) =>
+  hire(own.admin, await build.newPerson(signIn), 'field');
+const assign = ({ blockId }, { resourceId }) => build.anAssignment({ blockId, resourceId });
+
+async function newPhoto({ own, job }) {
+  const id = randomUUID();
+  await own.field.save(build.aLog({ blockId: job.blockId, photoIds: [id] }));
+  return id;
+}
+
+async function newLinkCode({ signIn }) {
+  const { api, companyId } = await found(await build.newPerson(signIn), 'customer', company);
+  return api.replaceLinkCode(companyId);
+}
+
+/** What people outside any company get, where it is not a refusal: signed out, new, deactivated. */
+export const withoutCompany = {
+  'GET /health': '200 200 200',
+  'POST /auth/google': '401 401 401',
+  'GET /auth/me': '401 200 200',
+  'POST /auth/sign-out': '401 200 200',
+  'POST /companies': '401 200 200',
+  'POST /invites/redeem': '401 200 200',
+};
+
+export const routeRows = [
+  ['GET /health', '200 | 200', () => get('/health')],
+  [
+    'POST /auth/google',
+    '401 | 401',
+    ({ own }) => post('/auth/google', { idToken: own.admin.token }),
+  ],
+  ['GET /auth/me', '200 | 200', () => get('/auth/me')],
+  ['POST /auth/sign-out', '200 | 200', () => post('/auth/sign-out')],
+  [
+    'GET /users/last-sync',
+    '200 403 403 200 403 403 | 200 403 403 200 403',
+    () => get('/users/last-sync'),
+  ],
+  ['GET /sync', '200 | 200', () => get('/sync')],
+  [
+    'POST /changes',
+    '200 200 403 403 403 403 | 200 200 403 403 403',
+    () => change(build.aResource()),
+  ],
+  ['POST /changes/batch', '200 | 200', () => post('/changes/batch', { changes: [] })],
+  ['POST /companies', '422 | 422', () => post('/companies', company)],
+  [
+    'PATCH /companies/:id',
+    '200 403 403 403 403 403 | 404 404 404 403 403 | 404',
+    ({ own }) => patch(own.admin.companyId),
+  ],
+  [
+    'PATCH /companies/:id',
+    '403 403 403 200 403 403 | 403 403 403 404 404 | 404',
+    ({ own }) => patch(own.buyer.companyId),
+  ],
+  [
+    'POST /companies/:id/leave',
+    '422 422 422 404 404 422 | 404',
+    ({ own }) => post(`/companies/${own.admin.companyId}/leave`),
+  ],
+  [
+    'POST /companies/:id/link-code',
+    '403 403 403 200 200 403 | 403 403 403 404 404 | 404',
+    ({ own }) => post(`/companies/${own.buyer.companyId}/link-code`),
+  ],
+  [
+    'POST /customer-links',
+    '200 403 403 403 403 403 | 200 403 403 403 403',
+    async (world) => post('/customer-links', await newLinkCode(world)),
+  ],
+  [
+    'POST /customers',
+    '200 403 403 403 403 403 | 200 403 403 403 403',
+    () => post('/customers', company),
+  ],
+  [
+    'POST /invites',
+    '200 403 403 200 403 403 | 200 403 403 200 403',
+    () => post('/invites', { role: 'admin' }),
+  ],
+  [
+    'POST /invites',
+    '403 | 403 403 403 404 403 | 404 403 403 404 403',
+    ({ own }) => post('/invites', { role: 'admin', customerId: own.buyer.companyId }),
+  ],
+  [
+    'POST /invites/redeem',
+    '422 | 422',
+    async (world) => post('/invites/redeem', await newInvite(world)),
+  ],
+  [
+    'POST /orders/:id/send',
+    '404 404 404 200 200 404 | 404',
+    onJob('draft', ({ orderId, blockIds }) => post(`/orders/${orderId}/send`, { blockIds })),
+  ],
+  [
+    'POST /orders/:id/accept',
+    '200 200 403 403 403 404 | 404',
+    onJob('assigned', ({ orderId }) => post(`/orders/${orderId}/accept`)),
+  ],
+  [
+    'POST /orders/:id/reject',
+    '200 200 403 403 403 404 | 404',
+    onJob('assigned', ({ orderId }) => post(`/orders/${orderId}/reject`, { reason: 'Too far' })),
+  ],
+  [
+    'POST /assessments',
+    '200 200 200 403 403 404 | 404',
+    async ({ own }) =>
+      post('/assessments', build.anAssessment(await setUpAssessableJob(own)).payload),
+  ],
+  [
+    'POST /photos',
+    '403 403 200 403 403 404 | 404',
+    async (world) => photoUpload(await newPhoto(world), await picture().jpeg().toBuffer()),
+  ],
+  [
+    'GET /photos/:id',
+    '200 200 200 200 200 404 | 404',
+    ({ job }) => get(`/photos/${job.photoId}?size=full`),
+  ],
+  [
+    'GET /photos/:id',
+    '200 200 200 404 404 404 | 404',
+    ({ job }) => get(`/photos/${job.crewPhotoId}?size=thumbnail`),
+  ],
+  [
+    'GET /photos/:id',
+    '404 404 404 200 200 404 | 404',
+    ({ job }) => get(`/photos/${job.buyerPhotoId}`),
+  ],
+  // An empty file is refused only after the caller has been let in.
+  [
+    'POST /imports/boundaries',
+    '422 422 403 422 422 403 | 422 422 403 422 422',
+    () => upload('/imports/boundaries', 'a.zip', ''),
+  ],
+  [
+    'POST /imports/production',
+    '422 422 422 403 403 403 | 422 422 422 403 403',
+    () => upload('/imports/production', 'a.hpr', ''),
+  ],
+  [
+    'GET /reports/blocks/:id',
+    '200 200 200 200 200 404 | 404',
+    ({ job }) => get(`/reports/blocks/${job.blockId}?timeZone=UTC`),
+  ],
+  [
+    'GET /reports/orders/:id',
+    '200 200 200 200 200 404 | 404',
+    ({ job }) => get(`/reports/orders/${job.orderId}`),
+  ],
+  ['GET /reports/work-logs', '200 | 200', () => get(`/reports/work-logs?${period}`)],
+  ['GET /reports/quality', '200 | 200', () => get(`/reports/quality?${period}`)],
+  ['GET /reports/geojson', '200 | 200', () => get('/reports/geojson')],
+];
+
+/** The rows for editing and for deleting the record that `make` gives the id of. */
+const editAndDelete = (entity, statuses, fields, make) => [
+  [
+    `update ${entity}`,
+    statuses,
+    async (world) => update(entity, { id: await make(world), ...fields }),
+  ],
+  [`delete ${entity}`, statuses, async (world) => changes.remove(entity, await make(world))],
+];
+const inBlock =
+  (builder) =>
+  ({ job }) =>
+    builder({ blockId: job.blockId });
+const entryBy = (role, builder) => (world) => saved(world.own[role], inBlock(builder)(world));
+
+export const changeRows = [
+  [
+    'update company',
+    '200 403 403 403 403 403 | 404 404 404 403 403 | 404',
+    ({ own }) => update('company', { id: own.admin.companyId, ...company }),
+  ],
+  [
+    'update user',
+    '200 403 200 404 404 403 | 404',
+    ({ own }) => update('user', { id: own.field.id, name: randomUUID() }),
+  ],
+  [
+    'update user',
+    '200 403 403 404 404 403 | 404',
+    ({ own }) => update('user', { id: own.field.id, role: 'field', modules }),
+  ],
+  [
+    'update user',
+    '200 403 403 404 404 403 | 404',
+    async (world) => update('user', { id: (await newWorker(world)).id, status: 'deactivated' }),
+  ],
+  [
+    'update user',
+    '404 404 404 200 403 404 | 404',
+    ({ own }) => update('user', { id: own.inspector.id, role: 'customer_inspector' }),
+  ],
+  [
+    'delete invite',
+    '200 403 403 404 403 403 | 404 403 403 404 403',
+    async (world) => changes.remove('invite', (await newInvite(world)).id),
+  ],
+  ['create resource', '200 200 403 403 403 403 | 200 200 403 403 403', () => build.aResource()],
+  ...editAndDelete('resource', '200 200 403 404 404 403 | 404', { name: 'H2' }, ({ own }) =>
+    saved(own.admin, build.aResource()),
+  ),
+  [
+    'create order',
+    '200 200 403 200 200 403 | 200 200 403 200 200 | 404 404 403 404 404',
+    ({ own }) =>
+      build.anOrder({ contractorId: own.admin.companyId, customerId: own.buyer.companyId }),
+  ],
+  ...editAndDelete(
+    'order',
+    '404 404 404 200 200 404 | 404',
+    { notes: 'Soon' },
+    onJob('draft', (job) => job.orderId),
+  ),
+  ...editAndDelete('order', '200 200 404 404 404 404 | 404', { notes: 'Soon' }, ({ own }) =>
+    saved(own.planner, build.anOrder({ customerId: own.buyer.companyId })),
+  ),
+  ...editAndDelete(
+    'order',
+    '403 403 403 422 422 404 | 404',
+    { notes: 'Late' },
+    ({ job }) => job.orderId,
+  ),
+  [
+    'create block',
+    '404 404 404 200 200 404 | 404',
+    onJob('draft', ({ orderId }) => build.aBlock({ orderId })),
+  ],
+  ...editAndDelete(
+    'block',
+    '404 404 404 200 200 404 | 404',
+    { areaHa: 2 },
+    onJob('draft', (job) => job.blockId),
+  ),
+  [
+    'update block',
+    '200 200 200 403 403 404 | 404',
+    onJob('planned', (job) => changes.startBlock(job.blockId)),
+  ],
+  [
+    'update block',
+    '200 200 403 403 403 404 | 404',
+    onJob('assigned', (job) => changes.shelveBlock(job.blockId, 'Thaw')),
+  ],
+  ['create assignment', '200 200 404 403 403 404 | 404', onJob('received', assign)],
+  ...editAndDelete(
+    'assignment',
+    '200 200 403 403 403 404 | 404',
+    { sequence: 9 },
+    onJob('assigned', (job) => job.assignmentIds[0]),
+  ),
+  [
+    'update plan',
+    '200 200 403 403 403 403 | 404 404 403 403 403',
+    onJob('assigned', (job, own) =>
+      update('plan', { put: [assign(job, own).payload], remove: job.assignmentIds }),
+    ),
+  ],
+  ['create workLog', '200 200 200 403 403 404 | 404', inBlock(build.aLog)],
+  ...editAndDelete(
+    'workLog',
+    '200 403 200 403 403 404 | 404',
+    { hours: 3 },
+    entryBy('field', build.aLog),
+  ),
+  ['create qualityPlot', '200 200 200 200 200 404 | 404', inBlock(build.aPlot)],
+  ...editAndDelete(
+    'qualityPlot',
+    '200 403 200 403 403 404 | 404',
+    { stemCount: 3 },
+    entryBy('field', build.aPlot),
+  ),
+  ...editAndDelete(
+    'qualityPlot',
+    '403 403 403 200 200 404 | 404',
+    { stemCount: 3 },
+    entryBy('inspector', build.aPlot),
+  ),
+  ['create assessment', '409 409 409 403 403 404 | 404', inBlock(build.anAssessment)],
+  ['create note', '200 200 200 200 200 404 | 404', inBlock(build.aNote)],
+  ...editAndDelete(
+    'note',
+    '200 403 200 403 403 404 | 404',
+    { text: 'Soft ground' },
+    entryBy('field', build.aNote),
+  ),
+  [
+    'create photo',
+    '200 | 200',
+    () => changes.create('photo', { id: randomUUID(), lat: 62, lng: 25 }),
+  ],
+];
