@@ -4,8 +4,8 @@ import { dirname, join } from 'node:path';
 import { after, before, describe, it } from 'node:test';
 import { readSettings } from '../../server/src/settings';
 import { refusedWith } from '../contract/backends';
-import { aResource, setUpCompanies } from '../support/builders';
-import { call, get, holdCompany, outcome, until } from './support/calls';
+import { aResource, setUpCompanies, setUpJob } from '../support/builders';
+import { call, get, holdCompany, outcome, until, upload } from './support/calls';
 import { createDeployment, launch } from './support/deployment';
 import { tracesOfTestLogins } from './support/traces';
 
@@ -78,6 +78,19 @@ describe('The production server', { timeout: 300_000 }, () => {
     const { headers } = await server.http.call({ url: BUNDLE, decompress: false });
     assert.match(headers['cache-control'], /immutable/);
     assert.equal(headers['content-encoding'], 'gzip');
+  });
+
+  it('has all that its report threads and import readers load', async () => {
+    const { token } = team.planner;
+    const { blockId } = await setUpJob(team, 'received');
+    const report = await server.http.call({ url: `/reports/blocks/${blockId}`, token });
+    assert.match(report.data, /^%PDF/);
+    const blocks = await server.http.call({ url: '/reports/geojson', responseType: 'text', token });
+    const { raw: data, ...request } = upload('/imports/boundaries', 'blocks.geojson', blocks.data);
+    assert.equal(
+      (await server.http.call({ ...request, data, token })).data.layers[0].blocks.length,
+      1,
+    );
   });
 
   it('holds no trace of the test logins', async () => {

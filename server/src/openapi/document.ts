@@ -3,6 +3,7 @@ import * as domain from '@standmark/domain';
 import Fastify from 'fastify';
 import { jsonSchemaTransform, jsonSchemaTransformObject } from 'fastify-type-provider-zod';
 import { z } from 'zod';
+import { createPool } from '../db/connection';
 import { addApi } from '../routes';
 import type { Runtime } from '../runtime';
 import { titleCase } from './changes';
@@ -66,8 +67,8 @@ export async function openApiDocument() {
     transform: describeRoute,
     transformObject: jsonSchemaTransformObject,
   });
-  // Only handlers use the runtime, and none runs here.
-  await addApi(server, {} as Runtime);
+  // No handler runs here, so the pool never connects and nothing else is needed.
+  await addApi(server, { db: createPool('', console.error) } as Runtime);
   await server.ready();
   const document = server.swagger();
   if ('components' in document && document.components?.schemas)
