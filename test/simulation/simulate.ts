@@ -13,20 +13,25 @@ const { values } = parseArgs({
 const whole = z.coerce.number().int().positive();
 const { histories, from } = z.object({ histories: whole, from: whole }).parse(values);
 
-async function main() {
-  const world = await startWorld();
-  let failed = 0;
-  for (let done = 1; done <= histories; done++) {
-    const seed = from + done - 1;
+const totals = { histories: 0, failed: 0 };
+let started = 0;
+
+async function runInOwnWorld() {
+  const world = await startWorld(totals);
+  while (started < histories) {
+    const seed = from + started++;
     await runHistory(world, seed).catch((error) => {
-      failed++;
+      totals.failed++;
       console.error(`Seed ${seed}: ${error.stack}`);
     });
-    if (done % 50 === 0) console.log(`${done} histories, ${failed} failed`);
+    if (++totals.histories % 50 === 0)
+      console.log(`${totals.histories} run, ${totals.failed} failed`);
   }
   await world.stop();
-  console.table({ histories, failed, ...world.totals, seconds: Math.round(process.uptime()) });
-  process.exitCode = failed > 0 ? 1 : 0;
 }
 
-void main();
+// One history waits for PostgreSQL half of the time, so two fill a core.
+void Promise.all([runInOwnWorld(), runInOwnWorld()]).then(() => {
+  console.table({ ...totals, seconds: Math.round(process.uptime()) });
+  process.exitCode = totals.failed > 0 ? 1 : 0;
+});

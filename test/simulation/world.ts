@@ -2,7 +2,7 @@ import { startTestServer } from '../support/testServer';
 import { openDatabase } from './database';
 
 /** The real server on a database of its own, for any number of histories in turn. */
-export async function startWorld() {
+export async function startWorld(totals = {}) {
   const server = await startTestServer();
   const database = await openDatabase(server.databaseUrl);
   const { rows } = await database.query('select current_database() as name');
@@ -10,11 +10,9 @@ export async function startWorld() {
   await server.restart(() =>
     database.query(`alter database ${rows[0].name} set synchronous_commit = off`),
   );
-  const totals = {};
   return {
     server,
     database,
-    totals,
     count: (name, amount = 1) => (totals[name] = (totals[name] ?? 0) + amount),
     stop: () => database.close().then(server.stop),
   };

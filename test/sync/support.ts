@@ -1,10 +1,9 @@
-import { once } from 'node:events';
-import { createServer, request } from 'node:http';
 import { setImmediate } from 'node:timers/promises';
 import { createHttp, Unreachable } from '@services/http';
 import { createHttpApi } from '@services/httpApi';
 import { createFakeApi } from '../fake/fakeApi';
 import { setUpCompanies, setUpJob } from '../support/builders';
+import { startProxy } from '../support/proxy';
 import { TestDevice } from '../support/testDevice';
 
 /** An accepted order, and a field worker's synced phone. A test may replace calls on its `api`. */
@@ -46,21 +45,9 @@ export function mockTime(test) {
   };
 }
 
-/** The API through a proxy that answers by itself when `answer` gives a status, type and body. */
+/** A person's API through a proxy that lasts for one test. */
 export async function behindProxy(test, server, { token }, answer, timeoutMs?) {
-  const proxy = createServer(async (incoming, outgoing) => {
-    const [status, type, body] = (await answer(incoming)) || [];
-    if (status) return void outgoing.writeHead(status, { 'content-type': type }).end(body);
-    const { method, headers, url } = incoming;
-    incoming.pipe(
-      request(server.url + url, { method, headers }, (reply) =>
-        reply.pipe(outgoing.writeHead(reply.statusCode, reply.headers)),
-      ),
-    );
-  }).listen(0, '127.0.0.1');
-  await once(proxy, 'listening');
-  test.after(() => proxy.close().closeAllConnections());
-  return createHttpApi(createHttp(`http://127.0.0.1:${proxy.address().port}`, timeoutMs)).withToken(
-    token,
-  );
+  const { url, stop } = await startProxy(server.url, answer);
+  test.after(stop);
+  return createHttpApi(createHttp(url, timeoutMs)).withToken(token);
 }
