@@ -8,11 +8,15 @@ const OWN_KEYS = /^kept:(draft|news)/;
 /** Small things that stay on this device: half-filled forms and what a screen remembers. */
 export class KeptValues {
   private values = new Map<string, unknown>();
+  private edits = 0;
 
   constructor(private readonly storage: Storage) {}
 
   async load() {
-    this.values = await readManyJson(this.storage, await keysStartingWith(this.storage, PREFIX));
+    const { edits } = this;
+    const stored = await readManyJson(this.storage, await keysStartingWith(this.storage, PREFIX));
+    // What was typed during the read is newer than what it found.
+    if (edits === this.edits) this.values = stored;
   }
 
   get<Value>(key: string) {
@@ -20,6 +24,7 @@ export class KeptValues {
   }
 
   set(key: string, value: unknown) {
+    this.edits++;
     if (value === undefined) return this.remove([PREFIX + key]);
     this.values.set(PREFIX + key, value);
     return writeJson(this.storage, { [PREFIX + key]: value });

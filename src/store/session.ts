@@ -79,7 +79,7 @@ const followStorage = () =>
     const isSame =
       !isLoading && stored?.token === session?.token && companyOf(stored) === companyOf(session);
     if (!isSame) await enter(stored);
-    else if (companyOf(session)) await replica().reload();
+    else if (companyOf(session)) await replica().open();
   });
 
 let stopFollowing: (() => void) | undefined;

@@ -17,16 +17,32 @@ import { newPhotosOf } from './refusals';
 const serverMayTake = ({ entity, op }: Change, refusal: Refusal) =>
   refusal.status === 404 && op !== 'delete' && photoOwners.some((owner) => owner === entity);
 
-/** A form that saves its new record again means to correct the first save, if anything differs. */
-export function withoutRepeat(request: ChangeRequest, entries: Entries, records: Records) {
+function asNewEntry(request: ChangeRequest, id: string, takenPhotoIds: string[]): ChangeRequest {
+  const photos = newPhotosOf(request).filter((photo) => !takenPhotoIds.includes(photo.id));
+  const photoIds = photos.map((photo) => photo.id);
+  return { ...request, payload: { ...request.payload, id, photos, photoIds } };
+}
+
+/**
+ * A draft can be saved twice: by a double tap, after a kill, or from two tabs. The same values add
+ * nothing. Other values make another log, plot or note, so that no work is overwritten, and
+ * correct any other record.
+ */
+export function withoutRepeat(
+  request: ChangeRequest,
+  entries: Entries,
+  records: Records,
+  newId: () => string,
+) {
   const { entity, op, payload } = request;
   if (op !== 'create' || entity === 'plan' || entity === 'assessment') return [request];
   const saved = records.get(entity, String(payload.id));
   const isOwn = ({ change }: PendingChange) => change.op === op && change.payload.id === payload.id;
-  if (!saved || !entries.some(isOwn)) return [request];
-  const correction = changes.update(entity, saved, payload);
-  const differs = Object.keys(correction.base ?? {}).some((field) => field !== 'photos');
-  return differs ? [correction] : [];
+  const first = saved && entries.filter(isOwn).at(-1);
+  if (!saved || !first) return [request];
+  if (JSON.stringify(first.change.payload) === JSON.stringify(payload)) return [];
+  if ('photoIds' in saved) return [asNewEntry(request, newId(), saved.photoIds)];
+  return [changes.update(entity, saved, payload)];
 }
 
 function subjectNameOf(change: Change, records: Records) {

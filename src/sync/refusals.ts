@@ -56,7 +56,7 @@ export function withChildrenWaiting(entries: Entries, isFresh: (entry: PendingCh
 const waitingFor = (entries: Entries, parent: PendingChange, held = heldChanges(entries)) =>
   entries.filter(({ change }) => held.get(change.id) === parent.change.id);
 
-export const newPhotosOf = ({ payload }: Change) =>
+export const newPhotosOf = ({ payload }: Pick<Change, 'payload'>) =>
   attachmentFields.shape.photos.parse(payload.photos ?? undefined) ?? [];
 
 /** A step such as "Send" or "Start work", as opposed to entered values. */

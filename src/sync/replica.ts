@@ -51,12 +51,13 @@ export class Replica {
     return this.services.instances.exclusive(`${this.name}-${thing}`, task);
   }
 
+  /** Reads all that is stored, drafts too. A later call reads what another tab has changed. */
   async open() {
     await this.reload();
     await this.kept.load();
   }
 
-  /** Takes in what another tab has stored. */
+  /** Takes in the records and changes that another tab has stored. */
   async reload() {
     await checkFormat(this.storage);
     // In this order, a change that reads as settled is sure to be in the cache.
@@ -97,7 +98,7 @@ export class Replica {
       this.view.update(entries, this.cache.takeChanged());
       const trial = new LocalView(this.view.records, this.userId, clock);
       const added = requests
-        .flatMap((request) => withoutRepeat(request, entries, trial.records))
+        .flatMap((request) => withoutRepeat(request, entries, trial.records, newId))
         .map((request) => admit(request, { id: newId(), madeAt: clock().toISOString() }, trial));
       const refused = findRefused(entries, replacing);
       return { entries: refused ? replaced(entries, refused, added) : atTheEnd(entries, added) };

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, before, describe, it } from 'node:test';
-import { DAY_MS } from '@standmark/domain';
+import { changes, DAY_MS } from '@standmark/domain';
 import { createHttp, Unreachable } from '@services/http';
 import { localDay } from '@sync/localView';
 import { photoFileName } from '@sync/replica';
@@ -19,7 +19,7 @@ describe('sync with the real server', () => {
     const log = aLog({ blockId });
     await Promise.all([phone.save(log), phone.save(log)]);
     assert.equal(phone.pending.length, 1);
-    await phone.save({ ...log, payload: { ...log.payload, quantity: 70 } });
+    await phone.save(changes.update('workLog', log.payload, { quantity: 70 }));
     nextCall(api, 'push', (real) => real().then(dropped));
     await assert.rejects(phone.sync(), Unreachable);
     await phone.sync();

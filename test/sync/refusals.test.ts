@@ -134,6 +134,30 @@ describe('refused changes', () => {
     assert.deepEqual((await onServer('workLog')).map(({ quantity }) => quantity).sort(), [2, 3]);
   });
 
+  it('takes a draft that is saved again with other values, and overwrites no work', async () => {
+    const { team, blockId, onServer } = await onSite();
+    const pc = await TestDevice.synced(team.planner);
+    const log = aLog({ blockId, quantity: 1, ...(await pc.takePhotos(tinyPicture)) });
+    const crew = aResource({ name: 'Crwe' });
+    await pc.save(log, crew);
+    await pc.save(
+      aLog({ ...log.payload, quantity: 2 }),
+      aResource({ ...crew.payload, name: 'Crew' }),
+    );
+    await pc.sync();
+    assert.deepEqual(
+      (await onServer('workLog')).map(({ quantity, photoIds }) => [quantity, photoIds.length]),
+      [
+        [1, 1],
+        [2, 0],
+      ],
+    );
+    assert.deepEqual(
+      (await onServer('resource')).map(({ name }) => name),
+      ['Harvester 1', 'Crew'],
+    );
+  });
+
   it('keeps a change that the server fails on, and still takes in news', async () => {
     const { team, phone, api, blockId } = await onSite();
     await phone.save(aLog({ blockId }));
