@@ -17,7 +17,8 @@ async function holdChanges(page) {
   return () => page.context().unrouteAll();
 }
 
-async function saveLog(page, Quantity) {
+async function saveLog(page, Quantity, opener = button(page, 'Log work')) {
+  await opener?.click();
   await fillIn(page, { Hours: '8', Quantity });
   await button(page, 'Save log').click();
   await expect(button(page, new RegExp(`${Quantity} m³.*Pending`))).toBeVisible();
@@ -60,8 +61,7 @@ test('a 409 and a 422 go under "Not sent", to be fixed or discarded', async ({ t
   const [log] = await team.field.save(aLog({ blockId }));
   const page = await device(team.field, { path: `/map/block/${blockId}` });
   let release = await holdChanges(page);
-  await button(page, /8 h · 96 m³/).click();
-  await saveLog(page, '70');
+  await saveLog(page, '70', button(page, /8 h · 96 m³/));
   await team.admin.save(changes.update('workLog', log, { quantity: 80 }));
   await release();
   await syncNow(page);
@@ -78,7 +78,7 @@ test('a 409 and a 422 go under "Not sent", to be fixed or discarded', async ({ t
   await onServer(team.admin, 'workLog').toMatchObject([{ quantity: 75 }]);
 
   release = await holdChanges(page);
-  await page.goto(`/map/block/${blockId}/log`);
+  await page.goto(`/map/block/${blockId}`);
   await saveLog(page, '33');
   await team.planner.save(changes.rejectOrder(orderId, 'No machine is free'));
   await page.goto('/more/sync');
@@ -98,7 +98,7 @@ test('fault 18: signing out warns with the count, and a 401 keeps the open form'
   device,
 }) => {
   const { blockId } = await setUpJob(team, 'in_progress');
-  const path = `/map/block/${blockId}/log`;
+  const path = `/map/block/${blockId}`;
   const page = await device(team.field, { path });
   const release = await holdChanges(page);
   await saveLog(page, '41');
@@ -113,6 +113,7 @@ test('fault 18: signing out warns with the count, and a 401 keeps the open form'
   const session = page.waitForResponse('**/auth/google');
   await signInAs(page, team.field);
   await onServer(team.admin, 'workLog').toMatchObject([{ quantity: 41 }]);
+  await button(page, 'Log work').click();
   await fillIn(page, { Hours: '6' });
   const authorization = `Bearer ${(await (await session).json()).token}`;
   await page.request.post('/auth/sign-out', { headers: { authorization }, data: {} });
@@ -123,16 +124,18 @@ test('fault 18: signing out warns with the count, and a 401 keeps the open form'
 
 test('fault 19: two tabs save offline, and both changes arrive once', async ({ team, device }) => {
   const { blockId } = await setUpJob(team, 'in_progress');
-  const path = `/map/block/${blockId}/log`;
+  const path = `/map/block/${blockId}`;
   const first = await device(team.field, { path });
   // The second tab opens on the first one's draft, and must still make a log of its own.
+  await button(first, 'Log work').click();
   await fillIn(first, { Hours: '8' });
   const second = await first.context().newPage();
   await second.goto(path);
+  await button(second, 'Log work').click();
   await expect(box(second, 'Hours')).toHaveValue('8');
   await first.context().setOffline(true);
-  await saveLog(first, '11');
-  await saveLog(second, '22');
+  await saveLog(first, '11', null);
+  await saveLog(second, '22', null);
   await expect(button(first, /22 m³.*Pending/)).toBeVisible();
 
   await first.context().setOffline(false);
