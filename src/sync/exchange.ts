@@ -80,7 +80,8 @@ export class Exchange {
       link.checkOpen();
       if (cache.cursor === since) await cache.storePage(page);
     });
-    link.replica.publish();
+    // Sent changes, laid over half of their own effects, could vanish for a moment.
+    if (!page.more || !cache.isComplete) link.replica.publish();
     return page;
   }
 }

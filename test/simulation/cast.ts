@@ -3,9 +3,10 @@ import { changes } from '@standmark/domain';
 import { found, hire, link } from '../../dev/demo/member';
 import * as make from '../support/builders';
 import { workTypes } from './deeds';
+import { diceFor } from './dice';
 
 /** Two contractors with a shared customer. The first also has a customer that only phones. */
-export async function gatherCast(signIn) {
+async function gatherCast(signIn) {
   const person = (label) => make.newPerson(signIn, label);
   const founder = async (label, kind) =>
     found(await person(label), kind, { name: `${label}'s company`, modules: workTypes });
@@ -26,14 +27,14 @@ export async function gatherCast(signIn) {
 }
 
 /** Who saves what, for jobs at every stage: awaiting an answer, planned, done and rejected. */
-export function openingJobs({ admin, rival, buyer }, dice) {
+function openingJobs({ admin, rival, buyer }, dice) {
   const build = (builder, fields) => builder({ id: dice.id(), ...fields });
 
   function job({ companyId }, workType, blockCount) {
     const order = build(make.anOrder, { contractorId: companyId, workType });
     const orderId = make.idOf(order);
     const blocks = Array.from({ length: blockCount }, () =>
-      build(make.aBlock, { orderId, name: `Block ${dice.serial()}` }),
+      build(make.aBlock, { orderId, name: `Ridge ${dice.serial()}` }),
     );
     const resource = build(make.aResource, { name: workType, module: workType });
     const blockIds = blocks.map(make.idOf);
@@ -72,4 +73,11 @@ export function openingJobs({ admin, rival, buyer }, dice) {
       ],
     ],
   ];
+}
+
+export async function setUpCast(signIn) {
+  const cast = await gatherCast(signIn);
+  for (const [person, requests] of openingJobs(cast, diceFor('opening')))
+    await person.save(...requests);
+  return Object.values(cast);
 }

@@ -55,7 +55,7 @@ export async function openDatabase(url) {
       });
     },
 
-    /** Returns the way to put these spaces back as they are now. */
+    /** Returns the way to put these spaces back as they are now, which gives their versions. */
     async backUp(spaceIds) {
       const run = (text) => client.query(text, [spaceIds]);
       const { rows } = await run(selectAll(backedUp.map((table) => [table, table])));
@@ -75,6 +75,7 @@ export async function openDatabase(url) {
             [space.id, space.version, space.tag, space.last_order_number],
           );
         }
+        return Object.fromEntries(counters.rows.map(({ id, version }) => [id, Number(version)]));
       };
     },
   };

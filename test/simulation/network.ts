@@ -35,7 +35,7 @@ export function createNetwork({ dice, referee, count }) {
       push: (changes, seen) =>
         carry(async () => {
           const reply = await person.api.push(changes, seen);
-          await referee.sawResults(person, changes, reply.body);
+          await referee.sawResults(person, changes, reply);
           return reply;
         }),
       pull(request, seen) {

@@ -10,6 +10,10 @@ export const markers = { workLog: 'quantity', qualityPlot: 'notes', note: 'text'
 const byId = (a, b) => (a.id < b.id ? -1 : 1);
 const listed = (records) =>
   entities.flatMap((entity) => records.all(entity).map((row) => ({ ...row, entity }))).sort(byId);
+const markersIn = (rows) =>
+  new Map(
+    rows.filter(({ entity }) => markers[entity]).map((row) => [row.id, row[markers[row.entity]]]),
+  );
 const named = ({ entity, op, payload }) => `${op} ${entity} ${JSON.stringify(payload)}`;
 
 export class Referee {
@@ -18,6 +22,9 @@ export class Referee {
   /** By id: the changes that the server has said yes to, in the order of its first yes. */
   accepted = new Map();
   private rows = [];
+  private opening;
+  /** The commits that the first yes to each change named. */
+  private commits = new Map();
   /** For each company, the ids of all that it could ever see. */
   private everSeen;
 
@@ -30,6 +37,7 @@ export class Referee {
 
   async readServer() {
     this.rows = await this.database.rowsOf(this.companyIds);
+    this.opening ??= this.rows;
     this.noteSeen(this.rows, sightIn(this.rows));
   }
 
@@ -38,7 +46,14 @@ export class Referee {
     const restore = await this.database.backUp(this.companyIds);
     const accepted = [...this.accepted];
     return async () => {
-      await restore();
+      const versions = await restore();
+      // A later change that found nothing to do in the backup's state has lost nothing.
+      for (const [id, tags] of this.commits) {
+        const isCovered = Object.keys(tags).every(
+          (space) => tags[space].version <= versions[space],
+        );
+        if (isCovered && !accepted.some(([earlier]) => earlier === id)) this.saved.delete(id);
+      }
       this.accepted = new Map(accepted);
       await this.readServer();
     };
@@ -53,10 +68,11 @@ export class Referee {
       assert.ok(this.everSeen.get(person.companyId).has(id), `Leak: ${person.name} got id ${id}`);
   }
 
-  async sawResults(person, changes, results) {
+  async sawResults(person, changes, { body: results, tags }) {
     const replies = [];
     for (const [index, { status, body }] of results.entries()) {
       const change = changes[index];
+      if (status === 200 && !this.accepted.has(change.id)) this.commits.set(change.id, tags);
       if (status === 200) this.accepted.set(change.id, this.accepted.get(change.id) ?? change);
       else
         assert.ok(
@@ -74,6 +90,18 @@ export class Referee {
     const sights = [before, this.rows].map((rows) => sightIn([...replies, ...rows]));
     this.checkReceived(person, replies, sights);
     this.noteSeen(replies, sights[1]);
+    // An entry that one batch shares and then hides or deletes was there to be seen in between.
+    const entries = new Map(before.map((row) => [row.id, row]));
+    for (const { id, entity, payload } of changes) {
+      if (!markers[entity] || !this.accepted.has(id)) continue;
+      entries.set(payload.id, {
+        entity,
+        byCompanyId: person.companyId,
+        ...entries.get(payload.id),
+        ...payload,
+      });
+      this.noteSeen([entries.get(payload.id)], sights[1]);
+    }
   }
 
   async judge(devices) {
@@ -112,7 +140,7 @@ export class Referee {
 
   /** The tables must hold what comes of applying each accepted change once, in order. */
   private checkAppliedOnce() {
-    const expected = { entries: new Map(), shelvings: [] };
+    const expected = { entries: markersIn(this.opening), shelvings: [] };
     for (const { entity, op, payload } of this.accepted.values()) {
       const marker = payload[markers[entity]];
       if (op === 'delete') expected.entries.delete(payload.id);
@@ -121,9 +149,8 @@ export class Referee {
     }
     const entered = new Set([...this.accepted.values()].map(({ payload }) => payload.id));
     const isCopiedPin = (row) => row.kind && !entered.has(row.id);
-    const entries = this.rows.filter((row) => markers[row.entity] && !isCopiedPin(row));
     assert.deepEqual(
-      new Map(entries.map((row) => [row.id, row[markers[row.entity]]])),
+      markersIn(this.rows.filter((row) => !isCopiedPin(row))),
       expected.entries,
       'Not once: the logs, plots and notes differ from the accepted changes',
     );
@@ -146,6 +173,7 @@ export class Referee {
 
   private noteSeen(rows, sight) {
     for (const [companyId, ids] of this.everSeen)
-      for (const row of rows) if (sight.sees(widestViewer(companyId), row)) ids.add(row.id);
+      for (const row of rows.filter((each) => sight.sees(widestViewer(companyId), each)))
+        for (const id of [row.id, ...(row.photoIds ?? [])]) ids.add(id);
   }
 }

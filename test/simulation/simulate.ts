@@ -15,10 +15,13 @@ const { histories, from } = z.object({ histories: whole, from: whole }).parse(va
 
 const totals = { histories: 0, failed: 0 };
 let started = 0;
+let isInterrupted = false;
+// Ctrl+C ends the histories under way, drops the databases and prints the totals.
+for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => (isInterrupted = true));
 
 async function runInOwnWorld() {
   const world = await startWorld(totals);
-  while (started < histories) {
+  while (started < histories && !isInterrupted) {
     const seed = from + started++;
     await runHistory(world, seed).catch((error) => {
       totals.failed++;
