@@ -145,9 +145,10 @@ test('an update waits for other tabs to close, and keeps the queue', async ({
 
 test('without a service worker, screens are fetched ahead and open offline', async ({
   team,
-  device,
+  site, device,
 }) => {
-  const page = await device(undefined, { serviceWorkers: 'block' });
+  site.answer = ({ url }) => url === '/offline.js' && [200, 'text/javascript', ''];
+  const page = await device(undefined, { path: site.url });
   const lastScreen = page.waitForEvent('requestfinished', (request) =>
     request.url().includes('SyncScreen'),
   );

@@ -78,8 +78,10 @@ test('a 409 and a 422 go under "Not sent", to be fixed or discarded', async ({ t
   await onServer(team.admin, 'workLog').toMatchObject([{ quantity: 75 }]);
 
   release = await holdChanges(page);
-  await page.goto(`/map/block/${blockId}`);
-  await saveLog(page, '33');
+  await page.goto(`/map/block/${blockId}/log`);
+  await fillIn(page, { Hours: '8', Quantity: '33' });
+  await button(page, 'Save log').click();
+  await expect(button(page, '1 pending')).toBeVisible();
   await team.planner.save(changes.rejectOrder(orderId, 'No machine is free'));
   await page.goto('/more/sync');
   await expect(page.getByTestId('waiting-change')).toContainText('33 m³');
