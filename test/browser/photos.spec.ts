@@ -90,6 +90,15 @@ test('fault 10: photos outlive the picker’s copies, and arrive shrunk, with ti
     { ...upright(2000), lat: inTheBlock.latitude, lng: inTheBlock.longitude },
     { ...upright(400), lat: -22.5, lng: -47.25, takenAt: '2026-12-30T17:05:00.000Z' },
   ]);
+
+  await button(page, /Ridge 1 .*ha/).click();
+  await button(page, /Today · 8 h/).click();
+  await button(page, 'Photo 1 of 2').click();
+  await button(page, 'Remove photo').click();
+  await addPhotos(page, 'Gallery', [await marked(200).toBuffer(), await marked(600).toBuffer()]);
+  await expect(button(page, 'Photo 3 of 3')).toBeVisible();
+  await button(page, 'Save log').click();
+  expect(await receivedPhotos(team.inspector, 3)).toMatchObject([400, 200, 600].map(upright));
 });
 
 test('fault 11: photos with EXIF orientations 1–8 are all upright for the customer', async ({

@@ -71,15 +71,11 @@ export function usePhotoPicking({ formKey, onAdding }: PickingOptions) {
     return reason === undefined;
   }
 
-  async function receive(picked: Promise<ImagePickerAsset[]>, source: PhotoSource) {
-    try {
-      onAdding(addAll(await picked, source));
-    } catch {
-      if (source === 'camera') setCameraRefused(true);
-      else setProblem(t('unreadable'));
-    }
-    await keep(OPEN_PICKER, undefined);
-  }
+  const receive = (picked: Promise<ImagePickerAsset[]>, source: PhotoSource) =>
+    picked
+      .then((pictures) => onAdding(addAll(pictures, source)))
+      .catch(() => (source === 'camera' ? setCameraRefused(true) : setProblem(t('unreadable'))))
+      .finally(() => keep(OPEN_PICKER, undefined));
 
   async function pick(source: PhotoSource) {
     const isRefused = source === 'camera' && !(await mayUseCamera());
