@@ -32,7 +32,7 @@ const Landscape = memo(function Landscape() {
       <Defs>
         {(['sky', 'treeline'] as const).map((name) => (
           <Fade key={name} id={name} x1="0" y1="0" x2="0" y2="1">
-            <Stop offset="0.1" stopColor={colors[name]} stopOpacity={name === 'sky' ? 1 : 0.7} />
+            <Stop offset="0.1" stopColor={colors[name]} stopOpacity={name === 'sky' ? 1 : 0.5} />
             <Stop offset="1" stopColor={colors[name]} stopOpacity={0} />
           </Fade>
         ))}

@@ -1,9 +1,11 @@
-// The server that browser tests share, in a process of its own. It tells its parent the address.
+// A test server with the dev entry's web build. `serverProcess.ts` starts it and talks to it.
+import { resolve } from 'node:path';
 import { seedDemo } from '../../../dev/demo/seedDemo';
 import { startTestServer } from '../../support/testServer';
 
-void startTestServer({ webRoot: process.argv[2] }).then(async (server) => {
+void startTestServer({ webRoot: resolve('dev/dist') }).then((server) => {
+  const commands = { seed: () => seedDemo(server.signIn), restart: () => server.restart() };
+  process.on('message', (name) => commands[name]().then(() => process.send(name)));
   process.on('disconnect', () => server.stop().then(() => process.exit()));
-  await seedDemo(server.signIn);
   process.send(server.url);
 });
