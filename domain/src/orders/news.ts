@@ -32,11 +32,15 @@ const FIRST_LOOK_DAYS = 7;
 
 /** The newest `receivedAt` that a user has seen. */
 export interface LastLook {
+  /** The day on which the user's news begins. */
+  from: string;
   /** By contractor: a customer's device catches up with each of them separately. */
   contractors?: Record<string, string>;
   /** By line, for those opened one by one since. */
   lines?: Record<string, string>;
 }
+
+export const firstLook = (today: string): LastLook => ({ from: addDays(today, -FIRST_LOOK_DAYS) });
 
 type Source = HistoryEvent | Note;
 
@@ -67,13 +71,13 @@ const lineIdOf = (source: Source) =>
 const weightOf = ({ latest }: NewsLine) => Number(latest.kind === 'hazard');
 
 /** Hazards first, then the newest. */
-export function newsFor(records: Records, actor: Actor, look: LastLook, today: string) {
+export function newsFor(records: Records, actor: Actor, look: LastLook) {
   const kinds: readonly NewsKind[] = mayWriteOrders(actor) ? officeKinds : fieldKinds;
-  const madeFrom = look.contractors ? '' : addDays(today, -FIRST_LOOK_DAYS);
   const lines = new Map<string, NewsLine>();
   for (const source of byOthers(records, actor)) {
-    const order = source.createdAt >= madeFrom && orderOf(records, source);
-    if (!order || source.receivedAt <= (look.contractors?.[order.contractorId] ?? '')) continue;
+    const order = orderOf(records, source);
+    if (!order || source.receivedAt <= (look.contractors?.[order.contractorId] ?? look.from))
+      continue;
     const kind = kinds.find((each) => each === (isEvent(source) ? source.kind : 'note'));
     const id = lineIdOf(source);
     if (!kind || source.receivedAt <= (look.lines?.[id] ?? '')) continue;
@@ -108,7 +112,8 @@ export function afterSeeingAll(records: Records, actor: Actor, look: LastLook): 
   const contractors = { ...look.contractors };
   for (const source of byOthers(records, actor)) {
     const id = orderOf(records, source)?.contractorId;
-    if (id && source.receivedAt > (contractors[id] ?? '')) contractors[id] = source.receivedAt;
+    if (id && source.receivedAt > (contractors[id] ?? look.from))
+      contractors[id] = source.receivedAt;
   }
-  return { contractors };
+  return { from: look.from, contractors };
 }

@@ -1,9 +1,10 @@
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import {
   afterOpening,
   afterSeeingAll,
+  firstLook,
   newsFor,
   type LastLook,
   type NewsLine,
@@ -23,7 +24,6 @@ import { NewsRow } from './NewsRow';
 
 const LINES_ON_CARD = 2;
 const LINES_PER_PAGE = 40;
-const neverLooked: LastLook = {};
 
 /** What others have done since the user last looked. It takes no room when there is nothing. */
 export function WhatsNew() {
@@ -31,9 +31,14 @@ export function WhatsNew() {
   const records = useRecords();
   const actor = useActor();
   const today = useToday();
-  const [look = neverLooked, setLook] = useKept<LastLook>('news');
+  const [lastLook, setLook] = useKept<LastLook>('news');
+  const look = useMemo(() => lastLook ?? firstLook(today), [lastLook, today]);
+  // Kept from the first sight on, so that unread news outlasts a holiday.
+  useEffect(() => {
+    if (!lastLook) setLook(look);
+  }, [lastLook, look, setLook]);
   const [linesInSheet, setLinesInSheet] = useState(0);
-  const lines = useMemo(() => newsFor(records, actor, look, today), [records, actor, look, today]);
+  const lines = useMemo(() => newsFor(records, actor, look), [records, actor, look]);
   if (lines.length === 0) return null;
 
   const showMore = () => setLinesInSheet(linesInSheet + LINES_PER_PAGE);

@@ -1,13 +1,20 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { afterOpening, afterSeeingAll, changes, newsFor, RecordSet } from '@standmark/domain';
+import {
+  afterOpening,
+  afterSeeingAll,
+  changes,
+  firstLook,
+  newsFor,
+  RecordSet,
+} from '@standmark/domain';
 import { aNote, inDays, setUpJob } from '../../../../test/support/builders';
 import { office, viewpointOf } from './office';
 
-async function linesFor(person, look = {}) {
+async function linesFor(person, look = firstLook(inDays(0))) {
   const { records, actor } = await viewpointOf(person);
-  return newsFor(records, actor, look, inDays(0));
+  return newsFor(records, actor, look);
 }
 
 const gistFor = async (person, look?) =>
@@ -15,7 +22,7 @@ const gistFor = async (person, look?) =>
 
 async function lookNow(person) {
   const { records, actor } = await viewpointOf(person);
-  return afterSeeingAll(records, actor, {});
+  return afterSeeingAll(records, actor, firstLook(inDays(0)));
 }
 
 test('each role hears what others did, with bulk work on one line', async () => {
@@ -24,6 +31,13 @@ test('each role hears what others did, with bulk work on one line', async () => 
   assert.deepEqual(await gistFor(team.planner), ['order_sent 1']);
   assert.deepEqual(await gistFor(team.inspector), ['order_accepted 1', 'assigned 3']);
   assert.deepEqual(await gistFor(team.field), ['order_accepted 1', 'assigned 3']);
+});
+
+test('someone who looks for the first time gets one week of news', async () => {
+  const team = await office();
+  await setUpJob(team, 'received');
+  assert.deepEqual(await gistFor(team.planner, firstLook(inDays(5))), ['order_sent 1']);
+  assert.deepEqual(await gistFor(team.planner, firstLook(inDays(10))), []);
 });
 
 test('a note made weeks ago without a signal is news when it arrives', async () => {
@@ -59,10 +73,10 @@ test('every event is news exactly once, however unevenly contractors are synced'
     const records = new RecordSet();
     const clocks = { ahead: Date.parse('2027-03-02'), behind: Date.parse('2027-03-01') };
     for (const id of Object.keys(clocks)) records.set('order', id, { id, contractorId: id });
-    let look = {};
+    let look = firstLook('2027-03-02');
     let told = 0;
     for (const [index, action] of [...steps, 'seeAll'].entries()) {
-      const lines = newsFor(records, actor, look, '2027-03-02');
+      const lines = newsFor(records, actor, look);
       if (action === 'seeAll') {
         told += lines.reduce((sum, { count }) => sum + count, 0);
         look = afterSeeingAll(records, actor, look);

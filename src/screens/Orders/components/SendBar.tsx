@@ -1,18 +1,15 @@
-import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { changes } from '@standmark/domain';
-import { ProblemBanner } from '@components/shared/Banner';
-import { Button } from '@components/shared/Button';
-import { Row } from '@components/shared/Layout';
 import { useAction } from '@hooks/useAction';
 import { useRecords } from '@hooks/useRecords';
 import { save } from '@store/workspace';
+import { ButtonPair, type ButtonProps } from './ButtonPair';
 
 interface Props {
   orderId: string;
   fixChangeId?: string;
   /** The button beside "Send". */
-  other: ComponentProps<typeof Button>;
+  other: ButtonProps;
   onSent?: () => void;
 }
 
@@ -27,18 +24,15 @@ export function SendBar({ orderId, fixChangeId, other, onSent }: Props) {
     onSent?.();
   }
   return (
-    <>
-      <ProblemBanner error={sending.error} />
-      <Row wrap>
-        <Button grow kind="secondary" {...other} />
-        <Button
-          grow
-          icon="send"
-          label={t('editor.send')}
-          busy={sending.isBusy}
-          onPress={() => sending.run(send)}
-        />
-      </Row>
-    </>
+    <ButtonPair
+      error={sending.error}
+      other={other}
+      main={{
+        icon: 'send',
+        label: t('editor.send'),
+        busy: sending.isBusy,
+        onPress: () => sending.run(send),
+      }}
+    />
   );
 }

@@ -3,13 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { changes, reasonFields, Refusal, type OrderSummary } from '@standmark/domain';
 import { SubmitBar } from '@components/form/FormScreen';
 import { TextField } from '@components/form/TextField';
-import { ProblemBanner } from '@components/shared/Banner';
-import { Button } from '@components/shared/Button';
-import { Row } from '@components/shared/Layout';
 import { Sheet } from '@components/shared/Sheet';
 import { useAction } from '@hooks/useAction';
 import { useEntryForm } from '@hooks/useEntryForm';
 import { refusedChange, save } from '@store/workspace';
+import { ButtonPair } from '../ButtonPair';
 
 interface Props {
   summary: OrderSummary;
@@ -56,23 +54,17 @@ export function AnswerBar(props: Props) {
     summary.toAssign.length === 0;
   return (
     <>
-      {!isMended && <ProblemBanner error={error} />}
-      <Row wrap>
-        <Button
-          grow
-          kind="secondary"
-          label={t('detail.reject')}
-          onPress={() => setRejecting(true)}
-        />
-        <Button
-          grow
-          kind={summary.toAssign.length > 0 ? 'secondary' : 'primary'}
-          icon="check"
-          label={t('detail.accept')}
-          busy={isBusy}
-          onPress={() => run(() => save(changes.acceptOrder(summary.id), fixChangeId))}
-        />
-      </Row>
+      <ButtonPair
+        error={!isMended && error}
+        other={{ label: t('detail.reject'), onPress: () => setRejecting(true) }}
+        main={{
+          kind: summary.toAssign.length > 0 ? 'secondary' : 'primary',
+          icon: 'check',
+          label: t('detail.accept'),
+          busy: isBusy,
+          onPress: () => run(() => save(changes.acceptOrder(summary.id), fixChangeId)),
+        }}
+      />
       {isRejecting && <RejectSheet {...props} onClose={() => setRejecting(false)} />}
     </>
   );

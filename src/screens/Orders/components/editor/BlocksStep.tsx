@@ -1,8 +1,7 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { changes, type Order } from '@standmark/domain';
+import { changes, refusal, type Order } from '@standmark/domain';
 import { BoundaryImport, type ImportedBlock } from '@components/imports/BoundaryImport';
-import { Banner } from '@components/shared/Banner';
 import { Button } from '@components/shared/Button';
 import { EmptyState } from '@components/shared/EmptyState';
 import { Row } from '@components/shared/Layout';
@@ -11,11 +10,12 @@ import { go } from '@services/navigator';
 import { newId } from '@store/services';
 import { save } from '@store/workspace';
 import { BlockList } from '../BlockList';
+import { ButtonPair } from '../ButtonPair';
 import { OrderMap } from '../OrderMap';
 import { DraftScreen, EditorSteps, goToStep, leaveEditor } from './EditorSteps';
 
 export function BlocksStep({ order }: { order: Order }) {
-  const { t } = useTranslation(['orders', 'common', 'rules']);
+  const { t } = useTranslation(['orders', 'common']);
   const orderId = order.id;
   const records = useRecords();
   const names = useMemo(
@@ -39,25 +39,15 @@ export function BlocksStep({ order }: { order: Order }) {
   }
 
   const footer = (
-    <>
-      {hasTriedNext && names.length === 0 && (
-        <Banner tone="danger" message={t('rules:order_needs_block')} />
-      )}
-      <Row wrap>
-        <Button
-          grow
-          kind="secondary"
-          label={t('editor.saveDraft')}
-          onPress={() => leaveEditor(orderId)}
-        />
-        <Button
-          grow
-          icon="check"
-          label={t('common:action.next')}
-          onPress={() => (names.length > 0 ? goToStep(orderId, 'preview') : setTriedNext(true))}
-        />
-      </Row>
-    </>
+    <ButtonPair
+      error={hasTriedNext && names.length === 0 && refusal('order_needs_block')}
+      other={{ label: t('editor.saveDraft'), onPress: () => leaveEditor(orderId) }}
+      main={{
+        icon: 'check',
+        label: t('common:action.next'),
+        onPress: () => (names.length > 0 ? goToStep(orderId, 'preview') : setTriedNext(true)),
+      }}
+    />
   );
   const above = (
     <>
