@@ -11,6 +11,8 @@ import {
   viewports,
 } from './support/fixtures';
 
+/** The map itself takes the tap, and works out which mark it was meant for. */
+const THROUGH = { force: true };
 const mark = (page, name) => page.getByRole('application').getByRole('img', { name });
 
 test('a field worker finds today first, moves the map by touch and logs from the list', async ({
@@ -56,7 +58,7 @@ test('a field worker finds today first, moves the map by touch and logs from the
   );
   await expect.poll(async () => (await shape.boundingBox()).width).toBeGreaterThan(1.5 * width);
   await expect(mark(page, 'Plot, 1200 stems/ha')).toBeVisible();
-  await mark(page, 'Hazard: Power line').tap();
+  await mark(page, 'Hazard: Power line').tap(THROUGH);
   await expect(page).toHaveURL(new RegExp(`${blockId}$`));
 });
 
@@ -81,7 +83,7 @@ test('a planner works the map by mouse and keyboard, and is not asked for a posi
   await expect(scale).toHaveText('5 km');
   await expectAccessible(page);
 
-  await mark(page, '2 blocks').click();
+  await mark(page, '2 blocks').click(THROUGH);
   const shape = page.getByTestId(`shape-${blockIds[1]}`);
   const start = await middleOf(shape);
   const { width } = await shape.boundingBox();

@@ -12,6 +12,8 @@ export interface AgendaEntry {
   group: AgendaGroup;
   /** From the start of the block's first assignment to the end of its last. */
   period?: { start: string; end: string };
+  /** What it is listed by: its start or, until it has one, its order's due date. */
+  day: string;
 }
 
 function periodOf([first, ...rest]: Assignment[]) {
@@ -35,10 +37,16 @@ function groupOf(block: Block, start: string | undefined, today: string): Agenda
 /** The blocks of sent orders that were not rejected, each with when it is to be worked. */
 export function agendaOf(records: Records, today: string): AgendaEntry[] {
   return records.all('block').flatMap((block) => {
-    const status = records.get('order', block.orderId)?.status;
-    if (status === 'draft' || status === 'rejected') return [];
+    const order = records.get('order', block.orderId);
+    if (!order || order.status === 'draft' || order.status === 'rejected') return [];
     const period = periodOf(records.where('assignment', 'blockId', block.id));
-    return { id: block.id, block, period, group: groupOf(block, period?.start, today) };
+    return {
+      id: block.id,
+      block,
+      period,
+      day: period?.start ?? order.dueDate,
+      group: groupOf(block, period?.start, today),
+    };
   });
 }
 

@@ -3,4 +3,3 @@ export * from './measure';
 export * from './plane';
 export * from './validity';
 export * from './walk';
-export * from '../fieldwork/agenda';

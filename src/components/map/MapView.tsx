@@ -8,7 +8,7 @@ import { usePosition } from '@hooks/usePosition';
 import { colors, radii, shadows, sizes, spacing } from '@theme/tokens';
 import { Layers } from './Layers';
 import { markAt, shapeAt } from './scene/hits';
-import { boxOfCluster, sceneOf, type Content } from './scene/scene';
+import { boxOfCluster, extentOf, sceneOf, type Content } from './scene/scene';
 import {
   boxAround,
   closeOn,
@@ -59,11 +59,7 @@ export function MapView({ ref, ...props }: MapViewProps) {
   const box = useMemo(
     () =>
       wanted ??
-      boxAround([
-        ...shapes.map(({ boundary }) => boundary),
-        ...lines.map(({ points }) => points),
-        pins.map(({ position }) => position),
-      ]),
+      boxAround([...[...shapes, ...pins].map(extentOf), ...lines.map(({ points }) => points)]),
     [wanted, shapes, lines, pins],
   );
   const { view, moveTo, fit, onLayout } = useViewport(
@@ -84,18 +80,16 @@ export function MapView({ ref, ...props }: MapViewProps) {
     if (!view || !scene) return;
     // Where a tap places something, clusters must not swallow it.
     const takesTaps = { pin: onPressPin, shape: onPressShape, cluster: !onPressMap };
-    const mark = markAt(
-      view,
-      scene.marks.filter(({ kind }) => takesTaps[kind]),
-      place,
-    );
+    const marks = scene.marks.filter(({ kind }) => takesTaps[kind]);
+    const outline = onPressShape && shapeAt(view, scene, place);
+    const mark = markAt(view, marks, place, outline !== undefined);
     const members = mark && boxOfCluster(mark);
     if (members) {
       const { centre, zoom } = fitted(members, view);
       return moveTo(zoomed({ ...view, centre }, Math.max(1, zoom - view.zoom)));
     }
     if (mark?.kind === 'pin') return onPressPin?.(mark.id);
-    const shape = onPressShape && (mark ?? shapeAt(view, scene, place));
+    const shape = onPressShape && (mark ?? outline);
     if (shape) return onPressShape(shape.id);
     if (onPressMap) holdStill();
     onPressMap?.(place);

@@ -57,16 +57,15 @@ function Handle({ view, handle, ref }: { view: Viewport; handle: MapHandle; ref?
       handle.onDrop(fromScreen(view, under(finger)));
     });
   const tap = Gesture.Tap().runOnJS(true).onStart(handle.onPress);
+  const { x: left, y: top } = dragged ?? home;
   return (
-    <At point={dragged ?? home}>
-      <View ref={ref} style={styles.round}>
-        <GestureDetector gesture={Gesture.Race(drag, tap)}>
-          <View collapsable={false} style={styles.round}>
-            <HandleFace handle={handle} />
-          </View>
-        </GestureDetector>
-      </View>
-    </At>
+    <View ref={ref} style={[styles.handle, styles.round, { left, top }]}>
+      <GestureDetector gesture={Gesture.Race(drag, tap)}>
+        <View collapsable={false} style={styles.round}>
+          <HandleFace handle={handle} />
+        </View>
+      </GestureDetector>
+    </View>
   );
 }
 
@@ -119,30 +118,36 @@ export function Drawing({
   const isOwnNear = own && isNearView(view, own);
   return (
     <>
-      <View aria-hidden style={styles.canvas}>
-        <Svg width={width} height={height} viewBox={`${-OVERSCAN} ${-OVERSCAN} ${width} ${height}`}>
-          <G strokeLinejoin="round" strokeLinecap="round">
-            <Outlines view={view} scene={scene} isSatellite={isSatellite} />
-            {lines.map(({ id, points, tone }) => (
-              <Path
-                key={id}
-                testID={`line-${id}`}
-                d={pathOf(view, points)}
-                fill="none"
-                stroke={tones[tone].ink}
-                strokeWidth={LINE_WIDTH}
-              />
-            ))}
-          </G>
-          {isOwnNear && <Circle cx={own.x} cy={own.y} r={own.radius} fill={ACCURACY_FILL} />}
-        </Svg>
+      <View style={styles.untouchable}>
+        <View aria-hidden style={styles.canvas}>
+          <Svg
+            width={width}
+            height={height}
+            viewBox={`${-OVERSCAN} ${-OVERSCAN} ${width} ${height}`}
+          >
+            <G strokeLinejoin="round" strokeLinecap="round">
+              <Outlines view={view} scene={scene} isSatellite={isSatellite} />
+              {lines.map(({ id, points, tone }) => (
+                <Path
+                  key={id}
+                  testID={`line-${id}`}
+                  d={pathOf(view, points)}
+                  fill="none"
+                  stroke={tones[tone].ink}
+                  strokeWidth={LINE_WIDTH}
+                />
+              ))}
+            </G>
+            {isOwnNear && <Circle cx={own.x} cy={own.y} r={own.radius} fill={ACCURACY_FILL} />}
+          </Svg>
+        </View>
+        <Marks view={view} scene={scene} />
+        {isOwnNear && (
+          <At point={own}>
+            <OwnFace />
+          </At>
+        )}
       </View>
-      <Marks view={view} scene={scene} />
-      {isOwnNear && (
-        <At point={own}>
-          <OwnFace />
-        </At>
-      )}
       {handles.map((handle) => (
         <Handle key={handle.id} ref={handleRef} view={view} handle={handle} />
       ))}
@@ -151,6 +156,8 @@ export function Drawing({
 }
 
 const styles = StyleSheet.create({
+  // A gesture that began on a mark would break when a pan takes that mark out of the scene.
+  untouchable: { position: 'absolute', inset: 0, pointerEvents: 'none' },
   canvas: { position: 'absolute', left: -OVERSCAN, top: -OVERSCAN },
   anchor: {
     alignItems: 'center',
@@ -160,7 +167,7 @@ const styles = StyleSheet.create({
     height: sizes.target,
     marginLeft: -LABEL_SIZE.width / 2,
     marginTop: -sizes.target / 2,
-    pointerEvents: 'box-none',
   },
+  handle: { position: 'absolute', margin: -sizes.target / 2 },
   round: { borderRadius: radii.pill },
 });

@@ -28,7 +28,8 @@ export function clustered<Item extends { position: LatLng }>(
   );
   const groups = index.getClusters([-180, -90, 180, 90], 0);
   if (groups.length > most) {
-    const wider = radius * 1.2 * Math.sqrt(groups.length / most);
+    // Widening in fixed steps keeps the clusters from regrouping at every pan.
+    const wider = radius * Math.SQRT2 ** Math.ceil(Math.log2(groups.length / most));
     return clustered(items, { zoom, most, radiusPx: wider });
   }
   return groups.map(({ properties, geometry }) => {

@@ -16,8 +16,14 @@ function nearest<Item>(items: Item[], pxTo: (item: Item) => number) {
   return best;
 }
 
-export const markAt = (view: Viewport, marks: Mark[], place: LatLng) =>
-  nearest(marks, ({ position }) => pxBetween(toScreen(view, position), toScreen(view, place)));
+const MARK_RADIUS_PX = 16;
+
+/** Beside an outline, the mark of another block takes only the taps that fall on it. */
+export const markAt = (view: Viewport, marks: Mark[], place: LatLng, isByOutline: boolean) =>
+  nearest(marks, ({ position, kind }) => {
+    const px = pxBetween(toScreen(view, position), toScreen(view, place));
+    return isByOutline && kind !== 'pin' && px > MARK_RADIUS_PX ? Infinity : px;
+  });
 
 export const shapeAt = (view: Viewport, { labels, outlines }: Scene, place: LatLng) =>
   labelAt(labels, toScreen(view, place))?.shape ??

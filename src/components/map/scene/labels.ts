@@ -13,9 +13,10 @@ type Patch = XY & Size;
 const overlap = (a: Patch, b: Patch) =>
   Math.abs(a.x - b.x) < (a.width + b.width) / 2 && Math.abs(a.y - b.y) < (a.height + b.height) / 2;
 
-/** Names each shape inside it, or else under or over it, wherever that covers no mark or name. */
+/** Names each shape inside it, or else under or over it, wherever that hides nothing else. */
 export function placeLabels(view: Viewport, shapes: (Patch & { shape: MapShape })[], marks: XY[]) {
   const taken: Patch[] = marks.map((mark) => ({ ...mark, width: MARK_PX, height: MARK_PX }));
+  taken.push(...shapes.filter(({ height }) => height < 2 * LABEL_SIZE.height));
   const labels = [];
   for (const { shape, x, y, width, height } of shapes) {
     if (labels.length === MOST_LABELS) break;

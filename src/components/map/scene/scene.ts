@@ -11,7 +11,6 @@ import {
   toScreen,
   worldPx,
   worldToScreen,
-  type Box,
   type Viewport,
 } from './viewport';
 
@@ -42,12 +41,26 @@ export interface Scene {
   labels: Label[];
 }
 
-const boxes = new WeakMap<LatLng[], Box | undefined>();
+function footprintOf(boundary: LatLng[]) {
+  const box = boxAround([boundary]);
+  if (!box) return undefined;
+  const { centre, width, height } = box;
+  const corners = [-0.5, 0.5].map((side) =>
+    fromWorld({ x: centre.x + side * width, y: centre.y + side * height }),
+  );
+  return { centre, width, height, corners, position: fromWorld(centre) };
+}
+
+const footprints = new WeakMap<LatLng[], ReturnType<typeof footprintOf>>();
 
 function boxOf({ boundary }: MapShape) {
-  if (!boxes.has(boundary)) boxes.set(boundary, boxAround([boundary]));
-  return boxes.get(boundary);
+  if (!footprints.has(boundary)) footprints.set(boundary, footprintOf(boundary));
+  return footprints.get(boundary);
 }
+
+/** The places that bound a shape or a pin. */
+export const extentOf = (item: MapShape | MapPin) =>
+  'boundary' in item ? (boxOf(item)?.corners ?? []) : [item.position];
 
 function shapesNear(view: Viewport, shapes: readonly MapShape[]) {
   const scale = worldPx(view.zoom);
@@ -60,7 +73,7 @@ function shapesNear(view: Viewport, shapes: readonly MapShape[]) {
     const height = box.height * scale;
     const span = Math.max(width, height);
     if (!isNearView(view, { x, y }, span / 2)) continue;
-    near.push({ shape, position: fromWorld(box.centre), x, y, width, height, span });
+    near.push({ shape, position: box.position, x, y, width, height, span });
   }
   return near;
 }
@@ -80,8 +93,7 @@ function clusterMark(position: LatLng, members: (MapShape | MapPin)[], title: st
   };
 }
 
-export const boxOfCluster = ({ members = [] }: Mark) =>
-  boxAround(members.map((member) => ('boundary' in member ? member.boundary : [member.position])));
+export const boxOfCluster = ({ members = [] }: Mark) => boxAround(members.map(extentOf));
 
 function shapeMark(position: LatLng, shapes: MapShape[]): Mark {
   const [shape] = shapes;

@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { blockStates, groupBy, type AgendaEntry, type BlockState } from '@standmark/domain';
 import { CountFilter } from '@components/shared/ListFilters';
+import { useActor } from '@hooks/useRecords';
 import { blockStateLooks } from '@theme/looks';
 
 export type StateChoice = BlockState | 'all';
@@ -15,6 +16,7 @@ interface Props {
 /** Names the colour and icon of each state on the map, counts its blocks and filters by it. */
 export function Legend({ entries, chosen, onChoose }: Props) {
   const { t } = useTranslation(['map', 'common']);
+  const { role } = useActor();
   const byState = useMemo(() => groupBy(entries, ({ block }) => block.state), [entries]);
   return (
     <CountFilter<StateChoice>
@@ -24,7 +26,7 @@ export function Legend({ entries, chosen, onChoose }: Props) {
       counts={[
         { value: 'all', label: t('tab.all'), count: entries.length, icon: 'grid', tone: 'neutral' },
         ...blockStates
-          .filter((state) => byState.has(state) || state === chosen)
+          .filter((state) => role !== 'field' || state !== 'open')
           .map((state) => ({
             ...blockStateLooks[state],
             value: state,

@@ -4,10 +4,8 @@ import { useActor, useRecords } from '@hooks/useRecords';
 import { useToday } from '@hooks/useToday';
 import { byName } from '@i18n/format';
 
-function soonestFirst(a: AgendaEntry, b: AgendaEntry) {
-  const [first, second] = [a.period?.start ?? '', b.period?.start ?? ''];
-  return first === second ? 0 : first < second ? -1 : 1;
-}
+const soonestFirst = (a: AgendaEntry, b: AgendaEntry) =>
+  Number(a.day > b.day) - Number(a.day < b.day);
 
 /** The Map tab's blocks in the order of its list. A field worker gets no shelved ones. */
 export function useAgenda() {
