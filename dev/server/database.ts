@@ -28,7 +28,7 @@ export async function query(url: string, text: string, values?: unknown[]) {
   return client.query(text, values).finally(() => client.end());
 }
 
-const quotedName = (url: string) => escapeIdentifier(new Client(url).database ?? '');
+export const quotedName = (url: string) => escapeIdentifier(new Client(url).database ?? '');
 
 export async function ensureDatabase(url: string) {
   try {
