@@ -1,4 +1,5 @@
-import { ScrollView, StyleSheet } from 'react-native';
+import { useRef } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, type LayoutRectangle } from 'react-native';
 import type { Choice } from '@components/shared/Choices';
 import { Icon } from '@components/shared/Icon';
 import { Row } from '@components/shared/Layout';
@@ -18,6 +19,13 @@ interface Props<Value> {
 /** Chooses what is shown. */
 export function PillTabs<Value extends string>(props: Props<Value>) {
   const { label, options, chosen, onChoose, look } = props;
+  const scroller = useRef<ScrollView>(null);
+  const { width } = useWindowDimensions();
+  // The choice may be remembered from last time, and lie far along the rail.
+  function reveal(pill: LayoutRectangle) {
+    if (pill.x + pill.width > width)
+      scroller.current?.scrollTo({ x: pill.x - sizes.target, animated: false });
+  }
   const group = (
     <Row role="radiogroup" aria-label={label} style={styles[look]}>
       {options.map(({ value, label: name, icon }) => {
@@ -28,6 +36,7 @@ export function PillTabs<Value extends string>(props: Props<Value>) {
             role="radio"
             aria-checked={value === chosen}
             onPress={() => onChoose(value)}
+            onLayout={({ nativeEvent }) => value === chosen && reveal(nativeEvent.layout)}
             style={[
               styles.pill,
               look === 'rail' && styles.apart,
@@ -46,7 +55,7 @@ export function PillTabs<Value extends string>(props: Props<Value>) {
   return look === 'switch' ? (
     group
   ) : (
-    <ScrollView horizontal style={styles.scroller}>
+    <ScrollView ref={scroller} horizontal style={styles.scroller}>
       {group}
     </ScrollView>
   );

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
-import { isWorkFinished, plannedWork, unplannedBlocks } from '@standmark/domain';
+import { datesFromSequence, isWorkFinished, plannedWork, unplannedBlocks } from '@standmark/domain';
 import { PillTabs } from '@components/plan/PillTabs';
 import { PlanNotice } from '@components/plan/PlanNotice';
 import { byUrgency } from '@components/plan/planText';
@@ -12,6 +12,7 @@ import { TabScreen } from '@components/status/TabScreen';
 import { useIsWide } from '@hooks/useIsWide';
 import { useKept } from '@hooks/useKept';
 import { useRecords } from '@hooks/useRecords';
+import { useToday } from '@hooks/useToday';
 import { go } from '@services/navigator';
 import { NoResources } from './components/NoResources';
 import { PlanDesk } from './components/PlanDesk';
@@ -23,6 +24,7 @@ const views = ['list', 'timeline'] as const;
 export function PlanScreen() {
   const { t } = useTranslation(['plan', 'common']);
   const records = useRecords();
+  const today = useToday();
   const isWide = useIsWide();
   const hasRoom = useWindowDimensions().width >= TIMELINE_FROM;
   const [view = 'timeline', setView] = useKept<(typeof views)[number]>('plan:view');
@@ -53,6 +55,8 @@ export function PlanScreen() {
       ? undefined
       : (resources.find(({ id }) => id === pill) ?? resources[0]);
   const isTimeline = hasRoom && view === 'timeline';
+  // A phone has no room for the buttons as well as for new dates that await an answer.
+  const isDeciding = !hasRoom && listed && datesFromSequence(records, listed, today);
   const buttons = (
     <Row>
       <Button
@@ -92,7 +96,7 @@ export function PlanScreen() {
       footer={
         <>
           <PlanNotice />
-          {!hasRoom && buttons}
+          {!hasRoom && !isDeciding && buttons}
         </>
       }
     >

@@ -1,6 +1,12 @@
 import { memo, useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { flagsOf, shareDoneBy, type Assignment, type Records } from '@standmark/domain';
+import {
+  flagsOf,
+  shareDoneBy,
+  type Assignment,
+  type BlockState,
+  type Records,
+} from '@standmark/domain';
 import { Icon } from '@components/shared/Icon';
 import { dotted } from '@components/shared/ListRow';
 import { Tappable } from '@components/shared/Tappable';
@@ -9,7 +15,7 @@ import { useIsPending } from '@hooks/useRecords';
 import { formatPeriod } from '@i18n/format';
 import { i18n } from '@i18n/index';
 import { blockStateLooks, type IconName } from '@theme/looks';
-import { colors, radii, spacing, tones, type Tone } from '@theme/tokens';
+import { colors, radii, spacing, tones } from '@theme/tokens';
 import { arrowKeys, type Arrow } from '../arrowKeys';
 import { flagText } from '../planText';
 import { Draggable, type Load } from './Drag';
@@ -35,18 +41,36 @@ interface Props extends Box {
   onArrow: (id: string, arrow: Arrow) => void;
 }
 
-interface Looks {
-  text: string;
-  description: string;
-  tone: Tone;
-  icon?: IconName;
+interface Facts {
+  name: string;
+  state: BlockState;
+  /** In words; empty when all is well. */
+  flags: string;
   share: number;
-  isFlagged: boolean;
+  isPending: boolean;
 }
 
-const Face = memo(function Face(props: Props & Looks) {
-  const { work, left, top, width, height, isSelected, isLocked, tone, icon, isFlagged } = props;
+function iconOf({ flags, isPending, work, state }: Props & Facts): IconName | undefined {
+  if (flags) return 'alert-triangle';
+  if (isPending) return 'upload-cloud';
+  if (state !== 'assigned') return blockStateLooks[state].icon;
+  return work.pinned ? 'lock' : undefined;
+}
+
+const Face = memo(function Face(props: Props & Facts) {
+  const { work, left, top, width, height, isSelected, isLocked, state } = props;
   const { id, blockId } = work;
+  const isFlagged = props.flags !== '';
+  const tone = isLocked ? 'neutral' : blockStateLooks[state].tone;
+  const icon = iconOf(props);
+  const text = dotted(props.name, props.flags);
+  const description = dotted(
+    text,
+    work.resourceName,
+    formatPeriod(work),
+    i18n.t(`blockState.${state}`),
+    props.isPending && i18n.t('pending'),
+  );
   const loadAt = useCallback(
     (x: number): Load => {
       const grip = Math.min(isSelected ? 2 * GRIP : GRIP, width / 4);
@@ -64,7 +88,7 @@ const Face = memo(function Face(props: Props & Looks) {
       <Draggable loadAt={loadAt} style={place}>
         <Tappable
           testID="bar"
-          aria-label={props.description}
+          aria-label={description}
           onPress={() => props.onSelect(id)}
           {...arrowKeys((arrow) => props.onArrow(id, arrow))}
           style={[
@@ -79,7 +103,7 @@ const Face = memo(function Face(props: Props & Looks) {
           {hasText && icon && <Icon name={icon} size={13} ink={ink} />}
           {hasText && !(isNarrow && icon) && (
             <Text variant="label" ink={ink} numberOfLines={isNarrow || height < 40 ? 1 : 2}>
-              {props.text}
+              {text}
             </Text>
           )}
           {props.share > 0 && (
@@ -113,28 +137,15 @@ export const Bar = memo(function Bar({
   const resource = records.get('resource', work.resourceId);
   if (!block || !resource) return null;
   const state = block.state === 'open' ? 'assigned' : block.state;
-  const flags = isLocked
-    ? []
-    : flagsOf(records, work, today).map((flag) => flagText(records, flag));
-  const stateIcon = state === 'assigned' ? undefined : blockStateLooks[state].icon;
+  const flags = isLocked ? [] : flagsOf(records, work, today);
   return (
     <Face
       {...props}
-      text={dotted(block.name, flags[0])}
-      description={dotted(
-        block.name,
-        ...flags,
-        resource.name,
-        formatPeriod(work),
-        i18n.t(`blockState.${state}`),
-        isPending && i18n.t('pending'),
-      )}
-      tone={isLocked ? 'neutral' : blockStateLooks[state].tone}
-      icon={
-        flags[0] ? 'alert-triangle' : isPending ? 'upload-cloud' : work.pinned ? 'lock' : stateIcon
-      }
+      name={block.name}
+      state={state}
+      flags={dotted(...flags.map((flag) => flagText(records, flag)))}
       share={state === 'in_progress' ? shareDoneBy(records, block, resource) : 0}
-      isFlagged={flags.length > 0}
+      isPending={isPending}
     />
   );
 });

@@ -1,10 +1,13 @@
-import type { ComponentProps } from 'react';
+import { useMemo, type ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { latestDay, type Period } from '@standmark/domain';
-import { Tappable } from '@components/shared/Tappable';
+import { flagsOf, latestDay, type Period } from '@standmark/domain';
+import { Icon } from '@components/shared/Icon';
+import { dotted } from '@components/shared/ListRow';
+import { Tappable, type TappableProps } from '@components/shared/Tappable';
 import { Text } from '@components/shared/Text';
 import { tones } from '@theme/tokens';
+import { flagText } from '../planText';
 import { Bar, barStyles } from './Bar';
 import { barsIn, laneBox, type TimelineRow } from './layout';
 
@@ -22,6 +25,34 @@ interface Props extends Pick<
   onZoom: (day: string) => void;
 }
 
+/** Stands for several assignments. Their ids come as text, so that panning does not check them again. */
+function SharedBar({
+  records,
+  today,
+  ids,
+  style,
+  onPress,
+}: Pick<Props, 'records' | 'today'> & TappableProps & { ids: string }) {
+  const { t } = useTranslation();
+  const { count, flag } = useMemo(() => {
+    const work = ids.split(',').flatMap((id) => records.get('assignment', id) ?? []);
+    return { count: work.length, flag: work.flatMap((each) => flagsOf(records, each, today))[0] };
+  }, [records, today, ids]);
+  return (
+    <Tappable
+      testID="bar"
+      aria-label={dotted(t('blocks', { count }), flag && flagText(records, flag))}
+      onPress={onPress}
+      style={[barStyles.place, barStyles.bar, styles.group, style]}
+    >
+      {flag && <Icon name="alert-triangle" size={13} ink="danger" />}
+      <Text variant="label" ink={flag ? 'danger' : 'neutral'} numberOfLines={1}>
+        {flag ? count : t('blocks', { count })}
+      </Text>
+    </Tappable>
+  );
+}
+
 export function Bars({
   rows,
   period,
@@ -32,7 +63,6 @@ export function Bars({
   onZoom,
   ...shared
 }: Props) {
-  const { t } = useTranslation();
   return barsIn(rows, period).map(({ row, slots }) => {
     const { work } = slots[0];
     if (slots.length === 1) {
@@ -52,18 +82,18 @@ export function Bars({
       );
     }
     const end = latestDay(work.end, ...slots.map((slot) => slot.work.end));
-    const box = { ...laneBox(row), ...spanOf({ start: work.start, end }) };
     return (
-      <Tappable
+      <SharedBar
         key={work.id}
-        testID="bar"
-        onPress={() => onZoom(work.start)}
-        style={[barStyles.place, barStyles.bar, styles.group, box]}
-      >
-        <Text variant="label" ink="neutral" numberOfLines={1}>
-          {t('blocks', { count: slots.length })}
-        </Text>
-      </Tappable>
+        records={shared.records}
+        today={shared.today}
+        ids={slots.map((slot) => slot.work.id).join()}
+        style={[laneBox(row), spanOf({ start: work.start, end })]}
+        onPress={() => {
+          shared.onSelect(work.id);
+          onZoom(work.start);
+        }}
+      />
     );
   });
 }

@@ -70,13 +70,14 @@ export function useViewport(firstDay: number) {
     showDay,
     reveal,
     mounted: {
-      first: Math.max(0, day - 2 * stepDays),
-      last: Math.min(DAYS - 1, day + daysInView + 2 * stepDays),
+      first: Math.max(0, day - stepDays),
+      last: Math.min(DAYS - 1, day + daysInView + stepDays),
       top: y - STEP,
       bottom: isLaidOut ? y + height + STEP : 0,
     },
     page: (direction: number) => showDay(position.current.day + direction * (daysInView - 1)),
     zoom(next: Scale, index = position.current.day) {
+      if (next === scale) return;
       position.current.day = index;
       setDay(Math.round(index));
       setScale(next);
@@ -85,7 +86,8 @@ export function useViewport(firstDay: number) {
       // A screen that is covered by another has no size.
       if (layout.width === 0) return;
       setWidth(layout.width - NAMES_WIDTH);
-      setHeight(layout.height);
+      // Rows stay mounted while banners and details come and go below them.
+      setHeight(Math.max(height, layout.height));
     },
     onScrollAcross: Animated.event([{ nativeEvent: { contentOffset: { x: scrollX } } }], {
       useNativeDriver: Platform.OS !== 'web',
