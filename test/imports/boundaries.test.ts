@@ -119,6 +119,7 @@ test('GeoJSON with a legacy crs and a GeoPackage give the same block', async () 
   const blocks = await blocksIn('a.geojson', `\uFEFF${text}`);
   assertNear(blocks[0].areaHa, HECTARE, 1e-5);
   assert.deepEqual([blocks[0].attributes, blocks[0].boundary[0].lng], [{ name: 'Ö1' }, 27]);
+  assert.deepEqual(await blocksIn('a.geojson', text.replace(/\d{6,}/g, '"$&"')), blocks);
 
   const { open, ogr2ogr, getFileBytes } = await gdal();
   const geoPackage = await onDisk(fileOf('a', text), async ({ path }) =>

@@ -1,69 +1,28 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import {
-  centreOf,
-  isSuggested,
-  limits,
-  type PreviewBlock,
-  type PreviewLayer,
-} from '@standmark/domain';
+import { centreOf, isSuggested, limits, type PreviewLayer } from '@standmark/domain';
 import { MapView } from '@components/map/MapView';
-import { Badge, Fact } from '@components/shared/Badge';
+import { Fact } from '@components/shared/Badge';
 import { Banner, ProblemBanner } from '@components/shared/Banner';
 import { Button } from '@components/shared/Button';
 import { Card } from '@components/shared/Card';
 import { CardList } from '@components/shared/CardList';
-import { TickRow, toggled } from '@components/shared/Choices';
+import { toggled } from '@components/shared/Choices';
 import { Column, Row } from '@components/shared/Layout';
 import { dotted } from '@components/shared/ListRow';
 import { Screen, type ScreenProps } from '@components/shared/Screen';
 import { StepHeader } from '@components/shared/StepHeader';
 import { Text } from '@components/shared/Text';
-import { ruleText } from '@hooks/problemText';
 import { useAction } from '@hooks/useAction';
 import { useIsWide } from '@hooks/useIsWide';
 import { formatNumber } from '@i18n/format';
 import { radii, sizes, spacing } from '@theme/tokens';
 import { areaText } from './amounts';
+import { BlockChoice, type NamedBlock } from './BlockChoice';
 
 export const suggestedIn = ({ blocks }: PreviewLayer) =>
   blocks.flatMap((block, index) => (isSuggested(block) ? index : []));
-
-interface RowProps {
-  block: PreviewBlock & { name: string };
-  isTicked: boolean;
-  onToggle(): void;
-}
-
-function BlockChoice({ block, isTicked, onToggle }: RowProps) {
-  const { t } = useTranslation('imports');
-  const { name, problem, sliver, repaired, closingGapM } = block;
-  if (problem) {
-    return (
-      <Card title={name} aside={<Badge label={t('blocks.unusable')} icon="slash" tone="danger" />}>
-        <Text variant="caption">{ruleText(problem)}</Text>
-      </Card>
-    );
-  }
-  const gap = closingGapM !== undefined && t('blocks.gap', { metres: formatNumber(closingGapM) });
-  return (
-    <Card style={styles.choice}>
-      <Row>
-        <Column grow>
-          <TickRow
-            label={name}
-            hint={dotted(areaText([block]), gap)}
-            checked={isTicked}
-            onChange={onToggle}
-          />
-        </Column>
-        {repaired && <Badge label={t('blocks.repaired')} icon="tool" tone="info" />}
-        {sliver && <Badge label={t('blocks.sliver')} icon="minimize-2" tone="warning" />}
-      </Row>
-    </Card>
-  );
-}
 
 interface Props extends Pick<ScreenProps, 'title' | 'subtitle' | 'onBack'> {
   steps: string[];
@@ -74,7 +33,7 @@ interface Props extends Pick<ScreenProps, 'title' | 'subtitle' | 'onBack'> {
   onTick(ticked: number[]): void;
   /** How many more blocks the order can take. */
   room: number;
-  onAdd(blocks: RowProps['block'][]): Promise<unknown>;
+  onAdd(blocks: NamedBlock[]): Promise<unknown>;
 }
 
 export function BlocksStep({ steps, layer, names, ticked, onTick, room, onAdd, ...screen }: Props) {
@@ -200,5 +159,4 @@ const styles = StyleSheet.create({
   list: { width: sizes.listPane },
   underList: { width: sizes.listPane - 2 * spacing.lg },
   map: { marginRight: spacing.lg, borderRadius: radii.card, overflow: 'hidden' },
-  choice: { paddingVertical: spacing.xs },
 });

@@ -5,11 +5,11 @@ import { Refusal } from '@standmark/domain';
 import { readBoundaries } from '../../../server/src/imports/boundaries/readBoundaries';
 import { readProduction } from '../../../server/src/imports/production/readProduction';
 
-export async function onDisk({ name, buffer }, use) {
+export async function onDisk({ name, buffer }, read) {
   const folder = await mkdtemp(join(tmpdir(), 'standmark-test-'));
   const path = join(folder, 'upload');
   await writeFile(path, buffer);
-  return use({ path, fileName: name }).finally(() => rm(folder, { recursive: true }));
+  return read({ path, fileName: name }).finally(() => rm(folder, { recursive: true }));
 }
 
 const asReply = (reading) =>

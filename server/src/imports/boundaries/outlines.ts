@@ -12,8 +12,11 @@ export interface Outline {
 const PRECISION = 1e9;
 
 const listOf = (value: unknown): unknown[] => (Array.isArray(value) ? value : []);
+/** Some exporters put numbers in quotes. A blank or a null is not 0. */
+const isFigure = (value: unknown) =>
+  typeof value === 'number' || (typeof value === 'string' && /\d/.test(value));
 const degrees = (value: unknown) =>
-  typeof value === 'number' ? Math.round(value * PRECISION) / PRECISION : NaN;
+  isFigure(value) ? Math.round(Number(value) * PRECISION) / PRECISION : NaN;
 const pointsOf = (line: unknown) =>
   listOf(line)
     .map(listOf)

@@ -59,7 +59,7 @@ async function placeIn(layer: GdalLayer, crs: Crs | undefined): Promise<FeatureL
   const system = (crs?.projjson.source_crs ?? crs?.projjson)?.name ?? '';
   if (!crs || system.startsWith('Undefined'))
     return unplaced(
-      'The file does not say which coordinate system it uses: its .prj or crs is missing',
+      'The file does not say which coordinate system it uses: its .prj or crs is missing or unreadable',
     );
 
   const { features, failures } = await layer.readAs(crs);
