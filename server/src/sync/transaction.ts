@@ -35,7 +35,7 @@ async function updateCopies({ db, open }: Transaction, writer: SpaceWriter) {
 
 async function attempt<Body>(runtime: Runtime, work: Work<Body>): Promise<Tagged<Body>> {
   const writers = new Map<string, SpaceWriter>();
-  const changed: string[] = [];
+  let hasChanged = false;
   const body = await inTransaction(runtime.db, async (db) => {
     const transaction: Transaction = {
       db,
@@ -54,10 +54,11 @@ async function attempt<Body>(runtime: Runtime, work: Work<Body>): Promise<Tagged
     };
     const result = await work(transaction);
     for (const writer of writers.values()) await updateCopies(transaction, writer);
-    for (const [spaceId, writer] of writers) if (await writer.store()) changed.push(spaceId);
+    for (const writer of writers.values()) if (await writer.store()) hasChanged = true;
     return result;
   });
-  for (const spaceId of changed) runtime.live.announce(spaceId);
+  // Unchanged ones too: a newly linked customer does not listen to its contractor's space yet.
+  if (hasChanged) for (const spaceId of writers.keys()) runtime.live.announce(spaceId);
   const tags = [...writers].map(
     ([id, { space }]) => [id, { version: space.version, tag: space.tag }] as const,
   );
