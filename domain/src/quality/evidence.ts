@@ -33,6 +33,7 @@ export function blockEvidence(records: Records, block: Block) {
       isLate: isLate(plot),
     }));
   return {
+    block,
     order,
     assessment,
     plots,

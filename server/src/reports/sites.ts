@@ -10,7 +10,7 @@ export const sitesIn = (records: Records) =>
       if (!order) return [];
       const contractor = records.get('company', order.contractorId)?.name;
       const customer = records.get('company', order.customerId)?.name;
-      return { block, order, contractor, customer, ...evidence };
+      return { ...evidence, order, contractor, customer };
     })
     .sort(
       (a, b) =>

@@ -10,16 +10,15 @@ import {
 } from '@standmark/domain';
 import { Button } from '@components/shared/Button';
 import { Card, Divided } from '@components/shared/Card';
-import { Column } from '@components/shared/Layout';
 import { dotted, ListRow } from '@components/shared/ListRow';
 import { Text } from '@components/shared/Text';
+import { PendingBadge } from '@components/status/StateBadges';
 import { go } from '@services/navigator';
 import { spacing } from '@theme/tokens';
 import { readingLooks, sideTones } from './looks';
 import { NextPoint } from './NextPoint';
 import { PlotActions } from './PlotActions';
-import { PlotMarks } from './PlotMarks';
-import { adviceText, valueText } from './resultText';
+import { adviceText, plotCautions, valueText } from './resultText';
 import { useEvidence } from './useEvidence';
 import { useSuggestedPoints } from './useSuggestedPoints';
 import { VerdictRow } from './VerdictRow';
@@ -28,10 +27,11 @@ const NEWEST_SHOWN = 5;
 
 function PlotRow({ block, plot }: { block: Block; plot: ListedPlot }) {
   const { t } = useTranslation(['quality', 'common']);
+  const cautions = plotCautions(block, plot);
   return (
     <ListRow
-      icon="target"
-      tone={sideTones[plot.side]}
+      icon={cautions.length > 0 ? 'alert-circle' : 'target'}
+      tone={cautions.length > 0 ? 'warning' : sideTones[plot.side]}
       title={dotted(
         t('plots.name', { number: plot.number }),
         valueText('density', plot.stemsPerHa),
@@ -40,19 +40,16 @@ function PlotRow({ block, plot }: { block: Block; plot: ListedPlot }) {
         t(`common:companyKind.${plot.side}`),
         t('plots.damaged', { damaged: plot.damagedStems, stems: plot.stemCount }),
         plot.photoIds.length > 0 && t('common:photos', { count: plot.photoIds.length }),
+        ...cautions,
       )}
-      aside={
-        <Column gap="xs" style={styles.marks}>
-          <PlotMarks block={block} plot={plot} />
-        </Column>
-      }
+      aside={<PendingBadge entity="qualityPlot" id={plot.id} />}
       onPress={() => go.to('Plot', { blockId: block.id, plotId: plot.id })}
     />
   );
 }
 
 /** Tells the person still standing in the block whether the result is settled. */
-function ResultsRow({ block, evidence }: { block: Block; evidence: BlockEvidence }) {
+function ResultsRow({ evidence }: { evidence: BlockEvidence }) {
   const { t } = useTranslation('quality');
   const { measure, result } = useMemo(
     () => decisiveResult(plotResults(evidence.counted, evidence.targets)),
@@ -71,7 +68,7 @@ function ResultsRow({ block, evidence }: { block: Block; evidence: BlockEvidence
         `${t(`measure.${measure}`)} ${valueText(measure, result.value)}`,
         !evidence.assessment && adviceText(result),
       )}
-      onPress={() => go.to('BlockQuality', { blockId: block.id })}
+      onPress={() => go.to('BlockQuality', { blockId: evidence.block.id })}
     />
   );
 }
@@ -81,7 +78,7 @@ export function BlockPlots({ block }: { block: Block }) {
   const { t } = useTranslation('quality');
   const evidence = useEvidence(block);
   const { plots, assessment, takesPlots } = evidence;
-  const { left, total } = useSuggestedPoints(block, evidence);
+  const { left, total } = useSuggestedPoints(evidence);
   const [showsAll, setShowsAll] = useState(false);
   const shown = showsAll ? plots : plots.slice(-NEWEST_SHOWN);
   const measure = () => go.to('Plot', { blockId: block.id });
@@ -93,7 +90,7 @@ export function BlockPlots({ block }: { block: Block }) {
         {total > 0 && left.length === 0 && (
           <ListRow icon="check" title={t('point.allMeasured', { total })} />
         )}
-        {evidence.counted.length > 0 && <ResultsRow block={block} evidence={evidence} />}
+        {evidence.counted.length > 0 && <ResultsRow evidence={evidence} />}
         {shown.length < plots.length && (
           <Button
             kind="quiet"
@@ -116,6 +113,5 @@ export function BlockPlots({ block }: { block: Block }) {
 }
 
 const styles = StyleSheet.create({
-  marks: { alignItems: 'flex-end', maxWidth: '40%' },
   empty: { paddingVertical: spacing.md },
 });

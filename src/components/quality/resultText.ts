@@ -1,5 +1,12 @@
 // Results in words.
-import type { Measure, MeasureResult, TargetRange } from '@standmark/domain';
+import {
+  isFarOutside,
+  type Block,
+  type ListedPlot,
+  type Measure,
+  type MeasureResult,
+  type TargetRange,
+} from '@standmark/domain';
 import { formatNumber, formatStems } from '@i18n/format';
 import { i18n } from '@i18n/index';
 
@@ -30,6 +37,12 @@ export const intervalText = (measure: Measure, { interval }: MeasureResult) =>
   interval
     ? t('results.interval', { range: rangeText(measure, interval.lower, interval.upper) })
     : t('results.noInterval');
+
+/** What a reader should know before trusting a plot. */
+export const plotCautions = (block: Block, plot: ListedPlot) =>
+  [plot.isLate && t('plots.late'), isFarOutside(block, plot) && t('plots.outside')].flatMap(
+    (caution) => caution || [],
+  );
 
 /** What would settle a result that is too close to call. */
 export function adviceText({ reading, morePlots }: MeasureResult) {

@@ -13,7 +13,7 @@ export function usePlotPins(block: Block): MapPin[] {
   const { t } = useTranslation('quality');
   const { kind } = useActor();
   const evidence = useEvidence(block);
-  const { left } = useSuggestedPoints(block, evidence);
+  const { left } = useSuggestedPoints(evidence);
   return useMemo(
     () => [
       ...left.map((position): MapPin => ({

@@ -1,14 +1,9 @@
 import { useMemo } from 'react';
-import {
-  suggestedPlots,
-  unmeasuredPoints,
-  type Block,
-  type BlockEvidence,
-} from '@standmark/domain';
+import { suggestedPlots, unmeasuredPoints, type BlockEvidence } from '@standmark/domain';
 import { useActor } from '@hooks/useRecords';
 
 /** The company's suggested points, for as long as a plot can change the result. */
-export function useSuggestedPoints(block: Block, { plots, takesPlots, assessment }: BlockEvidence) {
+export function useSuggestedPoints({ block, plots, takesPlots, assessment }: BlockEvidence) {
   const { companyId } = useActor();
   const isOpen = takesPlots && !assessment;
   const all = useMemo(

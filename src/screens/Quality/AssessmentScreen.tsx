@@ -68,7 +68,7 @@ function BlockAssessment({ block, fixChangeId }: { block: Block; fixChangeId?: s
         <Overtaken assessment={assessment} refused={refused} />
         <VerdictCard assessment={assessment} />
         {results}
-        <PlotsBySide block={block} evidence={evidence} />
+        <PlotsBySide evidence={evidence} />
         <Card>
           <Divided>
             <ReportRow blockId={block.id} />

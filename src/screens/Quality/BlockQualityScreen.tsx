@@ -61,7 +61,7 @@ function BlockQuality({ block }: { block: Block }) {
         </Card>
       )}
       <PlotMap block={block} />
-      {counted.length > 0 && <PlotsBySide block={block} evidence={evidence} />}
+      {counted.length > 0 && <PlotsBySide evidence={evidence} />}
       <Card>
         <Divided>
           <BlockRow

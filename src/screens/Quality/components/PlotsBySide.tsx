@@ -3,15 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { companyKinds, type Block, type BlockEvidence, type ListedPlot } from '@standmark/domain';
 import { sideTones } from '@components/quality/looks';
-import { PlotMarks } from '@components/quality/PlotMarks';
-import { valueText } from '@components/quality/resultText';
-import { Fact } from '@components/shared/Badge';
+import { plotCautions, valueText } from '@components/quality/resultText';
+import { Badge, Fact } from '@components/shared/Badge';
 import { Button } from '@components/shared/Button';
 import { Card } from '@components/shared/Card';
 import { Column, Row } from '@components/shared/Layout';
 import { dotted } from '@components/shared/ListRow';
 import { Tappable } from '@components/shared/Tappable';
 import { Text } from '@components/shared/Text';
+import { PendingBadge } from '@components/status/StateBadges';
 import { useRecords } from '@hooks/useRecords';
 import { formatDay } from '@i18n/format';
 import { go } from '@services/navigator';
@@ -42,13 +42,16 @@ function PlotTile({ block, plot }: { block: Block; plot: ListedPlot }) {
       {photoIds.length > 0 && (
         <Fact icon="camera" label={t('common:photos', { count: photoIds.length })} />
       )}
-      <PlotMarks block={block} plot={plot} />
+      {plotCautions(block, plot).map((label) => (
+        <Badge key={label} label={label} tone="warning" />
+      ))}
+      <PendingBadge entity="qualityPlot" id={plot.id} />
     </Tappable>
   );
 }
 
 /** The contractor's and the customer's plots, side by side. */
-export function PlotsBySide({ block, evidence }: { block: Block; evidence: BlockEvidence }) {
+export function PlotsBySide({ evidence }: { evidence: BlockEvidence }) {
   const { t } = useTranslation(['quality', 'common']);
   const records = useRecords();
   const [showsAll, setShowsAll] = useState(false);
@@ -72,7 +75,7 @@ export function PlotsBySide({ block, evidence }: { block: Block; evidence: Block
               </Text>
             </Column>
             {plots.slice(0, showsAll ? undefined : FIRST_SHOWN).map((plot) => (
-              <PlotTile key={plot.id} block={block} plot={plot} />
+              <PlotTile key={plot.id} block={evidence.block} plot={plot} />
             ))}
             {plots.length === 0 && (
               <Column style={styles.tile}>

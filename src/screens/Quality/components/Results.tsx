@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import {
   compareSides,
   densityChart,
+  isFarOutside,
   plotResults,
   type BlockEvidence,
   type Measure,
@@ -12,6 +13,7 @@ import {
 } from '@standmark/domain';
 import { readingLooks } from '@components/quality/looks';
 import { adviceText, intervalText, targetText, valueText } from '@components/quality/resultText';
+import { Badge } from '@components/shared/Badge';
 import { Banner } from '@components/shared/Banner';
 import { Card, Divided } from '@components/shared/Card';
 import { IconDisc } from '@components/shared/Icon';
@@ -19,7 +21,6 @@ import { Column, Row } from '@components/shared/Layout';
 import { Text } from '@components/shared/Text';
 import { formatStems } from '@i18n/format';
 import { spacing } from '@theme/tokens';
-import { ReadingBadge } from './ReadingBadge';
 import { SidesChart } from './SidesChart';
 
 interface MeasureProps {
@@ -29,12 +30,23 @@ interface MeasureProps {
   isOpen: boolean;
 }
 
+function ReadingBadge({ result: { reading } }: { result: MeasureResult }) {
+  const { t } = useTranslation('quality');
+  return reading && <Badge label={t(`reading.${reading}`)} {...readingLooks[reading]} />;
+}
+
 function Details({ measure, result, isOpen }: MeasureProps) {
+  const { t } = useTranslation('quality');
   const advice = isOpen && adviceText(result);
   return (
     <>
       <Text variant="caption">{targetText(measure, result.target)}</Text>
       <Text variant="caption">{intervalText(measure, result)}</Text>
+      {result.reading && result.isEarly && (
+        <Text variant="label" ink="secondary">
+          {t('results.earlyFrom', { count: result.plotCount })}
+        </Text>
+      )}
       {advice && (
         <Text variant="label" ink="warning">
           {advice}
@@ -116,9 +128,13 @@ function MeasureRow({
 /** The plot averages against the targets, and how sure each is. Needs at least one plot. */
 export function Results({ evidence }: { evidence: BlockEvidence }) {
   const { t } = useTranslation('quality');
-  const { counted, targets, assessment, plots } = evidence;
+  const { block, counted, targets, assessment, plots } = evidence;
   const results = useMemo(() => plotResults(counted, targets), [counted, targets]);
   const comparison = useMemo(() => compareSides(counted), [counted]);
+  const strays = useMemo(
+    () => counted.filter((plot) => isFarOutside(block, plot)),
+    [block, counted],
+  );
   const isOpen = !assessment;
   return (
     <>
@@ -142,6 +158,9 @@ export function Results({ evidence }: { evidence: BlockEvidence }) {
         </Divided>
       </Card>
       {results.suggestsGaps && <Banner tone="warning" message={t('results.gaps')} />}
+      {strays.length > 0 && (
+        <Banner tone="warning" message={t('results.strays', { count: strays.length })} />
+      )}
       {results.hasMixedRadii && <Banner message={t('results.mixedRadii')} />}
       {counted.length < plots.length && <Banner message={t('plots.lateHint')} />}
     </>
