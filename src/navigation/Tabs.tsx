@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 import { dotted } from '@components/shared/ListRow';
 import { Notices } from '@components/status/Notices';
@@ -16,7 +17,7 @@ import { TabStack } from './TabStack';
 import { usePreloadedScreens } from './usePreloadedScreens';
 
 // Off by default on the web, where the transparent tabs would then show through each other.
-enableScreens();
+if (Platform.OS === 'web') enableScreens();
 
 const Tab = createBottomTabNavigator();
 const seeThrough = {

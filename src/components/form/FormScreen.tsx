@@ -3,26 +3,37 @@ import { Banner, ProblemBanner } from '@components/shared/Banner';
 import { Button } from '@components/shared/Button';
 import { Screen, type ScreenProps } from '@components/shared/Screen';
 import type { FormStatus } from '@hooks/useEntryForm';
+import type { IconName } from '@theme/looks';
 
 interface Submitting {
   form: FormStatus;
   submitLabel: string;
+  submitIcon?: IconName;
 }
 
 /** The foot of a form, on a screen or in a sheet. */
-export function SubmitBar({ form, submitLabel }: Submitting) {
+export function SubmitBar({ form, submitLabel, submitIcon = 'check' }: Submitting) {
   return (
     <>
       <ProblemBanner error={form.error} />
-      <Button icon="check" label={submitLabel} busy={form.isSaving} onPress={form.submit} />
+      <Button icon={submitIcon} label={submitLabel} busy={form.isSaving} onPress={form.submit} />
     </>
   );
 }
 
-export function FormScreen({ form, submitLabel, children, ...screen }: ScreenProps & Submitting) {
+export function FormScreen({
+  form,
+  submitLabel,
+  submitIcon,
+  children,
+  ...screen
+}: ScreenProps & Submitting) {
   const { t } = useTranslation();
   return (
-    <Screen {...screen} footer={<SubmitBar form={form} submitLabel={submitLabel} />}>
+    <Screen
+      {...screen}
+      footer={<SubmitBar form={form} submitLabel={submitLabel} submitIcon={submitIcon} />}
+    >
       {form.isRestored && (
         <Banner
           message={t('draftRestored')}

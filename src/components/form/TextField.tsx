@@ -91,7 +91,8 @@ export function NumberField<Fields extends FieldValues, Output>({
   return (
     <TextField
       autoCorrect={false}
-      selectTextOnFocus
+      // On the web the selection comes late, and would swallow a quickly typed first digit.
+      selectTextOnFocus={Platform.OS !== 'web'}
       {...keypads[keypad]}
       {...props}
       style={[styles.number, props.style]}

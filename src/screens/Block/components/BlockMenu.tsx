@@ -9,10 +9,9 @@ import {
   reasonFields,
   type Block,
 } from '@standmark/domain';
-import { SubmitBar } from '@components/form/FormScreen';
+import { FormSheet } from '@components/form/FormSheet';
 import { TextField } from '@components/form/TextField';
 import { ActionMenu } from '@components/shared/ActionMenu';
-import { Sheet } from '@components/shared/Sheet';
 import { Text } from '@components/shared/Text';
 import { useEntryForm } from '@hooks/useEntryForm';
 import { useActor } from '@hooks/useRecords';
@@ -30,14 +29,15 @@ function ShelveSheet({ block, onClose }: { block: Block; onClose: () => void }) 
     onDone: onClose,
   });
   return (
-    <Sheet
+    <FormSheet
       title={t('shelving.title', { name: block.name })}
       onClose={onClose}
-      footer={<SubmitBar form={form} submitLabel={t('shelving.confirm')} />}
+      form={form}
+      submitLabel={t('shelving.confirm')}
     >
       <Text>{t('shelving.message')}</Text>
       <TextField multiline control={form.control} name="reason" label={t('shelving.reason')} />
-    </Sheet>
+    </FormSheet>
   );
 }
 

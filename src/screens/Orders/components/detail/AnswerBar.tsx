@@ -1,9 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { changes, reasonFields, Refusal, type OrderSummary } from '@standmark/domain';
-import { SubmitBar } from '@components/form/FormScreen';
+import { FormSheet } from '@components/form/FormSheet';
 import { TextField } from '@components/form/TextField';
-import { Sheet } from '@components/shared/Sheet';
 import { useAction } from '@hooks/useAction';
 import { useEntryForm } from '@hooks/useEntryForm';
 import { refusedChange, save } from '@store/workspace';
@@ -26,10 +25,11 @@ function RejectSheet({ summary: { id }, fixChangeId, onClose }: Props & { onClos
     onDone: onClose,
   });
   return (
-    <Sheet
+    <FormSheet
       title={t('reject.title')}
       onClose={onClose}
-      footer={<SubmitBar form={form} submitLabel={t('reject.confirm')} />}
+      form={form}
+      submitLabel={t('reject.confirm')}
     >
       <TextField
         control={form.control}
@@ -38,7 +38,7 @@ function RejectSheet({ summary: { id }, fixChangeId, onClose }: Props & { onClos
         hint={t('reject.hint')}
         multiline
       />
-    </Sheet>
+    </FormSheet>
   );
 }
 

@@ -43,7 +43,7 @@ export function BlocksStep({ order }: { order: Order }) {
       error={hasTriedNext && names.length === 0 && refusal('order_needs_block')}
       other={{ label: t('editor.saveDraft'), onPress: () => leaveEditor(orderId) }}
       main={{
-        icon: 'check',
+        icon: 'arrow-right',
         label: t('common:action.next'),
         onPress: () => (names.length > 0 ? goToStep(orderId, 'preview') : setTriedNext(true)),
       }}

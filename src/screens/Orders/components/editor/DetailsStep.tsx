@@ -114,6 +114,7 @@ export function DetailsStep(params: ScreenParams['OrderEditor']) {
       subtitle={params.reworkOf && source?.blocks[0]?.name}
       form={form}
       submitLabel={t('common:action.next')}
+      submitIcon="arrow-right"
     >
       <EditorSteps current="details" />
       {isOvertaken && <Banner tone="warning" message={t('editor.noLongerDraft')} />}
