@@ -145,7 +145,8 @@ test('an update waits for other tabs to close, and keeps the queue', async ({
 
 test('without a service worker, screens are fetched ahead and open offline', async ({
   team,
-  site, device,
+  site,
+  device,
 }) => {
   site.answer = ({ url }) => url === '/offline.js' && [200, 'text/javascript', ''];
   const page = await device(undefined, { path: site.url });

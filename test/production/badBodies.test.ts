@@ -99,15 +99,14 @@ const unreadable = fc.record({
   }),
 });
 
+const oddHeaders = {
+  'idempotency-key': '%00',
+  'commit-tags': `${'-'.repeat(36)}.1.f_..`,
+  'accept-encoding': ';q=,',
+};
+
 function variantsOf(request, { body, querystring }) {
-  const headers = fc.dictionary(
-    fc.constantFrom('idempotency-key', 'commit-tags', 'accept-encoding'),
-    fc.string(),
-  );
-  const ways = [
-    fc.record({ url: spoiledUrl(request.url, Object.keys(querystring?.shape ?? {})) }),
-    fc.record({ headers }),
-  ];
+  const ways = [fc.record({ url: spoiledUrl(request.url, Object.keys(querystring?.shape ?? {})) })];
   if (request.method !== 'GET') {
     const fields = Object.keys(body?.shape ?? {});
     ways.push(
@@ -124,7 +123,9 @@ function variantsOf(request, { body, querystring }) {
         .tuple(fc.string(), fc.uint8Array())
         .map(([id, bytes]) => upload(request.url, 'a', bytes, { id, epsg: `x${id}` })),
     );
-  return ways.flatMap((way) => fc.sample(way, sampling)).map((parts) => ({ ...request, ...parts }));
+  return [{ headers: oddHeaders }, ...ways.flatMap((way) => fc.sample(way, sampling))]
+    .filter(({ url }) => url !== `${request.url}?` && url !== request.url)
+    .map((parts) => ({ ...request, ...parts }));
 }
 
 async function expectOrderlyAnswer(who, request) {

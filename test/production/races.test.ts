@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, before, beforeEach, describe, it } from 'node:test';
-import { hire } from '../../dev/demo/member';
+import { found, hire } from '../../dev/demo/member';
 import { anAssessment, aResource, newPerson, setUpCompanies } from '../support/builders';
 import { startTestServer } from '../support/testServer';
 import { call, change, holdCompany, outcome, post, update } from './support/calls';
@@ -81,6 +81,14 @@ describe('Calls that race', { timeout: 120_000 }, () => {
       [team.planner, change(aResource())],
     ];
     assert.deepEqual(await race(entries), ['200', '403 forbidden']);
+  });
+
+  it('bring a new link to a customer’s sync that was already waiting', async () => {
+    const { api, companyId } = await found(await newcomer(), 'customer', { name: 'New Timber' });
+    const { linkCode } = await api.replaceLinkCode(companyId);
+    const waiting = api.pull({ since: (await api.pull({})).body.cursor, wait: 30 });
+    await race([[team.admin, post('/customer-links', { linkCode })]]);
+    assert.equal((await waiting).body.records.customerLink[0].contractorId, team.admin.companyId);
   });
 
   it('let two seasonal workers swap companies', async () => {
