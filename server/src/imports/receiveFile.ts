@@ -17,6 +17,9 @@ import { z } from 'zod';
 import { unreadable } from './problems';
 import type { Job } from './protocol';
 
+/** By default the upload would pause for the disk after every chunk. */
+const BUFFERED = { highWaterMark: 4 * MEGABYTE };
+
 const form = z.object({
   file: z.object({ filename: z.string().default('') }, 'Send a file in the field “file”'),
   epsg: epsgCode.optional(),
@@ -33,7 +36,7 @@ async function storeForm(request: FastifyRequest, kind: ImportKind, path: string
       fields.set(part.fieldname, part.type === 'file' ? part : part.value);
       if (part.type !== 'file') continue;
       part.file.on('limit', () => cutOff.abort());
-      await pipeline(part.file, createWriteStream(path), { signal: cutOff.signal });
+      await pipeline(part.file, createWriteStream(path, BUFFERED), { signal: cutOff.signal });
     }
   } catch (error) {
     if (cutOff.signal.aborted) throw overLimit;
