@@ -1,23 +1,8 @@
-import { NavigationContext } from '@react-navigation/native';
-import { useCallback, useContext, useEffect, useState, useSyncExternalStore } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { watchPosition, type Position } from '@services/location';
+import { useIsShowing } from './useIsShowing';
 
 const SEARCHING: Position = { status: 'searching' };
-
-/** Unlike `useIsFocused`, this also works in a sheet, which is outside any screen. */
-function useIsShowing() {
-  const navigation = useContext(NavigationContext);
-  const subscribe = useCallback(
-    (onChange: () => void) => {
-      const stops = (['focus', 'blur'] as const).map((event) =>
-        navigation?.addListener(event, onChange),
-      );
-      return () => stops.forEach((stop) => stop?.());
-    },
-    [navigation],
-  );
-  return useSyncExternalStore(subscribe, () => navigation?.isFocused() ?? true);
-}
 
 /**
  * Follows the device while the screen shows. With `ask: false` it uses only a permission that has

@@ -40,20 +40,24 @@ export const edgesOf = <Point>(ring: Point[]) =>
 
 export function ringContains(ring: XY[], { x, y }: XY) {
   let inside = false;
-  for (const [a, b] of edgesOf(ring)) {
+  let a = ring.at(-1) ?? { x, y };
+  for (const b of ring) {
     if (a.y > y !== b.y > y && x < a.x + ((y - a.y) * (b.x - a.x)) / (b.y - a.y)) inside = !inside;
+    a = b;
   }
   return inside;
 }
 
 export function distanceToRing(ring: XY[], { x, y }: XY) {
-  let nearest = Infinity;
-  for (const [a, b] of edgesOf(ring)) {
+  let leastSquare = Infinity;
+  let a = ring.at(-1) ?? { x, y };
+  for (const b of ring) {
     const dx = b.x - a.x;
     const dy = b.y - a.y;
     const along = ((x - a.x) * dx + (y - a.y) * dy) / (dx * dx + dy * dy || 1);
     const share = Math.max(0, Math.min(1, along));
-    nearest = Math.min(nearest, Math.hypot(a.x + share * dx - x, a.y + share * dy - y));
+    leastSquare = Math.min(leastSquare, (a.x + share * dx - x) ** 2 + (a.y + share * dy - y) ** 2);
+    a = b;
   }
-  return nearest;
+  return Math.sqrt(leastSquare);
 }

@@ -96,6 +96,34 @@ function encloses(outer: XY[], inner: XY[]) {
   return !witness || ringContains(outer, witness);
 }
 
+function boxed(ring: XY[]) {
+  const xs = ring.map(({ x }) => x);
+  const ys = ring.map(({ y }) => y);
+  return {
+    ring,
+    west: Math.min(...xs),
+    east: Math.max(...xs),
+    south: Math.min(...ys),
+    north: Math.max(...ys),
+  };
+}
+
+/** Only pairs whose boxes nest are looked at closely, since a block may have thousands of holes. */
+function anyNested(rings: XY[][]) {
+  const boxes = rings.map(boxed);
+  return boxes.some((inner) =>
+    boxes.some(
+      (outer) =>
+        outer.west <= inner.west + TOUCH_M &&
+        outer.east >= inner.east - TOUCH_M &&
+        outer.south <= inner.south + TOUCH_M &&
+        outer.north >= inner.north - TOUCH_M &&
+        outer !== inner &&
+        encloses(outer.ring, inner.ring),
+    ),
+  );
+}
+
 /** Why cleaned rings cannot be a block, or nothing when they can. */
 export function shapeProblem(shape: Shape) {
   const sizes = ringsOf(shape).map((ring) => ring.length);
@@ -105,7 +133,6 @@ export function shapeProblem(shape: Shape) {
   if (rings.some(liesOnOneLine)) return 'points_in_line';
   if (crossingEdges(shape, 1).length > 0) return 'edges_cross';
   const [outline = [], ...holes] = rings;
-  const isStray = (hole: XY[]) =>
-    !encloses(outline, hole) || holes.some((other) => other !== hole && encloses(other, hole));
-  return holes.some(isStray) ? 'hole_outside' : undefined;
+  const hasStray = holes.some((hole) => !encloses(outline, hole));
+  return hasStray || anyNested(holes) ? 'hole_outside' : undefined;
 }
