@@ -9,7 +9,7 @@ import { button, expect, openTab, shown, signInAs, test as base } from './suppor
 const test = base.extend({
   /** The app at an address of its own. A test can cut it off, or have it answer differently. */
   site: async ({ baseURL }, provide) => {
-    const site = { isCutOff: false, answer: (_request) => undefined };
+    const site = { isCutOff: false, answer: () => undefined };
     const { url, stop } = await startProxy(baseURL, (request) =>
       site.isCutOff ? void request.socket.destroy() : site.answer(request),
     );
@@ -99,7 +99,11 @@ test('an update waits for other tabs to close, and keeps the queue', async ({
   const page = await device(team.field, { path: `${site.url}/map/block/${blockId}` });
   await installed(page);
   const other = await page.context().newPage();
+  await other.addInitScript(
+    () => (navigator.storage.persist = () => (window.askedToPersist = true)),
+  );
   await other.goto(site.url);
+  await other.waitForFunction(() => window.askedToPersist);
 
   // The next release has another page and another Sync chunk. The API is down meanwhile.
   const edited = async (path, edit) => edit(await (await fetch(baseURL + path)).text());

@@ -31,7 +31,7 @@ export async function someDeed(device, dice) {
   const { actor } = device.replica.view;
   const oneOf = (rows) =>
     dice.pick(rows.sort((a, b) => ((a.name ?? a.id) < (b.name ?? b.id) ? -1 : 1)));
-  const any = (entity, suits = (_row) => true) => oneOf(records.all(entity).filter(suits));
+  const any = (entity, suits = () => true) => oneOf(records.all(entity).filter(suits));
   const mark = (entity) => ({
     [markers[entity]]: entity === 'workLog' ? dice.serial() : `Mark ${dice.serial()}`,
   });

@@ -7,7 +7,7 @@ import { intercepted, tinyPicture } from '../support/testDevice';
 import { dropped, mockTime, nextCall, onSite } from './support';
 
 /** A phone whose sync runs by itself, on mock timers. `prepare` runs before the app starts. */
-async function running(test, prepare = (_site) => {}) {
+async function running(test, prepare = () => {}) {
   const site = await onSite();
   const pass = mockTime(test);
   const seen = { calls: [], status: undefined, signedOutBy: undefined };

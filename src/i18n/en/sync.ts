@@ -31,7 +31,7 @@ export const sync = {
   photosLeft_other: 'Record sent, {{count}} photos to go',
   held: 'Waits for a change under “Not sent”',
   afterRestore:
-    'The server was restored from a backup. This waits up to 7 days for other devices to send what it builds on.',
+    'The server was restored from a backup, and says: “{{reason}}”. This waits up to 7 days for other devices to send what it builds on.',
   photoRefused: 'The record arrived, but a photo did not. {{reason}}',
   fix: 'Fix',
   resend: 'Resend',

@@ -4,9 +4,10 @@ import { Card } from '@components/shared/Card';
 import { Row } from '@components/shared/Layout';
 import { dotted } from '@components/shared/ListRow';
 import { Text } from '@components/shared/Text';
+import { ruleText } from '@hooks/problemText';
 import { useRecords } from '@hooks/useRecords';
 import type { PendingChange } from '@repositories/outbox';
-import { awaitsOthers, awaitsUpload } from '@sync/queue';
+import { awaitsUpload } from '@sync/queue';
 import { enteredValues } from '../enteredValues';
 import { ChangeHeading } from './ChangeHeading';
 
@@ -34,7 +35,11 @@ export function WaitingCard({ entry, isHeld }: { entry: PendingChange; isHeld: b
         )}
         {isHeld && <Fact icon="pause-circle" tone="warning" label={t('held')} />}
       </Row>
-      {awaitsOthers(entry) && <Text variant="caption">{t('afterRestore')}</Text>}
+      {entry.refusal && (
+        <Text variant="caption">
+          {t('afterRestore', { reason: ruleText(entry.refusal.message) })}
+        </Text>
+      )}
     </Card>
   );
 }
