@@ -4,8 +4,9 @@ import { entities, errorBody } from '@standmark/domain';
 import { query } from '../../dev/server/database';
 import { anyChange, changePayloads } from '../../server/src/openapi/changes';
 import { startTestServer } from '../support/testServer';
-import { changeRows, routeRows, withoutCompany } from './support/accessTable';
+import { routeRows, withoutCompany } from './support/accessTable';
 import { call, change, outcome, watchRoutes } from './support/calls';
+import { changeRows } from './support/changeTable';
 import { roles, setUpStrangers, setUpWorld } from './support/world';
 
 describe('Access', () => {

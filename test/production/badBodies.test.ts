@@ -7,8 +7,9 @@ import { errorBody } from '@standmark/domain';
 import { changePayloads } from '../../server/src/openapi/changes';
 import { square } from '../support/builders';
 import { startTestServer } from '../support/testServer';
-import { changeRows, routeRows } from './support/accessTable';
+import { routeRows } from './support/accessTable';
 import { call, post, upload, watchRoutes } from './support/calls';
+import { changeRows } from './support/changeTable';
 import { roles, setUpWorld } from './support/world';
 
 const sampling = { seed: Number(process.env.SEED ?? 5), numRuns: Number(process.env.RUNS ?? 12) };
