@@ -56,7 +56,8 @@ export async function setUpAssessedJob(signIn) {
     aLog({ blockId, date: '2026-03-15', hours: 5, quantity: 90, stage: 'roadside' }),
   );
   await saveWithPhoto(field, aPlot, plot(12, 3), photoWidths.plot);
-  await inspector.save(aPlot(plot(11, 4)), aPlot(plot(11, 5)));
+  // One at a time: plots of one batch share their time, and would be numbered by their random ids.
+  for (const step of [4, 5]) await inspector.save(aPlot(plot(11, step)));
   await planner.save(
     anAssessment({ blockId, verdict: 'accepted_remarks', comment: 'Кора повреждена' }),
   );

@@ -10,7 +10,8 @@ import { sum } from './figures';
 const EDGE_MARGIN_M = 11;
 /** In a block too narrow for that margin, this share of it, the farthest from edges, is used. */
 const LEAST_USABLE_SHARE = 0.2;
-const STEPS_PER_PLOT = 24;
+/** A narrow block has many short stretches, and each needs steps near its middle. */
+const STEPS = { perPlot: 24, perStretch: 15, most: 2000 };
 const DIRECTIONS_TRIED = 6;
 /** A plot this near a suggested point counts as measured there. */
 const REACH_M = 25;
@@ -65,7 +66,9 @@ function fairestLines(rings: XY[][], areaM2: number, spacing: number, dice: Dice
 }
 
 /** Short, even steps along the lines, without those that are near an edge or a hole. */
-function clearSteps(rings: XY[][], lines: ReturnType<typeof fairestLines>, stepCount: number) {
+function clearSteps(rings: XY[][], lines: ReturnType<typeof fairestLines>, count: number) {
+  const wanted = Math.max(count * STEPS.perPlot, lines.stretches.length * STEPS.perStretch);
+  const stepCount = Math.min(STEPS.most, wanted);
   const stepM = lines.totalM / stepCount;
   const turnBack = turnedBy(-lines.angle);
   const steps: (XY & { clearanceM: number })[] = [];
@@ -80,7 +83,8 @@ function clearSteps(rings: XY[][], lines: ReturnType<typeof fairestLines>, stepC
   }
   const widestFirst = steps.map(({ clearanceM }) => clearanceM).sort((a, b) => b - a);
   const roomM = widestFirst[Math.floor(stepCount * LEAST_USABLE_SHARE)] ?? 0;
-  return steps.filter(({ clearanceM }) => clearanceM >= Math.min(EDGE_MARGIN_M, roomM));
+  const clear = steps.filter(({ clearanceM }) => clearanceM >= Math.min(EDGE_MARGIN_M, roomM));
+  return { steps: clear, share: clear.length / stepCount };
 }
 
 /** The same points on all of a company's devices, and other points for the other company. */
@@ -95,11 +99,10 @@ export function suggestedPlots(block: Site, companyId: string): LatLng[] {
 
   const roll = (purpose: string) => fractionFrom(`${purpose} ${block.id} ${companyId} ${purpose}`);
   const dice = { direction: roll('turn'), firstLine: roll('line'), firstPoint: roll('point') };
-  const stepCount = count * STEPS_PER_PLOT;
   const stepsOver = (usableM2: number) =>
-    clearSteps(rings, fairestLines(rings, areaM2, Math.sqrt(usableM2 / count), dice), stepCount);
+    clearSteps(rings, fairestLines(rings, areaM2, Math.sqrt(usableM2 / count), dice), count);
   // The first pass finds how much of the block is usable, so that the second makes square cells.
-  const steps = stepsOver((areaM2 * stepsOver(areaM2).length) / stepCount);
+  const { steps } = stepsOver(areaM2 * stepsOver(areaM2).share);
   return Array.from({ length: count }, (_, index) => (index + dice.firstPoint) / count)
     .flatMap((share) => steps[Math.floor(share * steps.length)] ?? [])
     .map(plane.toLatLng);

@@ -3,14 +3,13 @@ import type { Source } from '../job';
 import type { Site } from '../sites';
 import { clockIn, countOf, listed, rounded, verdictText, wordFor } from '../wording';
 import { drawMap, type Pin } from './map';
+import { sideInks, tones } from './colours';
 import {
   CORNER,
   heading,
   heightOf,
   LEFT,
   makeRoom,
-  sideInks,
-  tones,
   WIDTH,
   write,
   type Pdf,

@@ -8,18 +8,8 @@ import {
   type LatLng,
 } from '@standmark/domain';
 import { wordFor } from '../wording';
-import {
-  CORNER,
-  inks,
-  LEFT,
-  makeRoom,
-  oneLine,
-  sideInks,
-  tones,
-  WIDTH,
-  write,
-  type Pdf,
-} from './page';
+import { inks, sideInks, tones } from './colours';
+import { CORNER, LEFT, makeRoom, oneLine, WIDTH, write, type Pdf } from './page';
 
 const HEIGHT = 236;
 const INSET = 18;

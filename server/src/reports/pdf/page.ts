@@ -1,7 +1,8 @@
-// The paper, type and colours of a report, which follow the app's.
+// The paper and type of a report.
 import { createRequire } from 'node:module';
 import { buffer } from 'node:stream/consumers';
 import PDFDocument from 'pdfkit';
+import { inks } from './colours';
 
 export type Pdf = PDFKit.PDFDocument;
 
@@ -10,15 +11,6 @@ export const LEFT = 44;
 export const WIDTH = 595.28 - 2 * LEFT;
 export const CORNER = 8;
 const FOOT = 56;
-
-export const inks = { text: '#141A1F', secondary: '#505A62', line: '#D5DAD9', paper: '#FFFFFF' };
-export const tones = {
-  neutral: { ink: '#55606B', tint: '#F3F5F4' },
-  green: { ink: '#0F6B4F', tint: '#E1EFE9' },
-  amber: { ink: '#A1490A', tint: '#FAEBDD' },
-  red: { ink: '#B42318', tint: '#FBEAE8' },
-};
-export const sideInks = { contractor: tones.green.ink, customer: '#6D35C9' };
 
 const { resolve } = createRequire(import.meta.url);
 const inter = (weight: string) => resolve(`@expo-google-fonts/inter/${weight}/Inter_${weight}.ttf`);

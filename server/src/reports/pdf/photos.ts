@@ -3,7 +3,8 @@ import sharp from 'sharp';
 import { photoPath } from '../../services/photos';
 import type { Source } from '../job';
 import { clockIn, countOf, listed } from '../wording';
-import { CORNER, heading, LEFT, makeRoom, oneLine, tones, WIDTH, write, type Pdf } from './page';
+import { tones } from './colours';
+import { CORNER, heading, LEFT, makeRoom, oneLine, WIDTH, write, type Pdf } from './page';
 
 const ACROSS = 3;
 const GAP = 8;

@@ -14,7 +14,8 @@ import type { Source } from '../job';
 import { sitesIn, type Site } from '../sites';
 import { clockIn, countOf, listed, rounded, verdictText, wordFor } from '../wording';
 import { drawBlock, verdictTones } from './blockPages';
-import { createPdf, heading, LEFT, sideInks, tones, WIDTH, write, type Pdf } from './page';
+import { sideInks, tones } from './colours';
+import { createPdf, heading, LEFT, WIDTH, write, type Pdf } from './page';
 import { amount, measureTerms, targetOf } from './results';
 import { drawTable } from './table';
 

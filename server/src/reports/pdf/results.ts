@@ -13,19 +13,8 @@ import {
 } from '@standmark/domain';
 import type { Site } from '../sites';
 import { rounded, wordFor } from '../wording';
-import {
-  heading,
-  inks,
-  LEFT,
-  makeRoom,
-  oneLine,
-  sideInks,
-  tones,
-  WIDTH,
-  write,
-  type Pdf,
-  type Phrase,
-} from './page';
+import { inks, sideInks, tones } from './colours';
+import { heading, LEFT, makeRoom, oneLine, WIDTH, write, type Pdf, type Phrase } from './page';
 import { drawTable } from './table';
 
 export const measureTerms = {

@@ -1,5 +1,6 @@
 import { sum } from '@standmark/domain';
-import { heightOf, inks, LEFT, makeRoom, WIDTH, write, type Pdf, type Phrase } from './page';
+import { inks } from './colours';
+import { heightOf, LEFT, makeRoom, WIDTH, write, type Pdf, type Phrase } from './page';
 
 const PADDING = 4;
 const GUTTER = 8;
