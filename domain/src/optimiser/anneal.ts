@@ -5,7 +5,7 @@ import { kmBetween } from './problem';
 import { LATE_DAY_COST, type Schedule } from './schedule';
 
 /** What making an edit costs beside dating its jobs, in the schedule's steps. */
-const STEPS_PER_EDIT = 40;
+const STEPS_PER_EDIT = 30;
 const STEPS_PER_SLICE = 20_000;
 
 interface Cooling {
@@ -33,7 +33,7 @@ function coolings({ problem: { jobs } }: Schedule): Cooling[] {
       until: 0.4,
       goodEnough: LATE_DAY_COST,
     },
-    { hot: 1.5 * neighbourKm, cold: neighbourKm / 20, nearShare: 0.8, until: 1, goodEnough: 0 },
+    { hot: neighbourKm, cold: neighbourKm / 10, nearShare: 0.9, until: 1, goodEnough: 0 },
   ];
 }
 
@@ -44,8 +44,8 @@ export function* anneal(schedule: Schedule, seed: number) {
   const random = randomLcg(seed);
   const edit = randomMoves(schedule, random);
   const budget = Math.min(30_000 * size ** 2, 300_000 * size, 22e6 + 90_000 * size, 120e6);
-  // A small plan gains more from several fresh tries than from one long one.
-  const rounds = Math.ceil(60 / size);
+  // A small plan or a single route gains more from several fresh tries than from one long one.
+  const rounds = Math.max(Math.ceil(60 / size), schedule.problem.routes.length === 1 ? 4 : 1);
   const firstStep = schedule.steps;
   const roundsDone = () => (rounds * (schedule.steps - firstStep)) / budget;
   let best = { cost: schedule.cost, plan: schedule.snapshot() };
@@ -58,8 +58,10 @@ export function* anneal(schedule: Schedule, seed: number) {
       schedule.steps += STEPS_PER_EDIT
     ) {
       edit(nearShare);
-      const change = schedule.settle();
-      if (change >= -temperature * Math.log(random())) {
+      const tolerated = -temperature * Math.log(random());
+      const isHopeless = cost < LATE_DAY_COST && schedule.leastChange() >= tolerated;
+      const change = isHopeless ? Infinity : schedule.settle();
+      if (change >= tolerated) {
         schedule.takeBack();
         continue;
       }
@@ -72,7 +74,9 @@ export function* anneal(schedule: Schedule, seed: number) {
   for (let round = 0; round < rounds; round++) {
     for (const { hot, cold, nearShare, until, goodEnough } of coolings(schedule)) {
       const [begin, end] = [roundsDone(), round + until];
-      while (roundsDone() < end && (round > 0 || best.cost >= goodEnough)) {
+      // In a small plan, the way between two good orders often leads through late ones.
+      const mayEndEarly = round === 0 || size > 20;
+      while (roundsDone() < end && !(mayEndEarly && best.cost < goodEnough)) {
         runSlice(hot * (cold / hot) ** ((roundsDone() - begin) / (end - begin)), nearShare);
         yield Math.min(1, roundsDone() / rounds);
       }

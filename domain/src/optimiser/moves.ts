@@ -5,23 +5,22 @@ import type { Schedule } from './schedule';
 const NEIGHBOURS = 10;
 const LONGEST_RUN = 8;
 
-type Move = (schedule: Schedule, job: Job, other: Job) => void;
+type Move = (schedule: Schedule, job: Job, other: Job, runEnd: Job) => void;
 
-/** Takes a run of jobs out, starting with `job`, and puts it in before or after `other`. */
+/** Takes out the run from `job` to `runEnd`, and puts it in with `job` next to `other`. */
 const shift =
-  (length: number, isAfter: boolean, isReversed: boolean): Move =>
-  (schedule, job, other) => {
+  (isAfter: boolean): Move =>
+  (schedule, job, other, runEnd) => {
     if (!job.route || !other.route) return;
     const rest = job.route.jobs.slice();
-    const run = rest.splice(rest.indexOf(job), length);
+    const from = rest.indexOf(job);
+    const to = runEnd.route === job.route ? rest.indexOf(runEnd) : from;
+    const run = rest.splice(Math.min(from, to), Math.abs(to - from) + 1);
     if (run.includes(other)) return;
-    schedule.setJobs(job.route, rest);
-    const target = other.route.jobs.slice();
-    target.splice(
-      target.indexOf(other) + Number(isAfter),
-      0,
-      ...(isReversed ? run.reverse() : run),
-    );
+    if (isAfter !== from < to) run.reverse();
+    const target = other.route === job.route ? rest : other.route.jobs.slice();
+    target.splice(target.indexOf(other) + Number(isAfter), 0, ...run);
+    if (target !== rest) schedule.setJobs(job.route, rest);
     schedule.setJobs(other.route, target);
   };
 
@@ -55,6 +54,13 @@ const join =
     }
   };
 
+const partnerOf = (job: Job) => job.leader ?? job.followers[0];
+
+function alongRoute(job: Job, steps: number) {
+  const jobs = job.route?.jobs ?? [];
+  return jobs[Math.max(0, Math.min(jobs.length - 1, jobs.indexOf(job) + steps))] ?? job;
+}
+
 /** Returns a function that makes one random edit. `nearShare` of them pair jobs that lie close. */
 export function randomMoves(schedule: Schedule, random: () => number) {
   const { jobs } = schedule.problem;
@@ -78,7 +84,7 @@ export function randomMoves(schedule: Schedule, random: () => number) {
       neighbours.set(job, nearest);
       schedule.steps += 4 * jobs.length;
     }
-    return anyOf(nearest);
+    return nearest[below(nearest.length * Math.sqrt(random()))] ?? job;
   }
 
   function atAboutTheSameTimeAs(job: Job) {
@@ -105,22 +111,30 @@ export function randomMoves(schedule: Schedule, random: () => number) {
     if (chance(0.5)) job.followers.forEach(dropAnywhere);
   }
 
-  function anyMove() {
-    if (chance(0.2)) return swap;
-    if (chance(0.35)) return join(chance(0.5));
-    return shift(chance(0.5) ? 1 : 1 + below(LONGEST_RUN), chance(0.5), chance(0.5));
+  /** The job alone, a few on from it, or one that lies close to where the run will have to end. */
+  function endOfRunFrom(job: Job, other: Job, isAfter: boolean) {
+    if (chance(0.3)) return job;
+    if (chance(0.3)) return alongRoute(job, below(2 * LONGEST_RUN + 1) - LONGEST_RUN);
+    return nearTo(alongRoute(other, isAfter ? 1 : -1));
   }
 
   return (nearShare: number) => {
     const job = anyOf(jobs);
     if (chance(0.02 + 1 / jobs.length)) return dropAnywhere(job);
     const other = chance(nearShare) ? nearTo(job) : atAboutTheSameTimeAs(job);
-    const move = anyMove();
+    const isAfter = chance(0.5);
+    const runEnd = endOfRunFrom(job, other, isAfter);
+    const move = chance(0.25 - nearShare / 5)
+      ? swap
+      : chance(0.35)
+        ? join(isAfter)
+        : shift(isAfter);
     // A forwarder mostly has to change its order along with its harvester, or it would stand waiting.
-    const isTogether = chance(0.8);
-    if (isTogether && job.leader && other.leader) move(schedule, job.leader, other.leader);
-    move(schedule, job, other);
-    if (isTogether && job.followers[0] && other.followers[0])
-      move(schedule, job.followers[0], other.followers[0]);
+    if (chance(0.8)) {
+      const [partner, otherPartner] = [partnerOf(job), partnerOf(other)];
+      if (partner && otherPartner)
+        move(schedule, partner, otherPartner, partnerOf(runEnd) ?? partner);
+    }
+    move(schedule, job, other, runEnd);
   };
 }

@@ -42,6 +42,21 @@ export class Schedule {
     return change;
   }
 
+  /** In a plan with nothing late or unplaced: the least that the edit can add, found without dating. */
+  leastChange() {
+    let change = 0;
+    for (const { home, jobs, cost } of this.stale) {
+      let place = home;
+      for (const job of jobs) {
+        change += kmBetween(place, job.place);
+        place = job.place;
+      }
+      change -= cost;
+      this.steps += jobs.length >> 2;
+    }
+    return change;
+  }
+
   keep() {
     this.stale = [];
     this.routesBefore = [];
