@@ -58,7 +58,7 @@ export async function createServer(options: ServerOptions) {
   server.addHook('onClose', () => db.$client.end());
   drainOnClose(server);
 
-  await addSecurityHeaders(server);
+  addSecurityHeaders(server);
   if (options.tls) requireTls(server);
   await server.register(cors, {
     origin: options.allowedOrigins ?? false,

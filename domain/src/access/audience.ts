@@ -97,13 +97,16 @@ export const widestAudience = (past: Audience, present: Audience): Audience => (
   module: present.module ?? past.module,
 });
 
+export const hasHiddenFields = (actor: Actor, entity: Entity) =>
+  entity === 'workLog' && isCustomer(actor);
+
 /** Leaves out the fields that are not for this actor. */
 export function redact<E extends Entity>(
   actor: Actor,
   entity: E,
   record: RecordOf<E>,
 ): RecordOf<E> {
-  if (entity !== 'workLog' || !isCustomer(actor)) return record;
+  if (!hasHiddenFields(actor, entity)) return record;
   const { hours: _hours, ...shared } = record as RecordOf<'workLog'>;
   return shared as RecordOf<E>;
 }

@@ -4,11 +4,14 @@ import {
   withoutNulls,
   type Account,
   type Actor,
+  type CommitTags,
   type Write,
 } from '@standmark/domain';
-import { and, eq, isNotNull, lt } from 'drizzle-orm';
+import { and, eq, isNotNull, lt, sql } from 'drizzle-orm';
 import { companies, users } from './companyTables';
 import type { Database } from './connection';
+import { builtOnce, readTogether } from './reuse';
+import { latestCommitsFor } from './spaces';
 import { accounts, sessions, usedNonces } from './systemTables';
 
 /** A signed-in person. Only an active member of a company is also an actor. */
@@ -66,8 +69,14 @@ function toPerson({
   };
 }
 
+const personById = builtOnce((db) =>
+  selectPeople(db)
+    .where(eq(accounts.id, sql.placeholder('id')))
+    .prepare('person'),
+);
+
 export async function findPerson(db: Database, id: string) {
-  const [row] = await selectPeople(db).where(eq(accounts.id, id));
+  const [row] = await personById(db).execute({ id });
   if (!row) throw new Error(`Account ${id} does not exist`);
   return toPerson(row);
 }
@@ -82,16 +91,40 @@ export async function lockPerson(transaction: Database, id: string) {
   return findPerson(transaction, id);
 }
 
-export async function findSession(db: Database, tokenHash: string) {
-  const [row] = await db
-    .select({ ...personColumns, session: sessions })
+export type Session = typeof sessions.$inferSelect & {
+  person: Person;
+  /** The latest commit of each space that the person reads from. */
+  latest: CommitTags;
+  /** `performance.now()` just before all this was read. */
+  readAt: number;
+};
+
+const sessionsByHash = builtOnce((db) =>
+  db
+    .select({ ...personColumns, session: sessions, latest: latestCommitsFor(accounts.companyId) })
     .from(sessions)
     .innerJoin(accounts, eq(accounts.id, sessions.accountId))
     .leftJoin(users, membership)
     .leftJoin(companies, ownCompany)
-    .where(eq(sessions.tokenHash, tokenHash));
-  return row && { ...row.session, person: toPerson(row) };
+    // With the list's length out of its sight, PostgreSQL plans this once.
+    .where(
+      sql`${sessions.tokenHash} = any(array(select unnest(${sql.placeholder('hashes')}::text[])))`,
+    )
+    .prepare('sessions'),
+);
+
+/** In the order of `hashes`. */
+export async function findSessions(db: Database, hashes: readonly string[]) {
+  const readAt = performance.now();
+  const rows = await sessionsByHash(db).execute({ hashes });
+  const byHash = new Map(rows.map((row) => [row.session.tokenHash, row]));
+  return hashes.map((hash): Session | undefined => {
+    const row = byHash.get(hash);
+    return row && { ...row.session, person: toPerson(row), latest: row.latest, readAt };
+  });
 }
+
+export const findSession = readTogether(findSessions);
 
 export const saveAccount = (db: Database, account: Pick<Account, 'id' | 'authSubject' | 'name'>) =>
   db.insert(accounts).values(account).onConflictDoNothing();

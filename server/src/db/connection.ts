@@ -5,9 +5,10 @@ import { drizzle, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import type { PgDatabase, PgTransactionConfig } from 'drizzle-orm/pg-core';
 import pg from 'pg';
+import { memo } from '../memo';
 
 /** The database, or a transaction in it. */
-export type Database = PgDatabase<NodePgQueryResultHKT>;
+export type Database = PgDatabase<NodePgQueryResultHKT> & { $client: Pick<pg.Pool, 'query'> };
 /** The database itself, on which a transaction can begin. */
 export type Pool = Database & { $client: pg.Pool };
 
@@ -40,13 +41,24 @@ export async function runMigrations(databaseUrl: string) {
   }
 }
 
-/** Connections open as they are needed. */
+/** Connections open as they are needed. Queries started together share a round trip, in order. */
 export function createPool(databaseUrl: string, onError: (error: Error) => void): Pool {
-  const pool = new pg.Pool(connectionSettings(databaseUrl));
+  const pool = new pg.Pool({ ...connectionSettings(databaseUrl), pipeline: true });
   // Without listeners, a connection that PostgreSQL drops would end the process.
   pool.on('error', onError).on('connect', (client) => client.on('error', onError));
   return drizzle(pool, naming);
 }
+
+/** A prepared statement past drizzle, which fails as drizzle's queries do. */
+export const plainQuery = <Row extends object>(
+  db: Database,
+  statement: { name: string; text: string },
+  values: unknown[],
+) =>
+  db.$client.query<Row>({ ...statement, values }).then(
+    ({ rows }) => rows,
+    (cause: Error) => Promise.reject(new DrizzleQueryError(statement.text, values, cause)),
+  );
 
 export const ping = (db: Database) => db.execute(sql`select 1`);
 
@@ -63,9 +75,9 @@ export async function inTransaction<Result>(
   const client = await pool.$client.connect().catch((cause: unknown) => {
     throw new NoConnection('No connection to the database', { cause });
   });
-  const db = perClient.get(client) ?? drizzle(client, naming);
-  perClient.set(client, db);
-  return db.transaction(work, config).finally(() => client.release());
+  // `work` gets the connection's own lasting object, under which its prepared queries are kept.
+  const db = memo(perClient, client, () => drizzle(client, naming));
+  return db.transaction(() => work(db), config).finally(() => client.release());
 }
 
 /** Several reads that see the database at one moment. */

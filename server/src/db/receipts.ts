@@ -1,11 +1,31 @@
 import type { Ref } from '@standmark/domain';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { isAnyOf } from './columns';
 import type { Database } from './connection';
+import { builtOnce, UNNAMED } from './reuse';
 import { receipts } from './systemTables';
+import { prepareUpsert } from './upsert';
 
 /** For each change that has been applied, by its id: the record that it was about. */
 export type Receipts = Map<string, Ref | undefined>;
+
+const receiptsById = builtOnce((db) =>
+  db
+    .select()
+    .from(receipts)
+    .where(
+      and(
+        eq(receipts.spaceId, sql.placeholder('spaceId')),
+        eq(receipts.userId, sql.placeholder('userId')),
+        isAnyOf(receipts.changeId, sql.placeholder('changeIds')),
+      ),
+    )
+    .prepare(UNNAMED),
+);
+
+const upsertReceipts = builtOnce((db) =>
+  prepareUpsert(db, receipts, [receipts.spaceId, receipts.userId, receipts.changeId]),
+);
 
 export async function findReceipts(
   db: Database,
@@ -13,16 +33,7 @@ export async function findReceipts(
   userId: string,
   changeIds: string[],
 ): Promise<Receipts> {
-  const rows = await db
-    .select()
-    .from(receipts)
-    .where(
-      and(
-        eq(receipts.spaceId, spaceId),
-        eq(receipts.userId, userId),
-        isAnyOf(receipts.changeId, changeIds),
-      ),
-    );
+  const rows = await receiptsById(db).execute({ spaceId, userId, changeIds });
   return new Map(
     rows.map(({ changeId, entity, recordId: id }) => [
       changeId,
@@ -38,7 +49,7 @@ export async function storeReceipts(
   issued: Receipts,
 ) {
   if (issued.size === 0) return;
-  await db.insert(receipts).values(
+  await upsertReceipts(db)(
     [...issued].map(([changeId, subject]) => ({
       spaceId,
       userId,

@@ -6,12 +6,13 @@ import {
   type RecordOf,
   type Write,
 } from '@standmark/domain';
-import { and, eq, getTableColumns } from 'drizzle-orm';
+import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import { isAnyOf } from './columns';
 import { companies, customerLinks, invites, resources, users } from './companyTables';
 import type { Database } from './connection';
-import { upsert } from './upsert';
+import { builtOnce, UNNAMED } from './reuse';
+import { prepareUpsert } from './upsert';
 import * as work from './workTables';
 
 type RecordTable = PgTable & Record<'spaceId' | 'id', PgColumn>;
@@ -34,47 +35,72 @@ const tables: { [E in Entity]: RecordTable & Record<keyof RecordOf<E>, PgColumn>
   event: work.events,
 };
 
-export interface FieldFilter {
-  field: string;
-  values: readonly string[];
+function columnsOf(entity: Entity) {
+  const { spaceId: _spaceId, ...columns } = getTableColumns<RecordTable>(tables[entity]);
+  return columns;
 }
 
-export async function selectRecords<E extends Entity>(
-  db: Database,
-  spaceId: string,
-  entity: E,
-  filter?: FieldFilter,
-) {
+/** The record as a device gets it: the fields that have a column, and no others. */
+export const jsonOf = (entity: Entity, record: Record<string, unknown>) =>
+  JSON.stringify(
+    Object.fromEntries(Object.keys(columnsOf(entity)).map((field) => [field, record[field]])),
+  );
+
+/** In place of a field, to select without a filter. */
+export const WHOLE_TABLE = '';
+
+const recordsBy = builtOnce((db, entity: Entity, field: string) => {
   const table: RecordTable = tables[entity];
-  const { spaceId: _spaceId, ...columns } = getTableColumns(table);
-  const column = filter && columns[filter.field];
-  if (filter && !column) throw new Error(`${entity} has no field ${filter.field}`);
-  const rows = await db
+  const columns = columnsOf(entity);
+  const column = columns[field];
+  if (field !== WHOLE_TABLE && !column) throw new Error(`${entity} has no field ${field}`);
+  const inSpace = eq(table.spaceId, sql.placeholder('spaceId'));
+  return db
     .select(columns)
     .from(table)
-    .where(and(eq(table.spaceId, spaceId), column && isAnyOf(column, filter.values)));
-  return rows.map(withoutNulls) as RecordOf<E>[];
+    .where(and(inSpace, column && isAnyOf(column, sql.placeholder('values'))))
+    .prepare(UNNAMED);
+});
+
+export interface LookUp {
+  entity: Entity;
+  field: string;
+  values: string[];
 }
 
+export async function selectRecords(db: Database, spaceId: string, lookUp: LookUp) {
+  const { entity, field, values } = lookUp;
+  const rows = await recordsBy(db, entity, field).execute({ spaceId, values });
+  return rows.map(withoutNulls) as RecordOf<Entity>[];
+}
+
+const upsertInto = builtOnce((db, entity: Entity) => {
+  const table = tables[entity];
+  return prepareUpsert(db, table, [table.spaceId, table.id]);
+});
+
 /** Parents are stored before their children, and deleted after them. */
-export async function storeWrites(db: Database, spaceId: string, writes: readonly Write[]) {
+export function storeWrites(db: Database, spaceId: string, writes: readonly Write[]) {
   const byEntity = groupBy(writes, ({ entity }) => entity);
-  const written = entities
-    .filter((entity) => byEntity.has(entity))
-    .map((entity) => ({ table: tables[entity], rows: byEntity.get(entity) ?? [] }));
-  for (const { table, rows } of written) {
-    await upsert(
-      db,
-      table,
-      [table.spaceId, table.id],
-      rows.flatMap(({ record }) => (record ? { ...record, spaceId } : [])),
+  const written = entities.filter((entity) => byEntity.has(entity));
+  const saving = written.map((entity) => {
+    const rows = byEntity
+      .get(entity)
+      ?.flatMap(({ record }) => (record ? { ...record, spaceId } : []));
+    return rows?.length && upsertInto(db, entity)(rows);
+  });
+  const deleting = written.reverse().map((entity) => {
+    const table = tables[entity];
+    const ids = byEntity.get(entity)?.flatMap(({ id, record }) => (record ? [] : id));
+    return (
+      ids?.length &&
+      db
+        .delete(table)
+        .where(and(eq(table.spaceId, spaceId), isAnyOf(table.id, ids)))
+        .execute()
     );
-  }
-  for (const { table, rows } of written.reverse()) {
-    const ids = rows.filter(({ record }) => !record).map(({ id }) => id);
-    if (ids.length > 0)
-      await db.delete(table).where(and(eq(table.spaceId, spaceId), isAnyOf(table.id, ids)));
-  }
+  });
+  return Promise.all([...saving, ...deleting]);
 }
 
 export async function spaceWithInvite(db: Database, code: string) {

@@ -1,47 +1,52 @@
 import { isContractor, type Actor, type CommitTags } from '@standmark/domain';
-import { and, eq, or } from 'drizzle-orm';
-import { isAnyOf } from './columns';
+import { eq, sql } from 'drizzle-orm';
+import type { PgColumn } from 'drizzle-orm/pg-core';
 import { customerLinks } from './companyTables';
-import type { Database } from './connection';
-import { commits, spaces } from './systemTables';
+import { plainQuery, type Database } from './connection';
+import { builtOnce, readTogether } from './reuse';
+import { spaces } from './systemTables';
 
 export type Space = typeof spaces.$inferSelect;
 
 export const createSpace = (db: Database, id: string) => db.insert(spaces).values({ id });
 
-export async function lockSpace(transaction: Database, id: string) {
-  const [space] = await transaction
+const lockedSpace = builtOnce((db) =>
+  db
     .select()
     .from(spaces)
-    .where(eq(spaces.id, id))
-    .for('no key update');
+    .where(eq(spaces.id, sql.placeholder('id')))
+    .for('no key update')
+    .prepare('lock_space'),
+);
+
+export async function lockSpace(transaction: Database, id: string) {
+  const [space] = await lockedSpace(transaction).execute({ id });
   if (!space) throw new Error(`Space ${id} does not exist`);
   return space;
 }
 
-export async function advanceSpace(
-  transaction: Database,
-  { id, version, tag, lastOrderNumber }: Space,
-) {
-  const commit = transaction
-    .$with('commit')
-    .as(transaction.insert(commits).values({ spaceId: id, version, tag }));
-  await transaction
-    .with(commit)
-    .update(spaces)
-    .set({ version, tag, lastOrderNumber })
-    .where(eq(spaces.id, id));
-}
+const advance = {
+  name: 'advance_space',
+  text: `
+    with commit as (insert into commits (space_id, version, tag) values ($1, $2, $3))
+    update spaces set version = $2, tag = $3, last_order_number = $4 where id = $1`,
+};
 
-/** In id order, which is also the order to lock them in. */
-export async function contractorsOf(db: Database, customerId: string) {
-  const links = await db
+export const advanceSpace = (transaction: Database, { id, version, tag, lastOrderNumber }: Space) =>
+  plainQuery(transaction, advance, [id, version, tag, lastOrderNumber]);
+
+const linksOfCustomer = builtOnce((db) =>
+  db
     .select({ id: customerLinks.spaceId })
     .from(customerLinks)
-    .where(eq(customerLinks.customerId, customerId))
-    .orderBy(customerLinks.spaceId);
-  return links.map(({ id }) => id);
-}
+    .where(eq(customerLinks.customerId, sql.placeholder('customerId')))
+    .orderBy(customerLinks.spaceId)
+    .prepare('contractors'),
+);
+
+/** In id order, which is also the order to lock them in. */
+export const contractorsOf = async (db: Database, customerId: string) =>
+  (await linksOfCustomer(db).execute({ customerId })).map(({ id }) => id);
 
 /** The spaces that the actor reads from: their own first, then a customer's contractors'. */
 export const spacesOf = async (db: Database, actor: Actor) => [
@@ -49,15 +54,34 @@ export const spacesOf = async (db: Database, actor: Actor) => [
   ...(isContractor(actor) ? [] : await contractorsOf(db, actor.companyId)),
 ];
 
-export async function latestCommits(db: Database, spaceIds: string[]): Promise<CommitTags> {
-  const rows = await db.select().from(spaces).where(isAnyOf(spaces.id, spaceIds));
-  rows.sort((a, b) => spaceIds.indexOf(a.id) - spaceIds.indexOf(b.id));
-  return Object.fromEntries(rows.map(({ id, version, tag }) => [id, { version, tag }]));
+/** A subquery for the latest commits of the spaces that a company reads from, in the same order. */
+export const latestCommitsFor = (companyId: PgColumn) => sql<CommitTags>`(
+  select coalesce(json_object_agg(
+    id, json_build_object('version', version, 'tag', tag) order by id <> ${companyId}, id
+  ), '{}')
+  from spaces
+  where id = any(${companyId} || array(select space_id from customer_links where customer_id = ${companyId}))
+)`;
+
+const tagsAtVersions = {
+  name: 'commit_tags',
+  text: `
+    select (select tag from commits where space_id = seen.space and version = seen.version)
+    from rows from (json_to_recordset($1) as (space uuid, version bigint)) with ordinality seen
+    order by ordinality`,
+};
+
+/** For each set of commits, whether all of it is in this database's history. */
+export async function areKnown(db: Database, sets: readonly CommitTags[]) {
+  const seen = sets.flatMap((set, place) =>
+    Object.entries(set).map(([space, commit]) => ({ ...commit, space, place })),
+  );
+  const stored = await plainQuery<{ tag: string | null }>(db, tagsAtVersions, [
+    JSON.stringify(seen),
+  ]);
+  const known = sets.map(() => true);
+  for (const [index, { tag, place }] of seen.entries()) known[place] &&= tag === stored[index]?.tag;
+  return known;
 }
 
-export async function knowsCommits(db: Database, tags: CommitTags) {
-  const wanted = Object.entries(tags).map(([spaceId, { version, tag }]) =>
-    and(eq(commits.spaceId, spaceId), eq(commits.version, version), eq(commits.tag, tag)),
-  );
-  return wanted.length === 0 || (await db.$count(commits, or(...wanted))) === wanted.length;
-}
+export const knowsCommits = readTogether(areKnown);

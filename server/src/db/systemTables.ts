@@ -44,7 +44,9 @@ export const feed = pgTable(
     entity: entity().notNull(),
     id: uuid().notNull(),
     version: version(),
-    /** The length of the record's JSON, to size pages before reading them. */
+    /** A copy of the record as JSON, so that a page is one scan. Null once it is deleted. */
+    json: text(),
+    /** Its length, to size a page before reading it. */
     size: integer().notNull(),
     staff: text({ enum: staffCircles }).notNull(),
     customerId: uuid(),

@@ -1,13 +1,14 @@
-import { COMMIT_TAGS_HEADER, parseTags, refusal } from '@standmark/domain';
+import { COMMIT_TAGS_HEADER, formatTags, parseTags, refusal } from '@standmark/domain';
 import type { FastifyRequest } from 'fastify';
-import type { Person } from '../db/accounts';
+import type { Person, Session } from '../db/accounts';
 import { knowsCommits } from '../db/spaces';
 import type { Runtime } from '../runtime';
-import { personWithToken } from '../services/sessions';
+import { sessionWithToken } from '../services/sessions';
 import type { Api } from './api';
 
 declare module 'fastify' {
   interface FastifyRequest {
+    session: Session;
     person: Person;
   }
 }
@@ -17,10 +18,16 @@ export const bearerToken = ({ headers }: FastifyRequest) =>
 
 /** Guards every route of `api`, before any body is read. */
 export function requireSession(api: Api, runtime: Runtime) {
+  api.decorateRequest('session');
   api.decorateRequest('person');
   api.addHook('onRequest', async (request) => {
-    request.person = await personWithToken(runtime, bearerToken(request));
+    const { person, latest } = (request.session = await sessionWithToken(
+      runtime,
+      bearerToken(request),
+    ));
+    request.person = person;
     const seen = parseTags(String(request.headers[COMMIT_TAGS_HEADER] ?? ''));
-    if (!(await knowsCommits(runtime.db, seen))) throw refusal('restored');
+    const areLatest = formatTags({ ...latest, ...seen }) === formatTags(latest);
+    if (!areLatest && !(await knowsCommits(runtime.db, seen))) throw refusal('restored');
   });
 }

@@ -1,6 +1,6 @@
-import helmet from '@fastify/helmet';
 import { refusal } from '@standmark/domain';
 import type { FastifyInstance } from 'fastify';
+import helmet from 'helmet';
 
 const SELF = "'self'";
 const NONE = "'none'";
@@ -25,15 +25,20 @@ const contentPolicy = {
   frameAncestors: [NONE],
 };
 
+const setHeaders = helmet({
+  contentSecurityPolicy: { useDefaults: false, directives: contentPolicy },
+  // Any opener policy would cut the sign-in window off from the app when it returns from Google.
+  crossOriginOpenerPolicy: false,
+  // Google checks the Maps key against the page's origin.
+  referrerPolicy: { policy: 'strict-origin' },
+  xFrameOptions: { action: 'deny' },
+});
+
+/** Helmet itself, since its Fastify plugin works the headers out anew for each call. */
 export const addSecurityHeaders = (server: FastifyInstance) =>
-  server.register(helmet, {
-    contentSecurityPolicy: { useDefaults: false, directives: contentPolicy },
-    // Any opener policy would cut the sign-in window off from the app when it returns from Google.
-    crossOriginOpenerPolicy: false,
-    // Google checks the Maps key against the page's origin.
-    referrerPolicy: { policy: 'strict-origin' },
-    xFrameOptions: { action: 'deny' },
-  });
+  server.addHook('onRequest', (request, reply, done) =>
+    setHeaders(request.raw, reply.raw, () => done()),
+  );
 
 /** Refuses what did not come over TLS, to this server or to a declared proxy. */
 export function requireTls(server: FastifyInstance) {

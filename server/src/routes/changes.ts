@@ -87,7 +87,9 @@ export function changeRoutes(api: Api, runtime: Runtime) {
     withTags(reply, await pushChange(runtime, actorIn(request), request.body)),
   );
 
-  api.post('/changes/batch', { schema: calls.batch }, async (request, reply) => {
+  // The limit on a body's size holds for what it inflates to.
+  const decompress = { requestEncodings: ['gzip' as const] };
+  api.post('/changes/batch', { schema: calls.batch, decompress }, async (request, reply) => {
     const parsed = request.body.changes.map((change) => ({
       id: change.id,
       ...changeSchema.safeParse(change),

@@ -6,7 +6,7 @@ import type { Runtime } from '../runtime';
 import { noteSync } from '../services/sessions';
 import { pull } from '../sync/pull';
 
-const query = z.object({
+const querystring = z.object({
   since: z.string().optional(),
   maxBytes: z.coerce.number().min(pageBytes.least).max(pageBytes.most).default(pageBytes.usual),
   /** Seconds to wait for news when there is none. */
@@ -20,7 +20,7 @@ const perEntity = (item: (entity: Entity) => z.ZodType) =>
 
 const schema = {
   summary: 'Get the next page of changed records',
-  querystring: query,
+  querystring,
   reply: z.object({
     records: perEntity((entity) => recordSchemas[entity]),
     removed: perEntity(() => idSchema),
@@ -31,25 +31,28 @@ const schema = {
   }),
 };
 
+/** A few records are not worth packing, and a harder squeeze would make a first sync wait for it. */
+const compress = { threshold: 4096, zlibOptions: { level: 2, chunkSize: 65_536 } };
+
 /** Aborts after `seconds`, or as soon as the caller has been answered or has left. */
 function patienceOf({ raw }: Pick<FastifyReply, 'raw'>, seconds: number) {
   const controller = new AbortController();
-  const timer = setTimeout(() => controller.abort(), seconds * 1000);
+  // Without a reason, each abort would build an exception and its stack.
+  const timer = setTimeout(() => controller.abort('waited'), seconds * 1000);
   raw.once('close', () => {
     clearTimeout(timer);
-    controller.abort();
+    controller.abort('closed');
   });
   return controller.signal;
 }
 
 export function syncRoutes(api: Api, runtime: Runtime) {
-  api.get('/sync', { schema }, async (request, reply) => {
-    const actor = actorIn(request);
-    const { wait } = request.query;
-    await noteSync(runtime, request.person);
-    return withTags(
-      reply,
-      await pull(runtime, actor, request.query, wait > 0 ? patienceOf(reply, wait) : undefined),
-    );
+  api.get('/sync', { schema, compress }, async (request, reply) => {
+    const { session, person, query } = request;
+    actorIn(request);
+    const patience = query.wait > 0 ? patienceOf(reply, query.wait) : undefined;
+    await noteSync(runtime, person);
+    const page = await pull(runtime, session, query, patience);
+    return withTags(reply.type('application/json'), page);
   });
 }

@@ -34,16 +34,21 @@ export async function signIn({ db, identity, clock }: Runtime, idToken: string) 
   return { token, user: (await accounts.findPerson(db, id)).account };
 }
 
-/** Each day of use moves the session's end on. */
-export async function personWithToken({ db, clock }: Runtime, token: string | undefined) {
-  const now = clock();
-  const session = token && (await accounts.findSession(db, hash(token)));
+export function checkSession(session: accounts.Session | undefined, now: Date) {
   if (!session || session.expiresAt <= now.toISOString()) throw refusal('signed_out');
   if (session.endedByDeactivation)
     throw refusal(session.person.actor ? 'signed_out' : 'deactivated');
+  return session;
+}
+
+/** Each day of use moves the session's end on. */
+export async function sessionWithToken({ db, clock }: Runtime, token: string | undefined) {
+  const now = clock();
+  const found = token ? await accounts.findSession(db, hash(token)) : undefined;
+  const session = checkSession(found, now);
   if (session.expiresAt < daysAfter(now, SESSION_DAYS - 1))
     await accounts.extendSession(db, session.tokenHash, daysAfter(now, SESSION_DAYS));
-  return session.person;
+  return session;
 }
 
 export async function noteSync({ db, clock }: Runtime, { account, lastSyncAt }: accounts.Person) {

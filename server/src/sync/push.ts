@@ -36,16 +36,14 @@ async function applyRun(
 ) {
   const { db, open } = transaction;
   const writer = await open(spaceId, caller.companyId);
-  const actor = await actorNow(transaction, caller);
-  const receipts = await findReceipts(
-    db,
-    spaceId,
-    actor.id,
-    changes.map(({ id }) => id),
-  );
+  const changeIds = changes.map(({ id }) => id);
+  const [actor, receipts] = await Promise.all([
+    actorNow(transaction, caller),
+    findReceipts(db, spaceId, caller.id, changeIds),
+  ]);
   const issued: Receipts = new Map();
   const results: ChangeResult[] = [];
-  await preload(writer, actor, changes);
+  if (changes.length > 1) await preload(writer, actor, changes);
   for (const change of changes) {
     if (!receipts.has(change.id)) {
       const outcome = await writer.read((records) =>

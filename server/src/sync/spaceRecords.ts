@@ -1,8 +1,6 @@
 import { RecordSet, type Entity, type FieldOf, type Records } from '@standmark/domain';
 import type { Database } from '../db/connection';
-import { selectRecords } from '../db/records';
-
-const WHOLE_TABLE = '';
+import { selectRecords, WHOLE_TABLE, type LookUp } from '../db/records';
 
 /**
  * A space's records for the domain's synchronous functions. A look-up that has not been loaded
@@ -13,7 +11,7 @@ export class SpaceRecords implements Records {
   private readonly loaded = new RecordSet();
   private readonly asked = new Set<string>();
   private readonly unused = new Set<string>();
-  private wanted = new Map<string, { entity: Entity; field: string; values: string[] }>();
+  private wanted = new Map<string, LookUp>();
 
   /** A customer's photo waits in `homeSpaceId` until a plot or note lists it. */
   constructor(
@@ -68,21 +66,16 @@ export class SpaceRecords implements Records {
   }
 
   private async loadWanted() {
-    const lookUps = this.wanted.values();
+    const lookUps = [...this.wanted.values()];
     this.wanted = new Map();
-    for (const { entity, ...filter } of lookUps) {
-      for (const spaceId of new Set([
-        entity === 'photo' ? this.homeSpaceId : this.spaceId,
-        this.spaceId,
-      ])) {
-        const records = await selectRecords(
-          this.db,
-          spaceId,
-          entity,
-          filter.field === WHOLE_TABLE ? undefined : filter,
-        );
-        for (const record of records) this.loaded.set(entity, record.id, record);
-      }
-    }
+    const isAway = this.homeSpaceId !== this.spaceId;
+    const atHome = lookUps.filter(({ entity }) => isAway && entity === 'photo');
+    await Promise.all(atHome.map((lookUp) => this.load(this.homeSpaceId, lookUp)));
+    await Promise.all(lookUps.map((lookUp) => this.load(this.spaceId, lookUp)));
+  }
+
+  private async load(spaceId: string, lookUp: LookUp) {
+    for (const record of await selectRecords(this.db, spaceId, lookUp))
+      this.loaded.set(lookUp.entity, record.id, record);
   }
 }

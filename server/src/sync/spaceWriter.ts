@@ -10,8 +10,8 @@ import {
 } from '@standmark/domain';
 import { endSessionsOfDeactivated } from '../db/accounts';
 import type { Database } from '../db/connection';
-import { storeStamps } from '../db/feed';
-import { storeWrites } from '../db/records';
+import { pastAudiences, storeStamps } from '../db/feed';
+import { jsonOf, storeWrites } from '../db/records';
 import { advanceSpace, type Space } from '../db/spaces';
 import { SpaceRecords } from './spaceRecords';
 
@@ -69,19 +69,18 @@ export class SpaceWriter {
     const writes = await this.read(() => records.writes());
     if (writes.length === 0) return false;
     const stamps = await this.read(() => stampsFor(this.stored, records, writes));
-    await storeWrites(db, space.id, writes);
-    await storeStamps(
-      db,
-      space.id,
-      stamps.map((stamp) => ({
-        ...stamp,
-        version: ++space.version,
-        size: JSON.stringify(records.get(stamp.entity, stamp.id) ?? stamp.id).length,
-      })),
-    );
-    await endSessionsOfDeactivated(db, writes);
+    const past = await pastAudiences(db, space.id, stamps);
+    const versioned = stamps.map((stamp) => {
+      const record = records.get(stamp.entity, stamp.id);
+      return { ...stamp, version: ++space.version, json: record && jsonOf(stamp.entity, record) };
+    });
     space.tag = randomBytes(8).toString('hex');
-    await advanceSpace(db, space);
+    await Promise.all([
+      storeWrites(db, space.id, writes),
+      storeStamps(db, space.id, versioned, past),
+      advanceSpace(db, space),
+    ]);
+    await endSessionsOfDeactivated(db, writes);
     return true;
   }
 }
