@@ -1,20 +1,17 @@
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { historyOf, type HistoryLine } from '@standmark/domain';
-import { Button } from '@components/shared/Button';
 import { Card } from '@components/shared/Card';
 import { IconDisc } from '@components/shared/Icon';
 import { Column, Row } from '@components/shared/Layout';
 import { dotted } from '@components/shared/ListRow';
+import { ShortList } from '@components/shared/ShortList';
 import { Text } from '@components/shared/Text';
 import { PendingBadge } from '@components/status/StateBadges';
 import { useRecords } from '@hooks/useRecords';
 import { formatInstant } from '@i18n/format';
 import { spacing } from '@theme/tokens';
 import { blocksLabel, eventDetail, eventLook } from './eventWords';
-
-const SHOWN_AT_FIRST = 5;
-const SHOWN_PER_PRESS = 40;
 
 function Line({ line: { event, events }, blocks }: { line: HistoryLine; blocks?: string }) {
   const { t } = useTranslation('news');
@@ -40,25 +37,21 @@ function Line({ line: { event, events }, blocks }: { line: HistoryLine; blocks?:
 export function History({ orderId, blockId }: { orderId: string; blockId?: string }) {
   const { t } = useTranslation('news');
   const records = useRecords();
-  const [shown, setShown] = useState(SHOWN_AT_FIRST);
   const lines = useMemo(() => historyOf(records, orderId, blockId), [records, orderId, blockId]);
   if (lines.length === 0) return null;
   return (
     <Card title={t('history')}>
-      {lines.slice(0, shown).map((line) => (
-        <Line
-          key={line.event.id}
-          line={line}
-          blocks={blockId ? undefined : blocksLabel(records, line.blockIds)}
-        />
-      ))}
-      {lines.length > shown && (
-        <Button
-          kind="inset"
-          label={t('earlier', { count: lines.length - shown })}
-          onPress={() => setShown(shown + SHOWN_PER_PRESS)}
-        />
-      )}
+      <ShortList items={lines} first={5}>
+        {(shown) =>
+          shown.map((line) => (
+            <Line
+              key={line.event.id}
+              line={line}
+              blocks={blockId ? undefined : blocksLabel(records, line.blockIds)}
+            />
+          ))
+        }
+      </ShortList>
     </Card>
   );
 }

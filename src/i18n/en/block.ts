@@ -2,7 +2,6 @@ export const block = {
   shelved: 'Shelved',
   reworkNeeded: 'Rework needed',
   map: 'Map of {{name}}',
-  showMore: 'Show {{count}} more',
   instructions: 'Instructions',
   orderNotes: 'For the whole order',
   importMachineFile: 'Import machine file',

@@ -69,6 +69,7 @@ export const common = {
   plots_other: '{{count}} plots',
   photos_one: '{{count}} photo',
   photos_other: '{{count}} photos',
+  showMore: 'Show {{count}} more',
   optional: 'optional',
   pending: 'Pending',
   pendingCount: '{{count}} pending',

@@ -20,7 +20,6 @@ export const news = {
   },
 
   history: 'History',
-  earlier: 'Show earlier ({{count}})',
   event: {
     order_sent: 'Order sent',
     order_recorded: 'Order recorded for the customer',

@@ -7,7 +7,6 @@ export const plan = {
   pinned: 'Pinned',
   selectAll: 'Select all',
   searchBlocks: 'Search blocks',
-  showMore: 'Show {{count}} more',
   undo: 'Undo',
   unplanned: {
     title: 'Not yet planned',

@@ -16,7 +16,7 @@ import { go } from '@services/navigator';
 import { spacing } from '@theme/tokens';
 import type { Site } from '../hooks/useSite';
 import { noteLook } from './noteLook';
-import { Recent } from './Recent';
+import { Entries } from './Entries';
 
 function NoteRow({ note }: { note: Note }) {
   const { t } = useTranslation(['block', 'common']);
@@ -53,7 +53,7 @@ export function Notes({ block, order }: Site) {
   if (!isOpen && notes.length === 0) return null;
   return (
     <Card title={t('note.list')} testID="notes">
-      <Recent
+      <Entries
         entries={notes}
         renderEntry={(note) => <NoteRow note={note} />}
         empty={t('note.none')}

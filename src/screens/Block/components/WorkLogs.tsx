@@ -10,7 +10,7 @@ import { formatDay } from '@i18n/format';
 import { go } from '@services/navigator';
 import { moduleIcons } from '@theme/looks';
 import type { Site } from '../hooks/useSite';
-import { Recent } from './Recent';
+import { Entries } from './Entries';
 import { stageLooks } from './stageLooks';
 
 export function WorkLogs({ block, order }: Site) {
@@ -40,7 +40,7 @@ export function WorkLogs({ block, order }: Site) {
   );
   return (
     <Card title={t('log.title')} testID="logs">
-      <Recent entries={logs} renderEntry={rowOf} empty={t('log.none')} />
+      <Entries entries={logs} renderEntry={rowOf} empty={t('log.none')} />
     </Card>
   );
 }

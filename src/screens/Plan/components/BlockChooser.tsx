@@ -2,7 +2,7 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { orderOfBlock, plannableBlocks } from '@standmark/domain';
 import { byUrgency } from '@components/plan/planText';
-import { ShortList } from '@components/plan/ShortList';
+import { ShortList } from '@components/shared/ShortList';
 import { Button } from '@components/shared/Button';
 import { toggled } from '@components/shared/Choices';
 import { EmptyState } from '@components/shared/EmptyState';

@@ -5,7 +5,7 @@ import { flagsOf, type Block, type Placement } from '@standmark/domain';
 import { Field } from '@components/form/Field';
 import { FlagBadges } from '@components/plan/FlagBadges';
 import { sizeAndDue } from '@components/plan/planText';
-import { ShortList } from '@components/plan/ShortList';
+import { ShortList } from '@components/shared/ShortList';
 import { Button, IconButton } from '@components/shared/Button';
 import { Card } from '@components/shared/Card';
 import { toggled } from '@components/shared/Choices';

@@ -9,7 +9,7 @@ import {
   type Resource,
 } from '@standmark/domain';
 import { outageText, outputText } from '@components/plan/planText';
-import { ShortList } from '@components/plan/ShortList';
+import { ShortList } from '@components/shared/ShortList';
 import { Banner } from '@components/shared/Banner';
 import { Card, Divided } from '@components/shared/Card';
 import { EmptyState } from '@components/shared/EmptyState';

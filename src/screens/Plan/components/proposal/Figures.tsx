@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { measureWork, type NewAssignment, type WorkProposal } from '@standmark/domain';
 import { blockNameOf } from '@components/plan/planText';
-import { ShortList } from '@components/plan/ShortList';
+import { ShortList } from '@components/shared/ShortList';
 import { Card, Divided } from '@components/shared/Card';
 import { Column, Row } from '@components/shared/Layout';
 import { ListRow } from '@components/shared/ListRow';

@@ -9,7 +9,7 @@ import {
   type WorkProposal,
 } from '@standmark/domain';
 import { PillTabs } from '@components/plan/PillTabs';
-import { ShortList } from '@components/plan/ShortList';
+import { ShortList } from '@components/shared/ShortList';
 import { DragArea } from '@components/plan/timeline/Drag';
 import { TIMELINE_FROM } from '@components/plan/timeline/layout';
 import { Timeline } from '@components/plan/timeline/Timeline';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { latestDay, type BlockToPlan, type Resource } from '@standmark/domain';
 import { DateInput } from '@components/form/DateField';
 import { outputText } from '@components/plan/planText';
-import { ShortList } from '@components/plan/ShortList';
+import { ShortList } from '@components/shared/ShortList';
 import { Card, Divided } from '@components/shared/Card';
 import { TickRow, toggled } from '@components/shared/Choices';
 import { EmptyState } from '@components/shared/EmptyState';

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@components/shared/Button';
+import { Button } from './Button';
 
 const MORE_AT_ONCE = 30;
 
@@ -13,14 +13,14 @@ interface Props<Item> {
 
 /** The start of a long list, where the list cannot scroll by itself. */
 export function ShortList<Item>({ items, first, children }: Props<Item>) {
-  const { t } = useTranslation('plan');
+  const { t } = useTranslation();
   const [count, setCount] = useState(first);
   return (
     <>
       {children(items.slice(0, count))}
       {items.length > count && (
         <Button
-          kind="quiet"
+          kind="inset"
           label={t('showMore', { count: Math.min(MORE_AT_ONCE, items.length - count) })}
           onPress={() => setCount(count + MORE_AT_ONCE)}
         />
