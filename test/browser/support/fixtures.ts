@@ -84,3 +84,12 @@ export const test = base.extend({
     expect(complaints).toEqual([]);
   },
 });
+
+/** Gives an import screen a file, and waits for the server's reading of it. */
+export async function chooseFile(page, file) {
+  const answered = page.waitForResponse(/\/imports\//);
+  const chooser = page.waitForEvent('filechooser');
+  await button(page, /^Choose (another )?file/).click();
+  await (await chooser).setFiles(file);
+  await answered;
+}
