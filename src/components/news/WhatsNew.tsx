@@ -13,6 +13,7 @@ import { Button, IconButton } from '@components/shared/Button';
 import { Card, Divided } from '@components/shared/Card';
 import { Row } from '@components/shared/Layout';
 import { Sheet } from '@components/shared/Sheet';
+import { ShortList } from '@components/shared/ShortList';
 import { Tappable } from '@components/shared/Tappable';
 import { Text } from '@components/shared/Text';
 import { useKept } from '@hooks/useKept';
@@ -23,7 +24,6 @@ import { sizes, spacing } from '@theme/tokens';
 import { NewsRow } from './NewsRow';
 
 const LINES_ON_CARD = 2;
-const LINES_PER_PAGE = 40;
 
 /** What others have done since the user last looked. It takes no room when there is nothing. */
 export function WhatsNew() {
@@ -37,12 +37,11 @@ export function WhatsNew() {
   useEffect(() => {
     if (!lastLook) setLook(look);
   }, [lastLook, look, setLook]);
-  const [linesInSheet, setLinesInSheet] = useState(0);
+  const [showsAll, setShowsAll] = useState(false);
   const lines = useMemo(() => newsFor(records, actor, look), [records, actor, look]);
   if (lines.length === 0) return null;
 
-  const showMore = () => setLinesInSheet(linesInSheet + LINES_PER_PAGE);
-  const closeSheet = () => setLinesInSheet(0);
+  const closeSheet = () => setShowsAll(false);
   function markAllSeen() {
     closeSheet();
     setLook(afterSeeingAll(records, actor, look));
@@ -54,17 +53,15 @@ export function WhatsNew() {
     if (blockId && line.blockIds.size === 1) go.select('Block', { blockId });
     else go.select('Order', { orderId: line.order.id });
   }
-  const rows = (count: number, textLines: number) =>
-    lines
-      .slice(0, count)
-      .map((line) => (
-        <NewsRow key={line.id} line={line} textLines={textLines} onPress={() => open(line)} />
-      ));
+  const rows = (shown: NewsLine[], textLines: number) =>
+    shown.map((line) => (
+      <NewsRow key={line.id} line={line} textLines={textLines} onPress={() => open(line)} />
+    ));
 
   const actions = (
     <Row gap="none" style={styles.actions}>
       {lines.length > LINES_ON_CARD && (
-        <Tappable onPress={showMore} style={styles.showAll}>
+        <Tappable onPress={() => setShowsAll(true)} style={styles.showAll}>
           <Text variant="label" ink="accent">
             {t('showAll', { count: lines.length })}
           </Text>
@@ -75,21 +72,16 @@ export function WhatsNew() {
   );
   return (
     <Card testID="whats-new" title={t('title')} aside={actions} style={styles.card}>
-      {rows(LINES_ON_CARD, 1)}
-      {linesInSheet > 0 && (
+      {rows(lines.slice(0, LINES_ON_CARD), 1)}
+      {showsAll && (
         <Sheet
           title={t('title')}
           onClose={closeSheet}
           footer={<Button icon="check" label={t('markSeen')} onPress={markAllSeen} />}
         >
-          <Divided>{rows(linesInSheet, 3)}</Divided>
-          {lines.length > linesInSheet && (
-            <Button
-              kind="inset"
-              label={t('earlier', { count: lines.length - linesInSheet })}
-              onPress={showMore}
-            />
-          )}
+          <ShortList items={lines} first={40}>
+            {(shown) => <Divided>{rows(shown, 3)}</Divided>}
+          </ShortList>
         </Sheet>
       )}
     </Card>
