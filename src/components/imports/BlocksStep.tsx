@@ -97,7 +97,7 @@ export function BlocksStep({ steps, layer, names, ticked, onTick, room, onAdd, .
             label={t(chosen.length > 0 ? 'blocks.none' : 'blocks.all')}
             onPress={() => onTick(chosen.length > 0 ? [] : suggestedIn(layer))}
           />
-        </Row>{' '}
+        </Row>
         {centre && (
           <Fact
             icon="map-pin"
