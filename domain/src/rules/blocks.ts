@@ -5,13 +5,17 @@ import { hasReached, unitsOf, type BlockState } from '../model/enums';
 import { blockFields } from '../model/inputs';
 import { limits } from '../model/limits';
 import { blockMove, newBlock } from '../model/payloads';
+import type { Change } from '../model/protocol';
 import type { Block, Order } from '../model/records';
 import { fieldRefusal, parseOrRefuse, refusal } from '../model/refusal';
 import {
   addToHistory,
   allow,
+  alters,
+  conflict,
   creating,
   find,
+  isStale,
   merge,
   removeWithChildren,
   subjectId,
@@ -33,9 +37,14 @@ function saveDraftBlock(context: Context, order: Order, input: z.output<typeof n
   return context.records.put('block', { ...input, areaHa, expectedUnit, state: 'open' });
 }
 
-function advance(context: Context, order: Order, block: Block, state: BlockState) {
+function checkSeen(context: Context, change: Change, block: Block, field: keyof Block) {
+  if (isStale(change, block, field)) throw conflict(context, { entity: 'block', id: block.id });
+}
+
+function advance(context: Context, change: Change, order: Order, block: Block, state: BlockState) {
   allow(isContractor(context.actor));
   if (hasReached(block.state, state)) return;
+  checkSeen(context, change, block, 'state');
   if (state === 'in_progress') {
     if (!isAccepted(order)) throw refusal('order_not_accepted');
     if (block.state === 'open') throw refusal('block_not_assigned');
@@ -56,10 +65,17 @@ function advance(context: Context, order: Order, block: Block, state: BlockState
   followBlocks(context, order);
 }
 
-function shelve(context: Context, order: Order, block: Block, reason: string | null) {
+function shelve(
+  context: Context,
+  change: Change,
+  order: Order,
+  block: Block,
+  reason: string | null,
+) {
   allow(isPlanner(context.actor));
   checkLive(order);
   if (reason === (block.shelvedReason ?? null)) return;
+  checkSeen(context, change, block, 'shelvedReason');
   if (hasReached(block.state, 'done')) throw refusal('block_finished');
   context.records.put('block', { ...block, shelvedReason: reason });
   const subject = { orderId: order.id, blockId: block.id };
@@ -80,12 +96,15 @@ export const blockRules: Rules = {
     const { id, state, shelvedReason } = parseOrRefuse(blockMove, change.payload);
     const block = () => find(context, 'block', id);
     const order = find(context, 'order', block().orderId);
-    if (Object.keys(blockFields.shape).some((field) => field in change.payload)) {
+    const moves = state && (state !== 'open' || order.status !== 'draft');
+    const shelves =
+      shelvedReason !== undefined && (!state || alters(change, block(), ['shelvedReason']));
+    if (!(moves || shelves) || alters(change, block(), Object.keys(blockFields.shape))) {
       checkEditable(context, order);
       saveDraftBlock(context, order, merge(context, 'block', block(), blockFields, change));
     }
-    if (shelvedReason !== undefined) shelve(context, order, block(), shelvedReason);
-    if (state && state !== 'open') advance(context, order, block(), state);
+    if (shelves) shelve(context, change, order, block(), shelvedReason);
+    if (moves) advance(context, change, order, block(), state);
     return { entity: 'block', id };
   },
 

@@ -3,7 +3,7 @@ import { rolesOf } from '../model/enums';
 import { companyFields, managedCustomerFields, userFields } from '../model/inputs';
 import type { User } from '../model/records';
 import { fieldRefusal, refusal } from '../model/refusal';
-import { allow, find, merge, subjectId, type Context, type Rules } from './context';
+import { allow, alters, find, merge, subjectId, type Context, type Rules } from './context';
 
 export const companyRules: Rules = {
   update(context, change) {
@@ -36,8 +36,9 @@ export const userRules: Rules = {
   update(context, change) {
     const { actor, records } = context;
     const user = find(context, 'user', subjectId(change));
-    const changesAccess = ['role', 'status', 'modules'].some((field) => field in change.payload);
-    allow(isAdmin(actor) || (user.id === actor.id && !changesAccess));
+    const onlyRenames =
+      'name' in change.payload && !alters(change, user, ['role', 'status', 'modules']);
+    allow(isAdmin(actor) || (user.id === actor.id && onlyRenames));
     const edited = merge(context, 'user', user, userFields, change);
     if (!rolesOf[actor.kind].includes(edited.role))
       throw fieldRefusal('role', 'role_not_available');

@@ -8,6 +8,7 @@ import { byId } from '../model/payloads';
 import type { Change } from '../model/protocol';
 import type { Entity, HistoryEvent, RecordOf } from '../model/records';
 import { parseOrRefuse, refusal } from '../model/refusal';
+import { withoutNulls } from '../model/values';
 import type { Overlay } from '../records/overlay';
 import type { Records, Ref } from '../records/records';
 import { childrenOf } from '../records/tree';
@@ -59,23 +60,29 @@ export const subjectId = (change: Change) => parseOrRefuse(byId, change.payload)
 
 const same = (a: unknown, b: unknown) => dequal(a ?? null, b ?? null);
 
+/** A client may send the whole record back. Only the fields that differ in it are edits. */
+export const alters = ({ payload }: Change, stored: Change['payload'], fields: string[]) =>
+  fields.some((field) => field in payload && !same(payload[field], stored[field]));
+
+/** Whether someone else has changed the field since the device saw it. */
+export const isStale = ({ base }: Change, stored: Change['payload'], field: string) =>
+  base != null && field in base && !same(base[field], stored[field]);
+
 /** The record with the change's fields merged in, unless someone else changed one of them first. */
 export function merge<E extends Entity, Schema extends z.ZodObject>(
   context: Context,
   entity: E,
   current: RecordOf<E>,
   schema: Schema,
-  { payload, base }: Change,
+  change: Change,
 ): Omit<RecordOf<E>, keyof z.output<Schema>> & z.output<Schema> {
+  const { payload } = change;
   const stored: Record<string, unknown> = current;
   const edited = Object.keys(schema.shape).filter((field) => payload[field] !== undefined);
   const edits = Object.fromEntries(edited.map((field) => [field, payload[field]]));
   const values = parseOrRefuse(schema, { ...current, ...edits });
   const isContested = (field: string) =>
-    base &&
-    field in base &&
-    !same(base[field], stored[field]) &&
-    !same(values[field], stored[field]);
+    isStale(change, stored, field) && !same(values[field], stored[field]);
   if (edited.some(isContested)) throw conflict(context, { entity, id: current.id });
   return { ...current, ...values };
 }
@@ -92,7 +99,7 @@ export function creating<Schema extends z.ZodType<{ id: string }>>(
   // A change is run again whenever the records under it change, and a boundary is slow to check.
   const parsed = new WeakMap<Change, z.output<Schema>>();
   return (context, change) => {
-    const input = parsed.get(change) ?? parseOrRefuse(schema, change.payload);
+    const input = parsed.get(change) ?? parseOrRefuse(schema, withoutNulls(change.payload));
     parsed.set(change, input);
     const stored = context.records.get(entity, input.id);
     if (!stored) return create(context, input, change);

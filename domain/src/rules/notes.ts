@@ -1,7 +1,7 @@
 import { noteFields } from '../model/inputs';
 import { newNote } from '../model/payloads';
 import { refusal } from '../model/refusal';
-import { authorship, creating, merge, type Context, type Rules } from './context';
+import { alters, authorship, creating, merge, type Context, type Rules } from './context';
 import { deleteEntry, entryToCorrect, orderForEntry, withPhotosAttached } from './entries';
 
 function checkOpenForNotes(context: Context, blockId: string) {
@@ -21,7 +21,12 @@ export const noteRules: Rules = {
     const note = entryToCorrect(context, 'note', change);
     checkOpenForNotes(context, note.blockId);
     const edited = merge(context, 'note', note, noteFields, change);
-    return context.records.put('note', withPhotosAttached(context, 'note', edited));
+    // A note that becomes a hazard, moves or is opened to the other side is news again.
+    const isNews = alters(change, note, ['kind', 'lat', 'lng', 'internal']);
+    return context.records.put('note', {
+      ...withPhotosAttached(context, 'note', edited),
+      receivedAt: isNews ? context.now : note.receivedAt,
+    });
   },
   delete: deleteEntry('note'),
 };

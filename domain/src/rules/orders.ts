@@ -9,6 +9,7 @@ import { parseOrRefuse, refusal } from '../model/refusal';
 import { withoutNulls } from '../model/values';
 import {
   allow,
+  alters,
   creating,
   find,
   merge,
@@ -83,9 +84,10 @@ export const orderRules: Rules = {
 
   update(context, change) {
     const move = parseOrRefuse(orderMove, change.payload);
-    const editsFields = Object.keys(orderFields.shape).some((field) => field in change.payload);
-    if (editsFields || !move.status) editDraft(context, find(context, 'order', move.id), change);
-    if (move.status) moveOrder(context, find(context, 'order', move.id), move);
+    const order = () => find(context, 'order', move.id);
+    if (!move.status || alters(change, order(), Object.keys(orderFields.shape)))
+      editDraft(context, order(), change);
+    if (move.status) moveOrder(context, order(), move);
     return { entity: 'order', id: move.id };
   },
 

@@ -1,5 +1,6 @@
 import type { z } from 'zod';
 import { isContractor } from '../access/actor';
+import { stageOf } from '../fieldwork/logging';
 import { checkCountedOnce } from '../imports/countOnce';
 import { unitsOf } from '../model/enums';
 import { importedLogFields, workLogFields } from '../model/inputs';
@@ -33,10 +34,11 @@ function save(context: Context, log: Log) {
   if (!log.unit) parseOrRefuse(workLogFields, { ...log, unit });
   checkCountedOnce(context.records, log);
   const resourceName = resourceNameOf(context, log);
+  const stage = log.stage ?? stageOf(context.records.get('resource', log.resourceId ?? undefined));
   return context.records.put('workLog', {
     ...withPhotosAttached(context, 'workLog', log),
     unit,
-    stage: unit === 'm3' ? (log.stage ?? 'cut') : null,
+    stage: unit === 'm3' ? stage : null,
     resourceId: resourceName && log.resourceId,
     resourceName,
   });

@@ -2,7 +2,8 @@ import multipart from '@fastify/multipart';
 import type { FastifyInstance } from 'fastify';
 import type { Api } from '../http/api';
 import { requireSession } from '../http/authentication';
-import { answerErrorsAlike } from '../http/errors';
+import { checkBodies } from '../http/bodies';
+import { answerError } from '../http/errors';
 import { countCalls, limitByAddress, limitByPerson } from '../http/rates';
 import type { Runtime } from '../runtime';
 import { changeRoutes } from './changes';
@@ -24,7 +25,8 @@ const signedInRoutes = [
 ];
 
 export async function addApi(server: FastifyInstance, runtime: Runtime) {
-  answerErrorsAlike(server);
+  checkBodies(server);
+  server.setErrorHandler(answerError);
   await server.register(multipart);
   await countCalls(server);
   await server.register(async (everyCall) => {

@@ -38,6 +38,15 @@ export const readAround = <Result>(
     return records.settle(() => read(records));
   });
 
+/** What later changes of the same batch may hang on: the change's record and its photos. */
+function madeBy(change: Change): Ref[] {
+  const { photoIds } = change.payload;
+  const photos = (Array.isArray(photoIds) ? photoIds : []).map(
+    (id) => ({ entity: 'photo', payload: { id } }) as const,
+  );
+  return [change, ...photos].flatMap((made) => anchorOf({ ...made, op: 'update' }) ?? []);
+}
+
 /** Splits changes, in their order, into runs that belong to the same space. */
 export async function runsBySpace(db: Database, actor: Actor, changes: Change[]) {
   const places = await locateElsewhere(
@@ -49,8 +58,7 @@ export async function runsBySpace(db: Database, actor: Actor, changes: Change[])
   for (const change of changes) {
     const anchor = anchorOf(change);
     const spaceId = (anchor && places.get(keyOf(anchor))) ?? actor.companyId;
-    const subject = anchorOf({ ...change, op: 'update' });
-    if (subject && !places.has(keyOf(subject))) places.set(keyOf(subject), spaceId);
+    for (const key of madeBy(change).map(keyOf)) if (!places.has(key)) places.set(key, spaceId);
     const run = runs.at(-1);
     if (run?.spaceId === spaceId) run.changes.push(change);
     else runs.push({ spaceId, changes: [change] });
