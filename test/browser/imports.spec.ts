@@ -2,15 +2,15 @@ import { hpr, stem } from '../imports/support/machineFiles';
 import { box, britishPrj, shapefile, zipOf } from '../imports/support/mapFiles';
 import { fileOf } from '../imports/support/upload';
 import { aLog, idOf, setUpJob } from '../support/builders';
-import { button, expect, expectAccessible, pickDate, shown, test } from './support/fixtures';
-
-async function chooseFile(page, file) {
-  const answered = page.waitForResponse(/\/imports\//);
-  const chooser = page.waitForEvent('filechooser');
-  await button(page, /^Choose (another )?file/).click();
-  await (await chooser).setFiles(file);
-  await answered;
-}
+import {
+  button,
+  chooseFile,
+  expect,
+  expectAccessible,
+  pickDate,
+  shown,
+  test,
+} from './support/fixtures';
 
 test('a customer imports blocks from a Shapefile whose datum is unknown', async ({
   team,

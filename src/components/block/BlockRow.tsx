@@ -1,8 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { isShelved, needsRework, type Block } from '@standmark/domain';
 import { Badge } from '@components/shared/Badge';
-import { Column } from '@components/shared/Layout';
 import { dotted, ListRow } from '@components/shared/ListRow';
 import { BlockStateBadge, PendingBadge } from '@components/status/StateBadges';
 import { useRecords } from '@hooks/useRecords';
@@ -32,16 +30,12 @@ export function BlockRow({ block, subtitle, onPress }: Props) {
       title={block.name}
       subtitle={dotted(quantityText(block.areaHa, 'ha'), subtitle)}
       onPress={onPress}
-      aside={
-        <Column gap="xs" style={styles.badges}>
+      badges={
+        <>
           <BlockBadge block={block} />
           <PendingBadge entity="block" id={block.id} />
-        </Column>
+        </>
       }
     />
   );
 }
-
-const styles = StyleSheet.create({
-  badges: { alignItems: 'flex-end', maxWidth: '50%' },
-});

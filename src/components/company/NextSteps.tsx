@@ -55,7 +55,7 @@ export function NextSteps() {
             icon={icon}
             title={t(`nextSteps.${key}.title`)}
             subtitle={t(`nextSteps.${key}.hint`, { code: company.linkCode ?? '' })}
-            aside={isDone && <Badge label={t('nextSteps.done')} icon="check" tone="accent" />}
+            badges={isDone && <Badge label={t('nextSteps.done')} icon="check" tone="accent" />}
             onPress={isDone ? undefined : open}
           />
         ))}

@@ -3,7 +3,7 @@ import { Choices, toggled, type ChoicesProps } from '@components/shared/Choices'
 import { Field, type Bound, type FieldLook } from './Field';
 
 type Props<Value> = FieldLook &
-  Pick<ChoicesProps<Value>, 'options' | 'look'> & {
+  Pick<ChoicesProps<Value>, 'options' | 'look' | 'columns'> & {
     multiple?: boolean;
     onChosen?: (value: Value) => void;
   };
@@ -13,6 +13,7 @@ export function ChoiceField<Fields extends FieldValues, Output, Value extends st
   name,
   options,
   look,
+  columns,
   multiple,
   onChosen,
   ...frame
@@ -29,6 +30,7 @@ export function ChoiceField<Fields extends FieldValues, Output, Value extends st
         label={frame.label}
         options={options}
         look={look}
+        columns={columns}
         chosen={multiple ? list : field.value}
         onChoose={choose}
       />

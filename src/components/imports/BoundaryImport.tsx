@@ -90,7 +90,13 @@ function Choosing({ steps, reading, preview, takenNames, onAdd }: ChoosingProps)
     <Screen
       {...screen}
       onBack={reading.reset}
-      footer={<Button label={t('common:action.next')} onPress={() => setLayerChosen(true)} />}
+      footer={
+        <Button
+          icon="arrow-right"
+          label={t('common:action.next')}
+          onPress={() => setLayerChosen(true)}
+        />
+      }
     >
       <StepHeader steps={steps} current={1} />
       <Card title={t('layer.label')}>

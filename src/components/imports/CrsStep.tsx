@@ -46,6 +46,7 @@ export function CrsStep({ steps, reading, reason }: Props) {
           <Choices<string>
             label={t('crs.common')}
             look="pills"
+            columns={2}
             options={commonGrids.map((value) => ({ value, label: t(`crs.grid.epsg${value}`) }))}
             chosen={code}
             onChoose={choose}

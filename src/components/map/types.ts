@@ -20,6 +20,8 @@ export interface MapPin {
   text?: string;
   icon?: IconName;
   hollow?: boolean;
+  /** Left out until the map is close enough for it to cover no earlier pin. */
+  givesWay?: boolean;
 }
 
 export interface MapLine {

@@ -30,6 +30,7 @@ function LargePicture({ id, label }: { id: string; label: string }) {
         />
       ) : missing ? (
         <EmptyState
+          bare
           icon="cloud-off"
           title={t(`missing.${missing}`)}
           hint={t(`missingHint.${missing}`)}

@@ -42,7 +42,7 @@ function PlotRow({ block, plot }: { block: Block; plot: ListedPlot }) {
         plot.photoIds.length > 0 && t('common:photos', { count: plot.photoIds.length }),
         ...cautions,
       )}
-      aside={<PendingBadge entity="qualityPlot" id={plot.id} />}
+      badges={<PendingBadge entity="qualityPlot" id={plot.id} />}
       onPress={() => go.to('Plot', { blockId: block.id, plotId: plot.id })}
     />
   );

@@ -18,7 +18,7 @@ export function VerdictRow({ assessment }: { assessment: Assessment }) {
         {...verdictLooks[verdict]}
         title={t(`verdict.${verdict}`)}
         subtitle={dotted(byUserName, formatInstant(createdAt), t('plots', { count: plotCount }))}
-        aside={<PendingBadge entity="assessment" id={id} />}
+        badges={<PendingBadge entity="assessment" id={id} />}
       />
       {comment !== '' && <Text style={styles.comment}>{comment}</Text>}
     </View>

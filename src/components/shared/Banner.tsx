@@ -33,16 +33,18 @@ export function Banner({ message, tone = 'info', icon = icons[tone], action, onD
       style={[styles.banner, { backgroundColor: tones[tone].tint }]}
     >
       <Icon name={icon} size={18} ink={tone} />
-      <Text ink={tone} style={styles.message}>
-        {message}
-      </Text>
-      {action && (
-        <Tappable onPress={action.onPress} style={styles.action}>
-          <Text variant="strong" ink={tone} style={styles.actionLabel}>
-            {action.label}
-          </Text>
-        </Tappable>
-      )}
+      <Row grow wrap gap="none">
+        <Text ink={tone} style={styles.message}>
+          {message}
+        </Text>
+        {action && (
+          <Tappable onPress={action.onPress} style={styles.action}>
+            <Text variant="strong" ink={tone} style={styles.actionLabel}>
+              {action.label}
+            </Text>
+          </Tappable>
+        )}
+      </Row>
       {onDismiss && (
         <IconButton
           kind="quiet"
@@ -63,7 +65,8 @@ export function ProblemBanner({ error }: { error: unknown }) {
 
 const styles = StyleSheet.create({
   banner: { borderRadius: radii.lg, paddingHorizontal: spacing.md },
-  message: { flex: 1, paddingVertical: spacing.md },
+  // An action goes under the message before it would squeeze it below this width.
+  message: { flexGrow: 1, flexBasis: 190, paddingVertical: spacing.md, paddingRight: spacing.sm },
   action: {
     minHeight: sizes.target,
     minWidth: sizes.target,

@@ -81,7 +81,7 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
   },
   label: { textAlign: 'center' },
-  grow: { flexGrow: 1, flexShrink: 1 },
+  grow: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.md },
   primary: { backgroundColor: colors.accent, ...shadows.control },
   secondary: { backgroundColor: colors.surface, borderWidth: 1, borderColor: colors.line },
   danger: { backgroundColor: colors.danger },

@@ -23,6 +23,8 @@ export interface ChoicesProps<Value> {
   chosen: Value | readonly Value[] | null | undefined;
   onChoose: (value: Value) => void;
   look?: 'tiles' | 'pills';
+  /** Lays a fixed set of pills out in even columns, so that none is left alone on a line. */
+  columns?: number;
 }
 
 /** The list with `value` added, or taken out if it was there. */
@@ -35,8 +37,13 @@ export function Choices<Value extends string | number>({
   chosen,
   onChoose,
   look = 'tiles',
+  columns,
 }: ChoicesProps<Value>) {
   const isMultiple = Array.isArray(chosen);
+  // Just too wide for one more to fit on a line.
+  const even = columns
+    ? ({ flexGrow: 1, flexBasis: `${100 / (columns + 1)}%` } as const)
+    : undefined;
   return (
     <View role={isMultiple ? 'group' : 'radiogroup'} aria-label={label} style={styles.group}>
       {options.map(({ value, label: name, hint, icon, tone, disabled }) => {
@@ -53,7 +60,7 @@ export function Choices<Value extends string | number>({
             aria-checked={isChosen}
             disabled={disabled}
             onPress={() => onChoose(value)}
-            style={[styles.option, styles[look], paint]}
+            style={[styles.option, styles[look], even, paint]}
           >
             {icon && (
               <Icon
@@ -121,10 +128,10 @@ const styles = StyleSheet.create({
   },
   tiles: {
     flexGrow: 1,
-    flexBasis: 96,
+    flexBasis: 92,
     borderRadius: radii.lg,
     paddingVertical: spacing.md,
-    paddingHorizontal: spacing.xs,
+    paddingHorizontal: 2,
   },
   pills: {
     flexDirection: 'row',

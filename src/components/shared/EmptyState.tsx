@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import type { IconName } from '@theme/looks';
 import { spacing } from '@theme/tokens';
 import { Button } from './Button';
+import { Card } from './Card';
 import { IconDisc } from './Icon';
 import { Column } from './Layout';
 import { Text } from './Text';
@@ -12,10 +13,12 @@ interface Props {
   title: string;
   hint?: string;
   action?: ComponentProps<typeof Button>;
+  /** Without a card of its own, for use in a card or a sheet. */
+  bare?: boolean;
 }
 
-export function EmptyState({ icon, title, hint, action }: Props) {
-  return (
+export function EmptyState({ icon, title, hint, action, bare }: Props) {
+  const content = (
     <Column style={styles.frame}>
       <IconDisc icon={icon} size={64} />
       <Text variant="heading" style={styles.centred}>
@@ -29,9 +32,10 @@ export function EmptyState({ icon, title, hint, action }: Props) {
       {action && <Button {...action} />}
     </Column>
   );
+  return bare ? content : <Card>{content}</Card>;
 }
 
 const styles = StyleSheet.create({
-  frame: { alignItems: 'center', paddingVertical: spacing.xxl, paddingHorizontal: spacing.lg },
+  frame: { alignItems: 'center', paddingVertical: spacing.xl, paddingHorizontal: spacing.sm },
   centred: { textAlign: 'center', maxWidth: 360 },
 });

@@ -8,6 +8,7 @@ export function Breakdown({ hint, onRetry }: { hint?: string; onRetry: () => voi
   return (
     <View role="alert" style={styles.frame}>
       <EmptyState
+        bare
         icon="alert-triangle"
         title={t('problem.crashed')}
         hint={hint ?? t('problem.crashedHint')}

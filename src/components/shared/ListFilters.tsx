@@ -34,7 +34,7 @@ export function SearchBar({
           onChangeText={onChange}
           autoCorrect={false}
           enterKeyHint="search"
-          style={styles.search}
+          style={[styles.search, { paddingRight: value ? sizes.target : spacing.md }]}
         />
         <View style={styles.lens}>
           <Icon name="search" size={18} ink="secondary" />
@@ -119,9 +119,11 @@ export function FilterChips({ chips }: { chips: { label: string; onRemove: () =>
   );
 }
 
-export function NoMatches() {
+export function NoMatches({ bare }: { bare?: boolean }) {
   const { t } = useTranslation();
-  return <EmptyState icon="search" title={t('noMatches.title')} hint={t('noMatches.hint')} />;
+  return (
+    <EmptyState bare={bare} icon="search" title={t('noMatches.title')} hint={t('noMatches.hint')} />
+  );
 }
 
 /** Whether every word of a search occurs somewhere in the texts. */
@@ -138,7 +140,7 @@ const styles = StyleSheet.create({
     flex: 1,
     minWidth: 0,
     minHeight: sizes.target,
-    paddingHorizontal: 44,
+    paddingLeft: 44,
     borderRadius: radii.pill,
     backgroundColor: colors.surface,
     color: colors.text,
@@ -152,10 +154,11 @@ const styles = StyleSheet.create({
   counts: { flexGrow: 1, gap: spacing.sm, paddingHorizontal: spacing.lg },
   count: {
     flexGrow: 1,
-    minWidth: 76,
+    minWidth: 70,
     alignItems: 'center',
     gap: 2,
-    padding: spacing.sm,
+    paddingVertical: spacing.sm,
+    paddingHorizontal: spacing.xs,
     borderRadius: radii.md,
     borderWidth: 2,
     borderColor: colors.surface,

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { IconName } from '@theme/looks';
 import { sizes, spacing, type Tone } from '@theme/tokens';
 import { Icon, IconDisc } from './Icon';
-import { Column } from './Layout';
+import { Column, Row } from './Layout';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 
@@ -12,17 +12,24 @@ interface Props {
   subtitle?: string;
   icon?: IconName;
   tone?: Tone;
+  /** On the title's line, or under a long title, so that the texts keep the row's width. */
+  badges?: ReactNode;
   /** At the row's end. With `onPress` it must not be pressable itself. */
   aside?: ReactNode;
   onPress?: () => unknown;
 }
 
-export function ListRow({ title, subtitle, icon, tone, aside, onPress }: Props) {
+export function ListRow({ title, subtitle, icon, tone, badges, aside, onPress }: Props) {
   const content = (
     <>
       {icon && <IconDisc icon={icon} tone={tone} />}
       <Column gap="none" grow>
-        <Text variant="strong">{title}</Text>
+        <Row wrap gap="xs">
+          <Text variant="strong" style={styles.title}>
+            {title}
+          </Text>
+          {badges}
+        </Row>
         {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
       </Column>
       {aside}
@@ -43,6 +50,7 @@ export const dotted = (...parts: (string | false | undefined)[]) =>
   parts.filter(Boolean).join(' · ');
 
 const styles = StyleSheet.create({
+  title: { flexGrow: 1 },
   row: {
     flexDirection: 'row',
     alignItems: 'center',

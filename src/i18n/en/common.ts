@@ -77,7 +77,7 @@ export const common = {
   offline: 'Offline',
   step: 'Step {{step}} of {{steps}}',
   draftRestored: 'Continuing where you left off.',
-  chooseDate: 'Choose a date',
+  chooseDate: 'Choose',
   previousMonth: 'Previous month',
   nextMonth: 'Next month',
   nothingSelected: 'Choose from the list to see it here',

@@ -8,9 +8,9 @@ export const more = {
     'None of your modules is switched on in the company, so there is no work to show. An admin can change your modules.',
   version: 'Standmark {{version}}',
   rows: {
-    company: 'Details, modules, people and invites',
+    company: 'Details, people and invites',
     resources: 'Machines and crews',
-    customers: 'Link a customer, or add one that has no account',
+    customers: 'Link or add customers',
     exports: 'Exports',
     exportsHint: 'Work logs, plots and maps as files',
   },
@@ -92,7 +92,7 @@ export const more = {
   nextSteps: {
     title: 'Get started',
     done: 'Done',
-    resource: { title: 'Add a resource', hint: 'A machine or a crew to plan work onto' },
+    resource: { title: 'Add a resource', hint: 'A machine or a crew' },
     customer: { title: 'Link a customer', hint: 'Or add one that orders by phone' },
     contractor: { title: 'Link a contractor', hint: 'Give them your link code, {{code}}' },
     people: { title: 'Invite people', hint: 'Each gets a role and a code' },

@@ -11,6 +11,7 @@ export const orders = {
 
   list: {
     search: 'Search orders and blocks',
+    sites: '{{name}} +{{others}}',
     all: 'All',
     status: 'Status',
     attention: 'Needs attention',

@@ -118,7 +118,8 @@ export const plan = {
       'The baseline takes the earliest due date first, onto the first free resource. Distances are straight lines, not roads.',
     baselineShort: 'The baseline finds no room for some of this work, and leaves it out.',
     routes: 'Routes',
-    routesHint: 'Straight lines between blocks, numbered in the order of work.',
+    routesHint:
+      'Straight lines between blocks, numbered in the order of work. Zoom in to see every stop.',
     route: 'Route of {{name}}',
     unplaced: 'Could not be placed',
     tooMany: 'Choose at most {{count}} blocks at a time',

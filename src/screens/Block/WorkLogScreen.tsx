@@ -82,6 +82,7 @@ function WorkLogForm({ blockId, logId, fixChangeId }: ScreenParams['WorkLog']) {
               name="unit"
               label={t('log.unit')}
               look="pills"
+              columns={2}
               options={units.map((value) => ({ value, label: t(`common:unit.${value}`) }))}
             />
           )}
@@ -91,6 +92,7 @@ function WorkLogForm({ blockId, logId, fixChangeId }: ScreenParams['WorkLog']) {
               name="stage"
               label={t('log.stage')}
               look="pills"
+              columns={2}
               options={stages.map((value) => ({
                 value,
                 label: t(`common:stage.${value}`),

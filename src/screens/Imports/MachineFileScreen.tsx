@@ -69,6 +69,7 @@ function Confirming({ steps, block, preview: { kind, objects }, onBack }: Props)
       onBack={onBack}
       footer={
         <Button
+          icon={hasNothingNew ? 'check' : 'arrow-right'}
           label={t(hasNothingNew ? 'common:action.done' : 'common:action.next')}
           disabled={!site}
           onPress={hasNothingNew ? go.back : () => setSiteChosen(true)}

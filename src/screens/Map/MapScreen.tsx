@@ -59,10 +59,10 @@ export function MapScreen() {
       onTop={onTop}
       header={
         <>
-          {isField && <WhatsNew />}
           {searchBar}
           {onTop && <GroupHeading group="today" />}
           {onTop && <AgendaCard entry={onTop} isMain />}
+          {isField && !search && <WhatsNew />}
           {/* With the keyboard up, the map would push what was found out of sight. */}
           {!isWide && !search && (
             <BlocksMap {...mapProps} height={Math.round(height * MAP_SHARE)} />

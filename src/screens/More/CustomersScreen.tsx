@@ -6,7 +6,7 @@ import { Button } from '@components/shared/Button';
 import { Card, Divided } from '@components/shared/Card';
 import { CardList } from '@components/shared/CardList';
 import { EmptyState } from '@components/shared/EmptyState';
-import { Column, Row } from '@components/shared/Layout';
+import { Row } from '@components/shared/Layout';
 import { matchesSearch, NoMatches, SearchBar } from '@components/shared/ListFilters';
 import { dotted, ListRow } from '@components/shared/ListRow';
 import { Screen } from '@components/shared/Screen';
@@ -29,12 +29,12 @@ function CustomerCard({ customer, onEdit }: { customer: Company; onEdit: () => v
             customer.businessId,
             !isManaged && link && t('customers.since', { day: formatDay(link.createdAt) }),
           )}
-          aside={
+          badges={
             isManaged && (
-              <Column gap="xs">
+              <>
                 <Badge label={t('customers.noAccount')} />
                 <PendingBadge entity="company" id={customer.id} />
-              </Column>
+              </>
             )
           }
         />

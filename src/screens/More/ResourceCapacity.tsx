@@ -62,6 +62,7 @@ export function ResourceCapacity({ control }: Props) {
       <Field label={t('form.outputUnit')} error={outputUnit.fieldState.error?.message}>
         <Choices
           look="pills"
+          columns={2}
           label={t('form.outputUnit')}
           options={outputUnitsOf[module].map((value) => ({
             value,
@@ -74,6 +75,7 @@ export function ResourceCapacity({ control }: Props) {
       <Field label={t('form.workdays')} error={workdays.fieldState.error?.message}>
         <Choices<number>
           look="pills"
+          columns={4}
           label={t('form.workdays')}
           options={weekdayOptions()}
           chosen={days}

@@ -121,6 +121,7 @@ export function ResourceScreen({ resourceId, fixChangeId }: ScreenParams['Resour
           name="type"
           label={t('form.type')}
           look="pills"
+          columns={2}
           options={types}
         />
         <ChoiceField
@@ -135,6 +136,7 @@ export function ResourceScreen({ resourceId, fixChangeId }: ScreenParams['Resour
           name="status"
           label={t('form.status')}
           look="pills"
+          columns={2}
           options={statuses}
         />
       </Card>

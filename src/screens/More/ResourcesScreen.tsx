@@ -7,7 +7,6 @@ import { Button } from '@components/shared/Button';
 import { Card, Divided } from '@components/shared/Card';
 import { CardList } from '@components/shared/CardList';
 import { EmptyState } from '@components/shared/EmptyState';
-import { Column } from '@components/shared/Layout';
 import { CountFilter, matchesSearch, NoMatches, SearchBar } from '@components/shared/ListFilters';
 import { dotted, ListRow } from '@components/shared/ListRow';
 import { Screen } from '@components/shared/Screen';
@@ -29,10 +28,10 @@ function ResourceCard({ resource }: { resource: Resource }) {
   const { t } = useTranslation(['resources', 'common']);
   const today = useToday();
   const badges = (
-    <Column gap="xs">
+    <>
       <Badge label={t(`status.${resource.status}`)} {...looks[resource.status]} />
       <PendingBadge entity="resource" id={resource.id} />
-    </Column>
+    </>
   );
   return (
     <Card onPress={() => go.to('Resource', { resourceId: resource.id })}>
@@ -46,7 +45,7 @@ function ResourceCard({ resource }: { resource: Resource }) {
             outputText(resource),
             outageText(resource, today),
           )}
-          aside={badges}
+          badges={badges}
         />
       </Divided>
     </Card>

@@ -49,6 +49,7 @@ export function ProposePlanScreen({ orderId, replanResourceId }: ScreenParams['P
       <>
         {isEmpty && <Banner message={t('propose.chooseResource')} />}
         <Button
+          icon="arrow-right"
           label={t('common:action.next')}
           disabled={isEmpty}
           onPress={() => setStep('work')}

@@ -88,13 +88,11 @@ function BlockAssessment({ block, fixChangeId }: { block: Block; fixChangeId?: s
       {...heading}
       footer={takesPlots && <Button icon="plus" label={t('plots.measure')} onPress={measure} />}
     >
-      <Card>
-        <EmptyState
-          icon="target"
-          title={obstacle ? t(`rules:${obstacle}`) : t('assessment.notYet')}
-          hint={obstacle && t(`assessment.obstacle.${obstacle}`, { count })}
-        />
-      </Card>
+      <EmptyState
+        icon="target"
+        title={obstacle ? t(`rules:${obstacle}`) : t('assessment.notYet')}
+        hint={obstacle && t(`assessment.obstacle.${obstacle}`, { count })}
+      />
       {obstacle !== 'no_stems' && results}
     </Screen>
   );

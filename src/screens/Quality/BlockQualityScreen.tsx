@@ -56,9 +56,7 @@ function BlockQuality({ block }: { block: Block }) {
       {counted.length > 0 ? (
         <Results evidence={evidence} />
       ) : (
-        <Card>
-          <EmptyState icon="target" title={t('plots.empty')} hint={t('plots.emptyHint')} />
-        </Card>
+        <EmptyState icon="target" title={t('plots.empty')} hint={t('plots.emptyHint')} />
       )}
       <PlotMap block={block} />
       {counted.length > 0 && <PlotsBySide evidence={evidence} />}

@@ -39,6 +39,7 @@ export function ExportsScreen() {
       <Card title={t('workbooks')}>
         <Choices
           look="pills"
+          columns={2}
           label={t('period.title')}
           options={presetNames.map((value) => ({
             value,

@@ -79,6 +79,7 @@ export function OverviewScreen() {
       <Card>
         <Choices<Span>
           look="pills"
+          columns={spans.length}
           label={t('overview.period')}
           options={spans.map((value) => ({ value, label: t(`overview.span.${value}`) }))}
           chosen={span}
@@ -87,7 +88,12 @@ export function OverviewScreen() {
         {assessed.length > 0 ? (
           <Totals assessments={assessments} />
         ) : (
-          <EmptyState icon="award" title={t('overview.empty')} hint={t('overview.emptyHint')} />
+          <EmptyState
+            bare
+            icon="award"
+            title={t('overview.empty')}
+            hint={t('overview.emptyHint')}
+          />
         )}
       </Card>
       {assessed.length > 0 && (

@@ -20,7 +20,7 @@ import { useActor } from '@hooks/useRecords';
 import { go } from '@services/navigator';
 import { blockStateLooks } from '@theme/looks';
 import { EntryCard } from './components/EntryCard';
-import { FilterSheet } from './components/FilterSheet';
+import { QualityFilters } from './components/QualityFilters';
 import { useFilteredEntries } from './hooks/useFilteredEntries';
 
 const stages = [
@@ -123,7 +123,7 @@ export function QualityScreen() {
         empty={all.length > 0 ? <NoMatches /> : nothingYet}
       />
       {isFiltering && (
-        <FilterSheet filter={filter} count={items.length} onClose={() => setFiltering(false)} />
+        <QualityFilters filter={filter} count={items.length} onClose={() => setFiltering(false)} />
       )}
     </TabScreen>
   );

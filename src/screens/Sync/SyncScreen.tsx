@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { CardList } from '@components/shared/CardList';
 import { EmptyState } from '@components/shared/EmptyState';
 import { Screen } from '@components/shared/Screen';
-import { Text } from '@components/shared/Text';
+import { SectionHeading } from '@components/shared/SectionHeading';
 import { SyncSummary } from '@components/sync/SyncCard';
 import type { PendingChange } from '@repositories/outbox';
 import { replica, useWorkspace } from '@store/workspace';
@@ -29,12 +29,7 @@ export function SyncScreen() {
   const held = heldChanges(replica().outbox.entries);
 
   function renderItem({ id, entry }: Item) {
-    if (!entry)
-      return (
-        <Text variant="heading" role="heading" aria-level={2}>
-          {id}
-        </Text>
-      );
+    if (!entry) return <SectionHeading title={id} />;
     if (!isRefused(entry)) return <WaitingCard entry={entry} isHeld={held.has(id)} />;
     const heldCount = [...held.values()].filter((parentId) => parentId === id).length;
     // The key keeps an open "Discard?" from passing to another change when the row is reused.

@@ -5,7 +5,9 @@ import { fromScreen, type Size, type Viewport } from './viewport';
 export const LABEL_SIZE: Size = { width: 160, height: 22 };
 const LETTER_PX = 7.5;
 const ICON_AND_PADDING_PX = 30;
-const MARK_PX = 28;
+export const MARK_PX = 28;
+/** The corner that the map's buttons take. */
+const BUTTONS: Size = { width: 52, height: 150 };
 const MOST_LABELS = 40;
 
 type Patch = XY & Size;
@@ -13,20 +15,32 @@ type Patch = XY & Size;
 const overlap = (a: Patch, b: Patch) =>
   Math.abs(a.x - b.x) < (a.width + b.width) / 2 && Math.abs(a.y - b.y) < (a.height + b.height) / 2;
 
-/** Names each shape inside it, or else under or over it, wherever that hides nothing else. */
+const isWhollyIn = (view: Size, { x, y, width, height }: Patch) =>
+  Math.min(x, view.width - x) >= width / 2 && Math.min(y, view.height - y) >= height / 2;
+
+/** Names each shape inside it, or else next to it, wherever that hides nothing else. */
 export function placeLabels(view: Viewport, shapes: (Patch & { shape: MapShape })[], marks: XY[]) {
   const taken: Patch[] = marks.map((mark) => ({ ...mark, width: MARK_PX, height: MARK_PX }));
   taken.push(...shapes.filter(({ height }) => height < 2 * LABEL_SIZE.height));
+  taken.push({ x: view.width - BUTTONS.width / 2, y: BUTTONS.height / 2, ...BUTTONS });
   const labels = [];
   for (const { shape, x, y, width, height } of shapes) {
     if (labels.length === MOST_LABELS) break;
     if (!shape.label) continue;
     const textWidth = shape.label.length * LETTER_PX + ICON_AND_PADDING_PX;
     const size = { width: Math.min(LABEL_SIZE.width, textWidth), height: LABEL_SIZE.height };
-    const aside = (height + size.height) / 2 + 2;
-    const patch = [...(width > size.width ? [0] : []), aside, -aside]
-      .map((down) => ({ x, y: y + down, ...size }))
-      .find((candidate) => !taken.some((other) => overlap(candidate, other)));
+    const down = (height + size.height) / 2 + 2;
+    const across = (width + size.width) / 2 + 2;
+    const free = [
+      ...(width > size.width ? [{ x, y }] : []),
+      { x, y: y + down },
+      { x, y: y - down },
+      { x: x + across, y },
+      { x: x - across, y },
+    ]
+      .map((place) => ({ ...place, ...size }))
+      .filter((candidate) => !taken.some((other) => overlap(candidate, other)));
+    const patch = free.find((candidate) => isWhollyIn(view, candidate)) ?? free[0];
     if (!patch) continue;
     taken.push(patch);
     labels.push({ shape, position: fromScreen(view, patch), patch });

@@ -1,9 +1,9 @@
 // Decides what is worth drawing in a viewport. Every renderer draws the result.
-import type { LatLng } from '@standmark/domain';
+import type { LatLng, XY } from '@standmark/domain';
 import { i18n } from '@i18n/index';
 import type { MapPin, MapShape } from '../types';
 import { CLUSTER_PX, clustered } from './clusters';
-import { placeLabels, type Label } from './labels';
+import { MARK_PX, placeLabels, type Label } from './labels';
 import {
   boxAround,
   fromWorld,
@@ -111,6 +111,18 @@ function pinMark(position: LatLng, pins: MapPin[]): Mark {
     : clusterMark(position, pins, i18n.t('pins', { ns: 'map', count: pins.length }));
 }
 
+/** The pins in view, less those that give way to an earlier one. */
+function pinsWithRoom(view: Viewport, pins: MapPin[]) {
+  const taken: XY[] = [];
+  return pins.filter(({ position, givesWay }) => {
+    const point = toScreen(view, position);
+    const covers = ({ x, y }: XY) => Math.hypot(x - point.x, y - point.y) < MARK_PX;
+    if (!isNearView(view, point) || (givesWay && taken.some(covers))) return false;
+    taken.push(point);
+    return true;
+  });
+}
+
 export function sceneOf(view: Viewport, { shapes, pins = [], pinsOf }: Content): Scene {
   const { zoom } = view;
   const near = shapesNear(view, shapes);
@@ -140,10 +152,11 @@ export function sceneOf(view: Viewport, { shapes, pins = [], pinsOf }: Content):
   const ownPins = drawn.flatMap(({ shape, span }) =>
     pinsOf && span >= ROOM_FOR_PINS_PX ? pinsOf(shape.id) : [],
   );
-  const pinMarks = clustered(
-    [...ownPins, ...pins].filter(({ position }) => isNearView(view, toScreen(view, position))),
-    { zoom, radiusPx: 0, most: MOST.withPins - drawn.length - shapeMarks.length },
-  ).map(({ position, members }) => pinMark(position, members));
+  const pinMarks = clustered(pinsWithRoom(view, [...ownPins, ...pins]), {
+    zoom,
+    radiusPx: 0,
+    most: MOST.withPins - drawn.length - shapeMarks.length,
+  }).map(({ position, members }) => pinMark(position, members));
 
   const marks = [...shapeMarks, ...pinMarks];
   const covered = marks.map(({ position }) => toScreen(view, position));

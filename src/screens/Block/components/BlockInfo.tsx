@@ -88,7 +88,7 @@ export function BlockInfo({ block, order }: Site) {
             tone="info"
             title={resourceName}
             subtitle={formatPeriod(period)}
-            aside={<PendingBadge entity="assignment" id={id} />}
+            badges={<PendingBadge entity="assignment" id={id} />}
             onPress={
               mayPlanBlock(actor, block, order)
                 ? () => go.to('Assign', { assignmentId: id })

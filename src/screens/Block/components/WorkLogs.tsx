@@ -34,7 +34,7 @@ export function WorkLogs({ block, order }: Site) {
         log.userName,
         log.machineKey && t('log.imported'),
       )}
-      aside={<PendingBadge entity="workLog" id={log.id} />}
+      badges={<PendingBadge entity="workLog" id={log.id} />}
       onPress={() => go.to('WorkLog', { blockId: block.id, logId: log.id })}
     />
   );

@@ -4,17 +4,12 @@ import { StyleSheet } from 'react-native';
 import { groupBy, type AgendaEntry, type AgendaGroup } from '@standmark/domain';
 import { Card } from '@components/shared/Card';
 import { CardList } from '@components/shared/CardList';
-import { Text } from '@components/shared/Text';
-import { spacing } from '@theme/tokens';
+import { SectionHeading } from '@components/shared/SectionHeading';
 import { AgendaRow } from './AgendaRow';
 
 export function GroupHeading({ group }: { group: AgendaGroup | 'alsoToday' }) {
   const { t } = useTranslation('map');
-  return (
-    <Text variant="strong" role="heading" aria-level={2} style={styles.heading}>
-      {t(`tab.group.${group}`)}
-    </Text>
-  );
+  return <SectionHeading title={t(`tab.group.${group}`)} />;
 }
 
 export const AgendaCard = (props: Parameters<typeof AgendaRow>[0]) => (
@@ -54,6 +49,5 @@ export function AgendaList({ entries, onTop, header, empty }: Props) {
 }
 
 const styles = StyleSheet.create({
-  heading: { paddingHorizontal: spacing.xs, marginBottom: -spacing.xs },
   card: { paddingVertical: 2 },
 });

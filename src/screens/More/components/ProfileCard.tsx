@@ -44,7 +44,7 @@ export function ProfileCard() {
           icon="user"
           title={user.name}
           subtitle={accessText(user)}
-          aside={<PendingBadge entity="user" id={user.id} />}
+          badges={<PendingBadge entity="user" id={user.id} />}
           onPress={() => setEditing(true)}
         />
       </Divided>

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import type { User } from '@standmark/domain';
 import { Badge } from '@components/shared/Badge';
 import { Card, Divided } from '@components/shared/Card';
-import { Column } from '@components/shared/Layout';
 import { ListRow } from '@components/shared/ListRow';
 import { PendingBadge } from '@components/status/StateBadges';
 import { useKept } from '@hooks/useKept';
@@ -57,11 +56,11 @@ export function UsersCard() {
             title={user.id === actor.id ? t('users.you', { name: user.name }) : user.name}
             subtitle={subtitleOf(user)}
             onPress={() => setOpenId(user.id)}
-            aside={
-              <Column gap="xs">
+            badges={
+              <>
                 <Badge label={t(`users.status.${user.status}`)} tone={statusTones[user.status]} />
                 <PendingBadge entity="user" id={user.id} />
-              </Column>
+              </>
             }
           />
         ))}

@@ -4,14 +4,17 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Card } from '@components/shared/Card';
 import { Column } from '@components/shared/Layout';
+import { dotted } from '@components/shared/ListRow';
 import { Logo } from '@components/shared/Logo';
 import { Text } from '@components/shared/Text';
+import { usePageTitle } from '@hooks/usePageTitle';
 import { spacing } from '@theme/tokens';
 
 /** The logo over a white sheet: the frame of all that comes before the tabs. */
 export function Entrance({ title, children }: { title: string; children: ReactNode }) {
   const { t } = useTranslation(['onboarding', 'common']);
   const { top, bottom } = useSafeAreaInsets();
+  usePageTitle(dotted(title, t('common:appName')));
   return (
     <ScrollView
       contentContainerStyle={[
@@ -45,6 +48,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
   },
   brand: { alignItems: 'center' },
-  tagline: { textAlign: 'center' },
+  tagline: { textAlign: 'center', maxWidth: 220 },
   sheet: { width: '100%', maxWidth: 440, padding: spacing.xl, gap: spacing.lg },
 });

@@ -10,7 +10,7 @@ import { CardList } from '@components/shared/CardList';
 import { Column } from '@components/shared/Layout';
 import { matchesSearch, NoMatches, SearchBar } from '@components/shared/ListFilters';
 import { dotted } from '@components/shared/ListRow';
-import { Text } from '@components/shared/Text';
+import { SectionHeading } from '@components/shared/SectionHeading';
 import { useRecords } from '@hooks/useRecords';
 import { useToday } from '@hooks/useToday';
 import { byName, compareNames, formatPeriod } from '@i18n/format';
@@ -78,9 +78,7 @@ export function BlockList({ orderId, onPressBlock, above, below, empty }: Props)
     <>
       {above}
       {blocks.length > 0 && (
-        <Text variant="control" role="heading" aria-level={2}>
-          {dotted(t('detail.blocks'), String(blocks.length))}
-        </Text>
+        <SectionHeading title={dotted(t('detail.blocks'), String(blocks.length))} />
       )}
       {(blocks.length > SHOWN_AT_FIRST || search !== '') && (
         <SearchBar label={t('detail.findBlock')} value={search} onChange={setSearch} />

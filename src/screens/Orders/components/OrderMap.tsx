@@ -21,7 +21,7 @@ export function OrderMap({ orderId, onPressBlock }: Props) {
     const blocks = records.where('block', 'orderId', orderId);
     return {
       shapes: blocks.map((block) => blockShape(block)),
-      pins: notePins(blocks.flatMap(({ id }) => records.where('note', 'blockId', id))),
+      pinsOf: (blockId: string) => notePins(records.where('note', 'blockId', blockId)),
     };
   }, [records, orderId]);
   if (features.shapes.length === 0) return null;

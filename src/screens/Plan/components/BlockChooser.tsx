@@ -33,11 +33,11 @@ export function BlockChooser({ chosen, onChange, onClose }: Props) {
       footer={<Button label={t('common:action.done')} onPress={onClose} />}
     >
       {blocks.length === 0 ? (
-        <EmptyState icon="grid" title={t('propose.nothing')} hint={t('unplanned.emptyHint')} />
+        <EmptyState bare icon="grid" title={t('propose.nothing')} hint={t('unplanned.emptyHint')} />
       ) : (
         <SearchBar label={t('searchBlocks')} value={search} onChange={setSearch} />
       )}
-      {blocks.length > 0 && found.length === 0 && <NoMatches />}
+      {blocks.length > 0 && found.length === 0 && <NoMatches bare />}
       <Column gap="none">
         <ShortList items={found} first={20}>
           {(shown) =>

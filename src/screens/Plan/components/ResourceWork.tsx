@@ -14,6 +14,7 @@ import { Banner } from '@components/shared/Banner';
 import { Card, Divided } from '@components/shared/Card';
 import { EmptyState } from '@components/shared/EmptyState';
 import { dotted, ListRow } from '@components/shared/ListRow';
+import { SectionHeading } from '@components/shared/SectionHeading';
 import { Text } from '@components/shared/Text';
 import { useRecords } from '@hooks/useRecords';
 import { useToday } from '@hooks/useToday';
@@ -81,9 +82,7 @@ export function ResourceWork({ resource }: { resource: Resource }) {
           />
         )}
         {finished.length > 0 && (
-          <Text variant="strong" role="heading" aria-level={2} style={styles.aside}>
-            {dotted(t('queue.finished'), String(finished.length))}
-          </Text>
+          <SectionHeading title={dotted(t('queue.finished'), String(finished.length))} />
         )}
         <ShortList items={finished.reverse()} first={2}>
           {(shown) => shown.map((work) => <WorkCard key={work.id} work={work} />)}

@@ -96,9 +96,10 @@ export function UnplannedList({ blocks, isDraggable, style }: Props) {
           }
           ListEmptyComponent={
             blocks.length > 0 ? (
-              <NoMatches />
+              <NoMatches bare />
             ) : (
               <EmptyState
+                bare
                 icon="check"
                 title={t('unplanned.empty')}
                 hint={t('unplanned.emptyHint')}

@@ -30,6 +30,7 @@ export function BreakdownCard({ entries, filter: { records, toggle } }: Props) {
     <Card title={t('overview.breakdown')}>
       <Choices
         look="pills"
+        columns={3}
         label={t('overview.groupBy')}
         options={facets.map((value) => ({ value, label: t(`filter.${value}`) }))}
         chosen={facet}

@@ -39,6 +39,7 @@ export function TrendCard({ assessments, span }: { assessments: Assessment[]; sp
     >
       <Choices<keyof typeof figures>
         look="pills"
+        columns={3}
         label={t('overview.figure')}
         options={[
           { value: 'acceptance', label: t('overview.accepted') },

@@ -35,6 +35,7 @@ export function CrewFields({
           <Choices
             label={t('block.unit')}
             look="pills"
+            columns={2}
             options={units.map((value) => ({ value, label: t(`common:unit.${value}`) }))}
             chosen={unit}
             onChoose={field.onChange}

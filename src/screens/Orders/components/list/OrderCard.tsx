@@ -12,7 +12,7 @@ import { Text } from '@components/shared/Text';
 import { OrderStatusBadge, PendingBadge } from '@components/status/StateBadges';
 import { useActor, useIsPending, useRecords } from '@hooks/useRecords';
 import { useSelection } from '@hooks/useSelection';
-import { formatDay } from '@i18n/format';
+import { byName, formatDay } from '@i18n/format';
 import { go } from '@services/navigator';
 import { moduleIcons } from '@theme/looks';
 import { OverdueBadge } from '../OverdueBadge';
@@ -37,8 +37,15 @@ function Flags({ summary: { order, isOverdue, toRework, toAssign } }: { summary:
 export const OrderCard = memo(function OrderCard({ summary }: { summary: OrderSummary }) {
   const { t } = useTranslation(['orders', 'common']);
   const { order, blocks, finished, share } = summary;
-  const party = partyName(useRecords(), useActor(), order);
-  const reference = dotted(orderNumber(order), order.reworkOf && t('rework'));
+  const records = useRecords();
+  const party = partyName(records, useActor(), order);
+  // People know an order by its place, and one party has many.
+  const [site] = records.where('block', 'orderId', order.id).sort(byName);
+  const reference = dotted(
+    orderNumber(order),
+    order.reworkOf && t('rework'),
+    site && (blocks > 1 ? t('list.sites', { name: site.name, others: blocks - 1 }) : site.name),
+  );
   return (
     <Card
       selected={useSelection()?.orderId === order.id}
@@ -49,7 +56,11 @@ export const OrderCard = memo(function OrderCard({ summary }: { summary: OrderSu
           <Text variant="control" numberOfLines={2}>
             {party}
           </Text>
-          {reference !== '' && <Text variant="caption">{reference}</Text>}
+          {reference !== '' && (
+            <Text variant="caption" numberOfLines={1}>
+              {reference}
+            </Text>
+          )}
         </Column>
         <OrderStatusBadge status={order.status} />
       </Row>

@@ -12,11 +12,9 @@ import {
 } from '@standmark/domain';
 import { Field } from '@components/form/Field';
 import { moduleOptions } from '@components/form/options';
-import { Button } from '@components/shared/Button';
 import { Choices, toggled, type Choice } from '@components/shared/Choices';
-import { Row } from '@components/shared/Layout';
+import { FilterSheet } from '@components/shared/FilterSheet';
 import { CountFilter, FilterChips } from '@components/shared/ListFilters';
-import { Sheet } from '@components/shared/Sheet';
 import { useActor, useRecords } from '@hooks/useRecords';
 import { orderStatusLooks } from '@theme/looks';
 import { PartyChoices } from '../PartyChoices';
@@ -106,22 +104,17 @@ export function OrderFilterSheet({
       <Choices label={label} look="pills" {...facet} />
     </Field>
   );
-  const footer = (
-    <Row wrap>
-      <Button
-        kind="secondary"
-        label={t('common:action.clearAll')}
-        onPress={() => props.onChange(everyOrder)}
-      />
-      <Button grow label={t('list.show', { count })} onPress={onClose} />
-    </Row>
-  );
   return (
-    <Sheet title={t('common:action.filters')} onClose={onClose} footer={footer}>
+    <FilterSheet
+      showLabel={t('list.show', { count })}
+      onClear={() => props.onChange(everyOrder)}
+      onClose={onClose}
+    >
+      {' '}
       {pills(t('list.status'), status)}
       <PartyChoices parties={parties} chosen={party.chosen} onChoose={party.onChoose} />
       {workType.options.length > 1 && pills(t('field.workType'), workType)}
       {pills(t('list.attention'), flag)}
-    </Sheet>
+    </FilterSheet>
   );
 }

@@ -39,6 +39,7 @@ export function RouteMap({ records, proposal, resource }: Props) {
       tone: 'info',
       text: String(index + 1),
       hollow: !proposed.has(id),
+      givesWay: true,
     }));
     const shapes = [...new Set(stops.map(({ block }) => block))].map(blockShape);
     const start = proposal.input.resources.find(({ id }) => id === resource.id)?.position;

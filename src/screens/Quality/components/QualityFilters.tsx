@@ -2,10 +2,8 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { facetsFor, type QualityFacet } from '@standmark/domain';
 import { Field } from '@components/form/Field';
-import { Button } from '@components/shared/Button';
 import { Choices } from '@components/shared/Choices';
-import { Row } from '@components/shared/Layout';
-import { Sheet } from '@components/shared/Sheet';
+import { FilterSheet } from '@components/shared/FilterSheet';
 import { useActor } from '@hooks/useRecords';
 import { groupsOf, type FilteredEntries } from '../hooks/useFilteredEntries';
 
@@ -33,20 +31,15 @@ interface Props {
   onClose: () => void;
 }
 
-export function FilterSheet({ filter, count, onClose }: Props) {
-  const { t } = useTranslation(['quality', 'common']);
+export function QualityFilters({ filter, count, onClose }: Props) {
+  const { t } = useTranslation('quality');
   const facets = [...facetsFor(useActor()), 'verdict' as const];
-  const footer = (
-    <Row>
-      <Button grow kind="secondary" label={t('common:action.clearAll')} onPress={filter.clear} />
-      <Button grow label={t('filter.show', { count })} onPress={onClose} />
-    </Row>
-  );
   return (
-    <Sheet title={t('common:action.filters')} onClose={onClose} footer={footer}>
+    <FilterSheet showLabel={t('filter.show', { count })} onClear={filter.clear} onClose={onClose}>
+      {' '}
       {facets.map((facet) => (
         <Facet key={facet} facet={facet} filter={filter} />
       ))}
-    </Sheet>
+    </FilterSheet>
   );
 }
