@@ -1,4 +1,4 @@
-import { lazyScreen } from './lazyScreen';
+import { lazyScreen } from '@services/lazyScreen';
 import type { Routes } from './types';
 
 // One bundle for all four, so that what they share stays out of the first one too.

@@ -1,5 +1,5 @@
 import { isContractor } from '@standmark/domain';
-import { lazyScreen } from './lazyScreen';
+import { lazyScreen } from '@services/lazyScreen';
 import type { Routes } from './types';
 
 export const importsRoutes: Routes = {

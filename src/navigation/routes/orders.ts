@@ -1,7 +1,7 @@
 import { mayWriteOrders } from '@standmark/domain';
 import { useOrdersToAnswer } from '@screens/Orders/hooks/useOrdersToAnswer';
 import { OrdersScreen } from '@screens/Orders/OrdersScreen';
-import { lazyScreen } from './lazyScreen';
+import { lazyScreen } from '@services/lazyScreen';
 import type { Routes, TabSpec } from './types';
 
 const screens = () => import('@screens/Orders');

@@ -1,5 +1,5 @@
 import { isPlanner } from '@standmark/domain';
-import { lazyScreen } from './lazyScreen';
+import { lazyScreen } from '@services/lazyScreen';
 import type { Routes, TabSpec } from './types';
 
 // One chunk for all three, since what two chunks share would move into the first load.

@@ -1,6 +1,6 @@
 import { hasWork } from '@standmark/domain';
 import { QualityScreen } from '@screens/Quality/QualityScreen';
-import { lazyScreen } from './lazyScreen';
+import { lazyScreen } from '@services/lazyScreen';
 import type { Routes, TabSpec } from './types';
 
 export const qualityTab: TabSpec = {

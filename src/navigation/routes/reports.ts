@@ -1,5 +1,5 @@
 import { hasWork } from '@standmark/domain';
-import { lazyScreen } from './lazyScreen';
+import { lazyScreen } from '@services/lazyScreen';
 import type { Routes } from './types';
 
 export const reportsRoutes: Routes = {
