@@ -7,7 +7,12 @@
 
   // A release that was fetched earlier takes over now, before anything has been typed.
   if (registration.waiting && serviceWorker.controller) {
-    serviceWorker.addEventListener('controllerchange', () => location.reload());
+    // Chromium can put the change off for minutes. A page in use then keeps the screens it has.
+    const unused = new AbortController();
+    for (const use of ['pointerdown', 'keydown']) addEventListener(use, () => unused.abort(), true);
+    serviceWorker.addEventListener('controllerchange', () => location.reload(), {
+      signal: unused.signal,
+    });
     registration.waiting.postMessage('take-over');
   }
   document.addEventListener('visibilitychange', () => {

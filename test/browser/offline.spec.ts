@@ -138,8 +138,12 @@ test('an update waits for other tabs to close, and keeps the queue', async ({
   expect(await hasOldChunk(other)).toBe(true);
 
   await other.close();
-  await page.reload({ waitUntil: 'commit' });
-  await expect(page.locator('body')).toHaveAttribute('data-release', 'next');
+  // Chromium chooses the moment of the change, so it can take another visit.
+  await expect(async () => {
+    await page.goto('about:blank');
+    await page.goto(`${site.url}/more/sync`);
+    expect(await page.locator('body').getAttribute('data-release')).toBe('next');
+  }).toPass();
   await expect(page.getByTestId('waiting-change')).toContainText('Start work');
   expect(await hasOldChunk(page)).toBe(false);
   delete answers['/changes'];
