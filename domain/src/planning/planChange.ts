@@ -14,6 +14,12 @@ const inPlan = (records: Records, work: Assignment[]) =>
     .filter(({ blockId }) => records.get('block', blockId)?.shelvedReason === undefined)
     .sort(byStart);
 
+/** A resource's work that ends on or after a day. A server leaves the years before it unread. */
+export const workEndingFrom = (records: Records, resourceId: string, day: string) =>
+  records
+    .where('assignment', 'resourceId', resourceId, { field: 'end', value: day })
+    .filter(({ end }) => end >= day);
+
 /** A resource's work by date. Shelved blocks have left the plan. */
 export const plannedWork = (records: Records, resourceId: string) =>
   inPlan(records, records.where('assignment', 'resourceId', resourceId));
@@ -42,9 +48,7 @@ export function planAround(records: Records, { put = [], remove = [] }: PlanEdit
   const seen = new Set([
     ...[...changed].flatMap((id) => records.get('assignment', id) ?? []),
     ...put.flatMap(({ blockId }) => records.where('assignment', 'blockId', blockId)),
-    ...resourceIds
-      .flatMap((id) => records.where('assignment', 'resourceId', id))
-      .filter(({ end }) => end >= firstDay),
+    ...resourceIds.flatMap((id) => workEndingFrom(records, id, firstDay)),
   ]);
   return [...seen]
     .map(({ id, blockId, resourceId, start, end, sequence, pinned = false }) => ({

@@ -1,7 +1,7 @@
 import { dequal } from 'dequal';
 import type { Entity, RecordOf } from '../model/records';
 import { withoutNulls } from '../model/values';
-import type { FieldOf, Records, Ref, Write } from './records';
+import type { FieldOf, Floor, Records, Ref, Write } from './records';
 import { RecordSet } from './recordSet';
 
 /** A record whose optional fields may be cleared with null. */
@@ -21,8 +21,8 @@ export class Overlay implements Records {
     return (id && this.touched.get(entity)?.has(id) ? this.written : this.base).get(entity, id);
   }
 
-  where<E extends Entity>(entity: E, field: FieldOf<E>, value: string) {
-    return this.merged(entity, (records) => records.where(entity, field, value));
+  where<E extends Entity>(entity: E, field: FieldOf<E>, value: string, floor?: Floor<E>) {
+    return this.merged(entity, (records) => records.where(entity, field, value, floor));
   }
 
   all<E extends Entity>(entity: E) {

@@ -1,11 +1,12 @@
 import { dequal } from 'dequal';
 import { isPlanner } from '../access/actor';
+import { addDays } from '../calendar';
 import { hasReached } from '../model/enums';
 import { assignmentFields } from '../model/inputs';
 import { newAssignment, planEdit, type NewAssignment } from '../model/payloads';
 import type { Assignment } from '../model/records';
 import { fieldRefusal, parseOrRefuse, refusal } from '../model/refusal';
-import { planAround } from '../planning/planChange';
+import { planAround, workEndingFrom } from '../planning/planChange';
 import {
   addToHistory,
   allow,
@@ -24,12 +25,23 @@ const placeOf = ({
   end,
 }: Pick<Assignment, 'resourceName' | 'start' | 'end'>) => ({ resourceName, start, end });
 
+const RECENT_DAYS = 60;
+
 /** A place between the earlier and the later work. Equal numbers go by date, so no other changes. */
-function sequenceByDate({ records }: Context, { id, resourceId, start }: NewAssignment) {
+function sequenceByDate(
+  { records }: Context,
+  { id, resourceId, start }: NewAssignment,
+  recent: Assignment[],
+) {
+  const saved = records.get('assignment', id);
+  if (saved?.resourceId === resourceId && saved.start === start) return saved.sequence;
+  // The resource's older history matters only if none of its recent work comes before this.
+  const reachesBack = recent.some((other) => other.id !== id && other.start <= start);
   let earlier = 0;
   let later = Infinity;
-  for (const other of records.where('assignment', 'resourceId', resourceId)) {
-    if (other.id === id && other.start === start) return other.sequence;
+  for (const other of reachesBack
+    ? recent
+    : records.where('assignment', 'resourceId', resourceId)) {
     if (other.id === id) continue;
     if (other.start <= start) earlier = Math.max(earlier, other.sequence);
     else later = Math.min(later, other.sequence);
@@ -41,6 +53,8 @@ function save(context: Context, input: NewAssignment) {
   const { records } = context;
   const before = records.get('assignment', input.id);
   const resource = records.get('resource', input.resourceId);
+  // Asked for before any refusal, so that a server has it loaded by the time that it is judged.
+  const recent = workEndingFrom(records, input.resourceId, addDays(context.today, -RECENT_DAYS));
   const block = find(context, 'block', before?.blockId ?? input.blockId);
   allow(isPlanner(context.actor));
   const order = find(context, 'order', block.orderId);
@@ -56,7 +70,7 @@ function save(context: Context, input: NewAssignment) {
     blockId: block.id,
     orderId: order.id,
     resourceName: resource.name,
-    sequence: input.sequence ?? sequenceByDate(context, input),
+    sequence: input.sequence ?? sequenceByDate(context, input, recent),
   };
   if (block.state === 'open') records.put('block', { ...block, state: 'assigned' });
   if (!before || !dequal(placeOf(before), placeOf(assignment))) {

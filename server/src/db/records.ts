@@ -6,7 +6,7 @@ import {
   type RecordOf,
   type Write,
 } from '@standmark/domain';
-import { and, eq, getTableColumns, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, gte, sql } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import { isAnyOf } from './columns';
 import { companies, customerLinks, invites, resources, users } from './companyTables';
@@ -46,19 +46,24 @@ export const jsonOf = (entity: Entity, record: Record<string, unknown>) =>
     Object.fromEntries(Object.keys(columnsOf(entity)).map((field) => [field, record[field]])),
   );
 
-/** In place of a field, to select without a filter. */
-export const WHOLE_TABLE = '';
+/** In place of a field, to leave a filter out. */
+export const NO_FIELD = '';
 
-const recordsBy = builtOnce((db, entity: Entity, field: string) => {
+const recordsBy = builtOnce((db, entity: Entity, field: string, floorField: string) => {
   const table: RecordTable = tables[entity];
   const columns = columnsOf(entity);
-  const column = columns[field];
-  if (field !== WHOLE_TABLE && !column) throw new Error(`${entity} has no field ${field}`);
-  const inSpace = eq(table.spaceId, sql.placeholder('spaceId'));
+  const [column, floorColumn] = [columns[field], columns[floorField]];
+  if (field !== NO_FIELD && !column) throw new Error(`${entity} has no field ${field}`);
   return db
     .select(columns)
     .from(table)
-    .where(and(inSpace, column && isAnyOf(column, sql.placeholder('values'))))
+    .where(
+      and(
+        eq(table.spaceId, sql.placeholder('spaceId')),
+        column && isAnyOf(column, sql.placeholder('values')),
+        floorColumn && gte(floorColumn, sql.placeholder('floor')),
+      ),
+    )
     .prepare(UNNAMED);
 });
 
@@ -66,11 +71,13 @@ export interface LookUp {
   entity: Entity;
   field: string;
   values: string[];
+  floor?: { field: string; value: string };
 }
 
 export async function selectRecords(db: Database, spaceId: string, lookUp: LookUp) {
-  const { entity, field, values } = lookUp;
-  const rows = await recordsBy(db, entity, field).execute({ spaceId, values });
+  const { entity, field, values, floor } = lookUp;
+  const query = recordsBy(db, entity, field, floor?.field ?? NO_FIELD);
+  const rows = await query.execute({ spaceId, values, floor: floor?.value });
   return rows.map(withoutNulls) as RecordOf<Entity>[];
 }
 

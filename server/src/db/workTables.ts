@@ -123,7 +123,7 @@ export const assignments = pgTable(
   (t) => [
     ...childOf(blocks, 'assignments_by_block', t, t.blockId),
     index('assignments_by_order').on(t.spaceId, t.orderId),
-    index('assignments_by_resource').on(t.spaceId, t.resourceId),
+    index('assignments_by_resource').on(t.spaceId, t.resourceId, t.end),
     check('assignment_dates', sql`${t.end} >= ${t.start}`),
   ],
 );

@@ -36,6 +36,7 @@ const compress = { threshold: 4096, zlibOptions: { level: 2, chunkSize: 65_536 }
 
 /** Aborts after `seconds`, or as soon as the caller has been answered or has left. */
 function patienceOf({ raw }: Pick<FastifyReply, 'raw'>, seconds: number) {
+  if (raw.destroyed) return AbortSignal.abort();
   const controller = new AbortController();
   // Without a reason, each abort would build an exception and its stack.
   const timer = setTimeout(() => controller.abort('waited'), seconds * 1000);

@@ -1,6 +1,6 @@
-import { RecordSet, type Entity, type FieldOf, type Records } from '@standmark/domain';
+import { RecordSet, type Entity, type FieldOf, type Floor, type Records } from '@standmark/domain';
 import type { Database } from '../db/connection';
-import { selectRecords, WHOLE_TABLE, type LookUp } from '../db/records';
+import { NO_FIELD, selectRecords, type LookUp } from '../db/records';
 
 /**
  * A space's records for the domain's synchronous functions. A look-up that has not been loaded
@@ -26,13 +26,13 @@ export class SpaceRecords implements Records {
     return record;
   }
 
-  where<E extends Entity>(entity: E, field: FieldOf<E>, value: string) {
-    this.want(entity, field, value);
+  where<E extends Entity>(entity: E, field: FieldOf<E>, value: string, floor?: Floor<E>) {
+    this.want(entity, field, value, floor);
     return this.loaded.where(entity, field, value);
   }
 
   all<E extends Entity>(entity: E) {
-    this.want(entity, WHOLE_TABLE, '');
+    this.want(entity, NO_FIELD, '');
     return this.loaded.all(entity);
   }
 
@@ -56,11 +56,13 @@ export class SpaceRecords implements Records {
     }
   }
 
-  private want(entity: Entity, field: string, value: string) {
-    const column = `${entity}.${field}`;
+  private want(entity: Entity, field: string, value: string, floor?: LookUp['floor']) {
+    const column = floor
+      ? `${entity}.${field} ${floor.field}>=${floor.value}`
+      : `${entity}.${field}`;
     if (this.asked.has(`${column}=${value}`)) return;
     this.asked.add(`${column}=${value}`);
-    const lookUp = this.wanted.get(column) ?? { entity, field, values: [] };
+    const lookUp = this.wanted.get(column) ?? { entity, field, values: [], floor };
     lookUp.values.push(value);
     this.wanted.set(column, lookUp);
   }
