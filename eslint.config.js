@@ -73,6 +73,8 @@ module.exports = defineConfig([
     },
   },
   { files: ['**/*.js'], languageOptions: { globals: globals.node } },
+  // The peer is installed only when a benchmark first runs.
+  { files: ['bench/**'], rules: { 'import/no-unresolved': ['error', { ignore: ['^rxdb/'] }] } },
   forbid(['server/**']),
   forbid(['index.ts', 'App.tsx', 'src/**'], nodeOnly),
   forbid(['domain/**'], nodeOnly, {
