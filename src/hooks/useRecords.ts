@@ -1,4 +1,5 @@
-import { useMemo, useState, useSyncExternalStore } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { useCallback, useContext, useMemo, useState, useSyncExternalStore } from 'react';
 import { actorOf, keyOf, type Entity, type Records } from '@standmark/domain';
 import { replica, useWorkspace } from '@store/workspace';
 
@@ -28,11 +29,23 @@ function trackReads() {
 
 /**
  * The user's records, unsent changes included. The component renders again, with a new value, only
- * when a kind of record that it has read changes; so the value suits a `useMemo` dependency.
+ * when a kind of record that it has read changes; so the value suits a `useMemo` dependency. A
+ * covered screen waits until it shows, so that a save costs only what is in view.
  */
 export function useRecords() {
   const [currentReader] = useState(trackReads);
-  return useSyncExternalStore(useWorkspace.subscribe, currentReader);
+  const screen = useContext(NavigationContext);
+  const subscribe = useCallback(
+    (check: () => void) => {
+      const stops = [
+        useWorkspace.subscribe(() => screen?.isFocused() !== false && check()),
+        screen?.addListener('focus', check),
+      ];
+      return () => stops.forEach((stop) => stop?.());
+    },
+    [screen],
+  );
+  return useSyncExternalStore(subscribe, currentReader);
 }
 
 /** The signed-in user, their company, and what they may do. */

@@ -10,6 +10,7 @@ import { useActor } from '@hooks/useRecords';
 import { SelectionContext } from '@hooks/useSelection';
 import { TAB_ROOT } from '@services/navigator';
 import { sizes } from '@theme/tokens';
+import { Coverable, presentation, ScreenFrame } from './Coverable';
 import { routes } from './routes';
 import type { TabSpec } from './routes/types';
 
@@ -23,27 +24,32 @@ export function TabStack({ tab }: { tab: TabSpec }) {
   return (
     <Stack.Navigator
       // Screens are transparent, so one sliding over another would show both.
-      screenOptions={{ headerShown: false, animation: 'fade', animationDuration: 120 }}
+      screenOptions={{
+        headerShown: false,
+        animation: 'fade',
+        animationDuration: 120,
+        presentation,
+      }}
       screenLayout={({ children }) => (
-        <ErrorBoundary>
-          <Suspense>{children}</Suspense>
-        </ErrorBoundary>
+        <ScreenFrame>
+          <ErrorBoundary>
+            <Suspense>{children}</Suspense>
+          </ErrorBoundary>
+        </ScreenFrame>
       )}
-      layout={({ state, children }) => (
-        <View style={styles.panes}>
-          {isSplit && (
-            <View
-              style={[
-                styles.list,
-                routes[state.routes[state.index]?.name ?? '']?.isForm && styles.hidden,
-              ]}
-            >
-              <SelectionContext value={state.routes[1]?.params}>{root}</SelectionContext>
-            </View>
-          )}
-          <View style={styles.fill}>{children}</View>
-        </View>
-      )}
+      layout={({ state, children }) => {
+        const isInForm = routes[state.routes[state.index]?.name ?? '']?.isForm;
+        return (
+          <View style={styles.panes}>
+            {isSplit && (
+              <Coverable isCovered={isInForm} style={[styles.list, isInForm && styles.underForm]}>
+                <SelectionContext value={state.routes[1]?.params}>{root}</SelectionContext>
+              </Coverable>
+            )}
+            <View style={styles.fill}>{children}</View>
+          </View>
+        );
+      }}
     >
       <Stack.Screen name={TAB_ROOT} options={{ title: t(`tab.${tab.name}`) }}>
         {() =>
@@ -74,7 +80,7 @@ export function TabStack({ tab }: { tab: TabSpec }) {
 const styles = StyleSheet.create({
   panes: { flex: 1, flexDirection: 'row' },
   list: { width: sizes.listPane, maxWidth: '48%' },
-  hidden: { display: 'none' },
+  underForm: { position: 'absolute', height: '100%' },
   fill: { flex: 1 },
   prompt: { flex: 1, justifyContent: 'center' },
 });

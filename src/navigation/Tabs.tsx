@@ -2,22 +2,18 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform } from 'react-native';
-import { enableScreens } from 'react-native-screens';
 import { dotted } from '@components/shared/ListRow';
 import { Notices } from '@components/status/Notices';
 import { useIsWide } from '@hooks/useIsWide';
 import { useActor } from '@hooks/useRecords';
 import { navigationRef } from '@services/navigator';
+import { ScreenFrame } from './Coverable';
 import { linking } from './linking';
 import { reopeningForms } from './reopeningForms';
 import { tabs } from './routes';
 import { TabBar } from './TabBar';
 import { TabStack } from './TabStack';
 import { usePreloadedScreens } from './usePreloadedScreens';
-
-// Off by default on the web, where the transparent tabs would then show through each other.
-if (Platform.OS === 'web') enableScreens();
 
 const Tab = createBottomTabNavigator();
 const seeThrough = {
@@ -42,6 +38,7 @@ export function Tabs() {
       <Notices />
       <Tab.Navigator
         backBehavior="history"
+        screenLayout={({ children }) => <ScreenFrame>{children}</ScreenFrame>}
         tabBar={(props) => <TabBar {...props} />}
         screenOptions={{ headerShown: false, tabBarPosition: isWide ? 'left' : 'bottom' }}
       >

@@ -1,0 +1,30 @@
+// What is covered keeps its size. Under `display: none`, which is how the navigators hide a screen on
+// the web, a list finds that its rows take no room, and mounts every one of them.
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { Platform, StyleSheet, View, type ViewProps } from 'react-native';
+
+const isWeb = Platform.OS === 'web';
+
+/** Makes a stack on the web leave the hiding to `ScreenFrame`. */
+export const presentation = isWeb ? 'transparentModal' : 'card';
+
+export function Coverable({ isCovered, style, ...props }: ViewProps & { isCovered?: boolean }) {
+  return <View {...props} aria-hidden={isCovered} style={[style, isCovered && styles.covered]} />;
+}
+
+export function ScreenFrame({ children }: { children: ReactNode }) {
+  return (
+    <Coverable isCovered={!useIsFocused() && isWeb} style={styles.fill}>
+      {children}
+    </Coverable>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  covered: Platform.select<object>({
+    web: { visibility: 'hidden', contentVisibility: 'hidden' },
+    default: { opacity: 0, pointerEvents: 'none' },
+  }),
+});
