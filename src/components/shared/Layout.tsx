@@ -1,4 +1,5 @@
 import { StyleSheet, View, type ViewProps } from 'react-native';
+import { styleForEach } from '@theme/styleForEach';
 import { spacing, type Space } from '@theme/tokens';
 
 interface Props extends ViewProps {
@@ -7,10 +8,10 @@ interface Props extends ViewProps {
   grow?: boolean;
 }
 
-const gapOf = (gap: Space | 'none') => ({ gap: gap === 'none' ? 0 : spacing[gap] });
+const gaps = styleForEach({ ...spacing, none: 0 }, (gap) => ({ gap }));
 
 export function Column({ gap = 'md', grow, style, ...props }: Props) {
-  return <View {...props} style={[gapOf(gap), grow && styles.grow, style]} />;
+  return <View {...props} style={[gaps[gap], grow && styles.grow, style]} />;
 }
 
 export function Row({
@@ -27,7 +28,7 @@ export function Row({
       {...props}
       style={[
         styles.row,
-        gapOf(gap),
+        gaps[gap],
         grow && styles.grow,
         wrap && styles.wrap,
         spread && styles.spread,

@@ -1,13 +1,16 @@
 import { Text as NativeText, type TextProps } from 'react-native';
-import { colors, textStyles, tones, type Tone } from '@theme/tokens';
+import { styleForEach } from '@theme/styleForEach';
+import { colors, textStyles, tones } from '@theme/tokens';
 
-export type Ink = Tone | 'primary' | 'secondary' | 'inverse';
+const inks = {
+  ...tones,
+  primary: { ink: colors.text },
+  secondary: { ink: colors.textSecondary },
+  inverse: { ink: colors.onAccent },
+};
+export type Ink = keyof typeof inks;
 
-export function inkColor(ink: Ink) {
-  if (ink === 'primary') return colors.text;
-  if (ink === 'secondary') return colors.textSecondary;
-  return ink === 'inverse' ? colors.onAccent : tones[ink].ink;
-}
+export const inkColor = (ink: Ink) => inks[ink].ink;
 
 interface Props extends TextProps {
   variant?: keyof typeof textStyles;
@@ -24,7 +27,10 @@ export function Text({
     <NativeText
       maxFontSizeMultiplier={1.6}
       {...props}
-      style={[textStyles[variant], { color: inkColor(ink), flexShrink: 1 }, style]}
+      style={[variantStyles[variant], inkStyles[ink], style]}
     />
   );
 }
+
+const variantStyles = styleForEach(textStyles, (textStyle) => ({ ...textStyle, flexShrink: 1 }));
+const inkStyles = styleForEach(inks, ({ ink }) => ({ color: ink }));
