@@ -1,11 +1,13 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
+import { Platform } from 'react-native';
 import type { Api } from './api';
 import type { DeviceSignals, Instances, PhotoFiles, Storage } from './device';
 import { createDeviceSignals } from './deviceSignals';
 import { createHttp, type Http } from './http';
 import { createHttpApi } from './httpApi';
 import { createInstances } from './instances';
+import { withoutKeyLimit } from './keyLimit';
 import { openPhotoFiles } from './photoFiles';
 
 /** All that the app takes from outside. An entry point builds it and hands it in. */
@@ -26,7 +28,10 @@ export function createServices(apiUrl: string): Services {
   return {
     api: createHttpApi(http),
     http,
-    openStorage: createAsyncStorage,
+    openStorage:
+      Platform.OS === 'android'
+        ? (name) => withoutKeyLimit(createAsyncStorage(name))
+        : createAsyncStorage,
     openPhotoFiles,
     signals: createDeviceSignals(apiUrl),
     instances: createInstances(),
