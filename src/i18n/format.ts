@@ -3,7 +3,8 @@ import { parseISO } from 'date-fns/parseISO';
 import { getLocales } from 'expo-localization';
 
 const [locale] = getLocales();
-export const { languageTag } = locale;
+/** A browser may name a locale that Intl refuses, such as en-US@posix. It then has no separator. */
+export const languageTag = locale.decimalSeparator ? locale.languageTag : 'en';
 export const decimalSeparator = locale.decimalSeparator ?? '.';
 
 const numberFormats = new Map<string, Intl.NumberFormat>();
