@@ -136,3 +136,14 @@ export const changeMembership = (call: (api: SessionApi) => Promise<unknown>) =>
     });
     await switchTo({ token, user: await api.me() });
   });
+
+/** Lets in someone who has been reactivated, or has joined on another device, since signing in. */
+export const resumeMembership = () =>
+  online(async (api, token) => {
+    const session = { token, user: await api.me() };
+    await switching.runExclusive(async () => {
+      const stored = await readSession(sessionStorage());
+      const isWaiting = stored?.token === token && !companyOf(stored);
+      if (isWaiting && companyOf(session)) await replaceSession(session);
+    });
+  });

@@ -1,11 +1,12 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Account } from '@standmark/domain';
 import { Banner } from '@components/shared/Banner';
 import { Button } from '@components/shared/Button';
 import { Divided } from '@components/shared/Card';
 import { ListRow } from '@components/shared/ListRow';
-import { signOut } from '@store/session';
+import { services } from '@store/services';
+import { resumeMembership, signOut } from '@store/session';
 import { Entrance } from './components/Entrance';
 import { CreateCompanyScreen } from './CreateCompanyScreen';
 import { InviteCodeScreen } from './InviteCodeScreen';
@@ -15,6 +16,14 @@ export function WelcomeScreen({ user }: { user: Account }) {
   const { t } = useTranslation(['onboarding', 'common']);
   const [way, setWay] = useState<'create' | 'join'>();
   const back = () => setWay(undefined);
+  useEffect(
+    () =>
+      services().signals.onForeground((isInForeground) => {
+        // Without a connection the screen stays as it is.
+        if (isInForeground) resumeMembership().catch(() => {});
+      }),
+    [],
+  );
   if (way === 'create') return <CreateCompanyScreen onBack={back} />;
   if (way === 'join') return <InviteCodeScreen onBack={back} />;
   return (
