@@ -20,6 +20,7 @@ import { WelcomeScreen } from '@screens/Onboarding/WelcomeScreen';
 import type { Services } from '@services/services';
 import { companyOf, start, useSession } from '@store/session';
 import { useWorkspace } from '@store/workspace';
+import { SafeEdges } from './SafeEdges';
 import { Tabs } from './Tabs';
 
 void SplashScreen.preventAutoHideAsync();
@@ -48,6 +49,7 @@ export function Root({ services, identity, blocker }: Props) {
     ...Feather.font,
   });
   const [failure, setFailure] = useState<unknown>();
+  const hasTabs = useWorkspace((state) => state.isReady);
   const isLoading =
     useSession((state) => state.isLoading && !failure && !blocker) || !(hasFonts || fontError);
 
@@ -70,7 +72,7 @@ export function Root({ services, identity, blocker }: Props) {
           <Backdrop>
             <StatusBar style="dark" />
             <ErrorBoundary>
-              {!isLoading && (blocker || content)}
+              <SafeEdges hasTabs={hasTabs}>{!isLoading && (blocker || content)}</SafeEdges>
               <SheetHost />
             </ErrorBoundary>
           </Backdrop>

@@ -1,13 +1,13 @@
 import { NavigationContext } from '@react-navigation/native';
 import { useContext, useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { go } from '@services/navigator';
 import { sizes, spacing } from '@theme/tokens';
 import { IconButton } from './Button';
 import { EmptyState } from './EmptyState';
-import { AboveKeyboard } from './Keyboard';
+import { AboveKeyboard, FieldScroll } from './Keyboard';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
 
@@ -77,13 +77,13 @@ export function Screen(props: ScreenProps) {
         <Header {...props} />
       </View>
       {scroll ? (
-        <ScrollView
+        <FieldScroll
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.content, width]}
         >
           {children}
-        </ScrollView>
+        </FieldScroll>
       ) : (
         <View style={[styles.fill, width]}>{children}</View>
       )}

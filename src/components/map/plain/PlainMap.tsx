@@ -11,6 +11,8 @@ import { Surface } from './Surface';
 
 /** A finger that moves less than this has tapped. */
 const SLOP_PX = 10;
+/** A phone's page begins to scroll at 8 px, and would take a drag that the map has not. */
+const PAN_FROM_PX = Platform.OS === 'web' ? SLOP_PX : 7;
 
 function Drift({
   motion,
@@ -40,7 +42,7 @@ export function PlainMap({ sharesScroll, onMove, onPress, ...picture }: Renderer
     .onEnd(motion.end);
   // A browser takes upright swipes by `touchAction`, which leaves the mouse free to pan any way.
   if (sharesScroll && Platform.OS !== 'web') pan.activeOffsetX([-SLOP_PX, SLOP_PX]);
-  else pan.minDistance(SLOP_PX);
+  else pan.minDistance(PAN_FROM_PX);
   const pinch = Gesture.Pinch()
     .runOnJS(true)
     .onChange(({ scaleChange, focalX, focalY }) =>
