@@ -5,6 +5,7 @@ import { assessmentChange, changes, planChange } from '@standmark/domain';
 import {
   aLog,
   anAssessment,
+  anAssignment,
   aNote,
   aPlot,
   aResource,
@@ -24,6 +25,17 @@ onBothBackends('Changes and sync', (signIn) => {
     await admin.save(create, changes.remove('resource', idOf(create)));
     await admin.save(create);
     assert.equal((await admin.records()).get('resource', idOf(create)), undefined);
+  });
+
+  it('numbers work by date, however long ago the work before it was', async () => {
+    const team = await setUpCompanies(signIn);
+    const { blockId } = await setUpJob(team, 'received');
+    const sequences = [];
+    for (const day of [-400, -300, 5, 10, -350].map(inDays)) {
+      const work = anAssignment({ blockId, resourceId: team.resourceId, start: day, end: day });
+      sequences.push((await team.planner.save(work))[0].sequence);
+    }
+    assert.deepEqual(sequences, [1, 2, 3, 4, 2]);
   });
 
   it('merges different fields, and answers a clash with the server’s record', async () => {

@@ -18,10 +18,18 @@ pg.defaults.user ??= userInfo().username;
 const migrationsFolder = fileURLToPath(new URL('../../migrations', import.meta.url));
 const naming = { casing: 'snake_case' } as const;
 
+const sessionSettings = [
+  'TimeZone=UTC',
+  'DateStyle=ISO',
+  // Frees a company's lock when the server that holds it has vanished.
+  'idle_in_transaction_session_timeout=60s',
+  // Every query has an index. The default, meant for spinning disks, scans thousands of rows instead.
+  'random_page_cost=1.1',
+];
+
 export const connectionSettings = (databaseUrl: string): pg.ClientConfig => ({
   connectionString: databaseUrl,
-  // The timeout frees a company's lock when the server that holds it has vanished.
-  options: '-c TimeZone=UTC -c DateStyle=ISO -c idle_in_transaction_session_timeout=60s',
+  options: sessionSettings.map((setting) => `-c ${setting}`).join(' '),
   connectionTimeoutMillis: 10_000,
   keepAlive: true,
   keepAliveInitialDelayMillis: 10_000,
