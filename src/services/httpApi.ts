@@ -1,3 +1,4 @@
+import { gzipSync, strToU8 } from 'fflate';
 import {
   COMMIT_TAGS_HEADER,
   formatTags,
@@ -16,6 +17,11 @@ const orderCalls: Record<string, string> = {
 };
 
 const post = (url: string, data: unknown = {}): HttpRequest => ({ method: 'POST', url, data });
+
+const postGzipped = (url: string, data: unknown): HttpRequest => ({
+  ...post(url, gzipSync(strToU8(JSON.stringify(data)))),
+  headers: { 'content-type': 'application/json', 'content-encoding': 'gzip' },
+});
 
 /** An order's answer and an assessment have calls of their own. */
 function requestFor(change: Change): HttpRequest {
@@ -79,7 +85,7 @@ function sessionApi(http: Http, token: string): SessionApi {
     async push(changes, seen) {
       if (changes[0] && changes.length === 1) return pushOne(changes[0], seen);
       const { body, tags } = await tagged<{ results: ChangeResult[] }>(
-        post('/changes/batch', { changes }),
+        postGzipped('/changes/batch', { changes }),
         seen,
       );
       return { body: body.results, tags };

@@ -11,14 +11,21 @@ import {
   type Entity,
   type Outcome,
   type Records,
+  type Write,
 } from '@standmark/domain';
 import type { PendingChange } from '@repositories/outbox';
 import { isPending } from './queue';
 
 export const localDay = (date: Date) => format(date, 'yyyy-MM-dd');
 
-const signatureOf = ({ change, state, unsentPhotoIds }: PendingChange) =>
-  `${change.id}:${state}:${unsentPhotoIds.length}`;
+/** A change has the same effect on the view from when it is queued until it has been pulled back. */
+const signatureOf = ({ change, state }: PendingChange) => `${change.id}:${state === 'settled'}`;
+
+const keysOf = ({ change, unsentPhotoIds }: PendingChange, writes: readonly Write[] = []) => [
+  `${change.entity}:${String(change.payload.id)}`,
+  ...writes.map(keyOf),
+  ...unsentPhotoIds.map((id) => keyOf({ entity: 'photo', id })),
+];
 
 const mayChangeModules = ({ change }: PendingChange) =>
   change.entity === 'company' || change.entity === 'user';
@@ -33,7 +40,7 @@ export class LocalView {
   revisions: Partial<Record<Entity, number>> = {};
   /** The keys of the records that hold something unsent. */
   pendingKeys = new Set<string>();
-  private applied: string[] = [];
+  private applied: { signature: string; writes: readonly Write[] }[] = [];
   private overlaid = new Set<Entity>();
 
   constructor(
@@ -69,36 +76,33 @@ export class LocalView {
     const changed = new Set(changedInCache);
     const onlyGrew =
       changed.size === 0 &&
-      this.applied.every((signature, index) => signature === signatures[index]) &&
+      this.applied.every(({ signature }, index) => signature === signatures[index]) &&
       !entries.slice(this.applied.length).some(mayChangeModules);
     if (!onlyGrew) {
       this.overlaid.forEach((entity) => changed.add(entity));
       this.records = new Overlay(this.cached);
-      this.pendingKeys = new Set();
+      this.applied = [];
       this.overlaid = new Set();
     }
-    const written = entries
-      .slice(onlyGrew ? this.applied.length : 0)
-      .flatMap((entry) => this.layOver(entry));
+    const written = entries.slice(this.applied.length).flatMap((entry) => this.layOver(entry));
     for (const { entity } of [...written, ...this.hideSwitchedOffWork()]) {
       this.overlaid.add(entity);
       changed.add(entity);
     }
-    this.applied = signatures;
+    this.pendingKeys = new Set(
+      entries.flatMap((entry, index) =>
+        isPending(entry) ? keysOf(entry, this.applied[index]?.writes) : [],
+      ),
+    );
     for (const entity of changed)
       this.revisions = { ...this.revisions, [entity]: (this.revisions[entity] ?? 0) + 1 };
   }
 
   private layOver(entry: PendingChange) {
-    const { change } = entry;
-    const outcome = entry.state === 'settled' ? undefined : this.attempt(change);
+    const outcome = entry.state === 'settled' ? undefined : this.attempt(entry.change);
     const writes = !outcome || outcome.refusal ? [] : outcome.writes;
     this.records.apply(writes);
-    if (isPending(entry)) {
-      this.pendingKeys.add(`${change.entity}:${String(change.payload.id)}`);
-      for (const write of writes) this.pendingKeys.add(keyOf(write));
-      for (const id of entry.unsentPhotoIds) this.pendingKeys.add(keyOf({ entity: 'photo', id }));
-    }
+    this.applied.push({ signature: signatureOf(entry), writes });
     return writes;
   }
 

@@ -5,8 +5,8 @@ import { answered, isQueued, type Entries } from './queue';
 import { heldChanges, withChildrenWaiting } from './refusals';
 import type { ServerLink } from './serverLink';
 
-/** About 10 s at 100 kbit/s. Each failed attempt halves it, down to a single change. */
-const BATCH_BYTES = 128_000;
+/** Compressed, under 10 s at 100 kbit/s. Each failed attempt halves it, down to a single change. */
+const BATCH_BYTES = 256_000;
 
 /** The queue, without what waits for a refused create. */
 export function readyToSend(entries: Entries) {

@@ -80,7 +80,10 @@ describe('sync with the real server', () => {
     });
     const phone = await TestDevice.synced(team.field, { api });
     const logs = (length) => Array.from({ length }, () => aLog({ blockId }));
-    await phone.save(...logs(60), aNote({ blockId, text: 'x'.repeat(4000) }), ...logs(2));
+    const incompressible = String.fromCharCode(
+      ...Array.from({ length: 4000 }, (_, index) => 0x4e00 + ((index * 7919) % 20_000)),
+    );
+    await phone.save(...logs(60), aNote({ blockId, text: incompressible }), ...logs(2));
     await phone.sync();
     assert.equal((await onServer('workLog')).length, 62);
     assert.deepEqual(
