@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { memo, useMemo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { groupBy, type AgendaEntry, type AgendaGroup } from '@standmark/domain';
@@ -12,11 +12,13 @@ export function GroupHeading({ group }: { group: AgendaGroup | 'alsoToday' }) {
   return <SectionHeading title={t(`tab.group.${group}`)} />;
 }
 
-export const AgendaCard = (props: Parameters<typeof AgendaRow>[0]) => (
-  <Card style={styles.card}>
-    <AgendaRow {...props} />
-  </Card>
-);
+export const AgendaCard = memo(function AgendaCard(props: Parameters<typeof AgendaRow>[0]) {
+  return (
+    <Card style={styles.card}>
+      <AgendaRow {...props} />
+    </Card>
+  );
+});
 
 interface Props {
   entries: AgendaEntry[];

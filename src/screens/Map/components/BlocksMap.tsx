@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useMemo, useRef } from 'react';
+import { memo, useCallback, useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { AgendaEntry } from '@standmark/domain';
 import { blockShape, notePins, plotPin } from '@components/map/features';
@@ -20,7 +20,7 @@ const shapeOf = ({ block, group }: AgendaEntry): MapShape =>
     ? { ...blockShape(block), icon: 'pause-circle', emphasis: 'faint' }
     : blockShape(block);
 
-export function BlocksMap({ entries, filterKey, height }: Props) {
+export const BlocksMap = memo(function BlocksMap({ entries, filterKey, height }: Props) {
   const { t } = useTranslation('map');
   const records = useRecords();
   const map = useRef<MapControl>(null);
@@ -52,4 +52,4 @@ export function BlocksMap({ entries, filterKey, height }: Props) {
       onPressPin={openPin}
     />
   );
-}
+});

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   companyKinds,
@@ -48,7 +49,7 @@ function SideFigures({ plots }: { plots: ListedPlot[] }) {
 }
 
 /** A block in the Quality tab, with each side's figures beside the other's. */
-export function EntryCard({ entry }: { entry: QualityEntry }) {
+export const EntryCard = memo(function EntryCard({ entry }: { entry: QualityEntry }) {
   const { t } = useTranslation(['quality', 'common']);
   const { block, order, lastAt } = entry;
   const title = orderTitle(useRecords(), useActor(), order);
@@ -91,4 +92,4 @@ export function EntryCard({ entry }: { entry: QualityEntry }) {
       )}
     </Card>
   );
-}
+});
