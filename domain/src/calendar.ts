@@ -6,6 +6,8 @@ export const DAY_MS = 86_400_000;
 export const dayNumber = (day: string) => Date.parse(day) / DAY_MS;
 export const dayFromNumber = (days: number) => new Date(days * DAY_MS).toISOString().slice(0, 10);
 export const addDays = (day: string, days: number) => dayFromNumber(dayNumber(day) + days);
+export const instantAfter = (time: Date, days: number) =>
+  new Date(time.getTime() + days * DAY_MS).toISOString();
 export const daysBetween = (from: string, to: string) => dayNumber(to) - dayNumber(from);
 /** Monday is 1, Sunday 7. */
 export const isoWeekday = (day: string) => new Date(day).getUTCDay() || 7;

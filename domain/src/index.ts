@@ -4,6 +4,7 @@ export * from './access/stamps';
 export * from './calendar';
 export * from './input/codes';
 export * from './input/numbers';
+export * from './lists';
 export * from './model/enums';
 export * from './model/inputs';
 export * from './model/limits';
@@ -12,6 +13,7 @@ export * from './model/payloads';
 export * from './model/protocol';
 export * from './model/records';
 export * from './model/refusal';
+export * from './model/states';
 export {
   day as daySchema,
   id as idSchema,
@@ -24,13 +26,12 @@ export * from './records/records';
 export * from './records/recordSet';
 export * from './rules/applyChange';
 export { assessmentChange } from './rules/assessments';
-export { isShelved } from './rules/blocks';
 export { replaceLinkCode } from './rules/company';
 export { removeWithChildren, type Context, type Situation } from './rules/context';
 export * from './rules/customers';
 export { markPhotoUploaded, ownPhoto } from './rules/entries';
 export * from './rules/membership';
-export { isAccepted, unassignedBlocks } from './rules/orderMoves';
+export { unassignedBlocks } from './rules/orderMoves';
 export * from './rules/requests';
 export { isFutureAssignment } from './rules/resources';
 export { needsRework } from './rules/rework';

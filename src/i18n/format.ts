@@ -40,6 +40,13 @@ export const formatInstant = (instant: string) =>
 export const formatPeriod = ({ start, end }: { start: string; end: string }) =>
   start === end ? formatDay(start) : `${formatDay(start)} – ${formatDay(end)}`;
 
+/** Monday is 1, as 1 January 2024 was. */
+export const weekdayNames = () =>
+  [1, 2, 3, 4, 5, 6, 7].map((value) => ({
+    value,
+    label: new Date(2024, 0, value).toLocaleDateString(languageTag, { weekday: 'short' }),
+  }));
+
 /** Sorts "Ridge 2" before "Ridge 10". */
 export const compareNames = new Intl.Collator(languageTag, { numeric: true }).compare;
 export const byName = (a: { name: string }, b: { name: string }) => compareNames(a.name, b.name);

@@ -2,7 +2,7 @@ import type { Storage } from '@services/device';
 import { readJson, writeJson } from './jsonStorage';
 
 /** The layout of a user's cache, outbox and drafts. Raise it together with a migration here. */
-export const STORAGE_FORMAT = 1;
+const STORAGE_FORMAT = 1;
 
 /** A newer release wrote this storage. This one leaves it alone. */
 export class NewerFormat extends Error {}

@@ -1,5 +1,5 @@
 // What the entries of the outbox mean, and how they move on.
-import { DAY_MS, type ChangeResult, type ErrorBody } from '@standmark/domain';
+import { instantAfter, type ChangeResult, type ErrorBody } from '@standmark/domain';
 import type { PendingChange } from '@repositories/outbox';
 
 export type Entries = readonly PendingChange[];
@@ -7,9 +7,7 @@ export type Entries = readonly PendingChange[];
 /** How long acknowledged changes are kept, to be sent again if the server is restored. */
 const KEEP_DAYS = 7;
 
-const daysFrom = (now: Date, days: number) => new Date(now.getTime() + days * DAY_MS).toISOString();
-
-export const isAcknowledged = ({ state }: PendingChange) => state === 'sent' || state === 'settled';
+const isAcknowledged = ({ state }: PendingChange) => state === 'sent' || state === 'settled';
 export const awaitsUpload = (entry: PendingChange) =>
   isAcknowledged(entry) && entry.unsentPhotoIds.length > 0;
 export const isQueued = ({ state }: PendingChange) => state === 'queued';
@@ -61,11 +59,11 @@ export const requeuedAfterRestore = (entries: Entries, now: Date) =>
       sentAt: undefined,
       refusal: undefined,
       unsentPhotoIds: entry.photoIds,
-      retryUntil: daysFrom(now, KEEP_DAYS),
+      retryUntil: instantAfter(now, KEEP_DAYS),
     }));
 
 export function isObsoleteAt(now: Date) {
-  const oldest = daysFrom(now, -KEEP_DAYS);
+  const oldest = instantAfter(now, -KEEP_DAYS);
   return (entry: PendingChange) =>
     entry.state === 'dropped' ||
     (entry.state === 'settled' && !isPending(entry) && (entry.sentAt ?? '') < oldest);

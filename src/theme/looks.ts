@@ -47,6 +47,9 @@ export const noteKindLooks: Record<NoteKind, Look> = {
   protected: { icon: 'shield', tone: 'warning' },
 };
 
+export const noteLook = (kind?: NoteKind | ''): Look =>
+  kind ? noteKindLooks[kind] : { icon: 'message-square', tone: 'neutral' };
+
 export const moduleIcons: Record<Module, IconName> = {
   harvesting: 'scissors',
   management: 'sun',

@@ -1,7 +1,7 @@
 import { hasReached } from '../model/enums';
 import type { Assignment, Block } from '../model/records';
+import { isLiveOrder, isShelved } from '../model/states';
 import type { Records } from '../records/records';
-import { isShelved } from '../rules/blocks';
 
 export const agendaGroups = ['today', 'upcoming', 'unplanned', 'finished', 'shelved'] as const;
 export type AgendaGroup = (typeof agendaGroups)[number];
@@ -38,7 +38,7 @@ function groupOf(block: Block, start: string | undefined, today: string): Agenda
 export function agendaOf(records: Records, today: string): AgendaEntry[] {
   return records.all('block').flatMap((block) => {
     const order = records.get('order', block.orderId);
-    if (!order || order.status === 'draft' || order.status === 'rejected') return [];
+    if (!order || !isLiveOrder(order)) return [];
     const period = periodOf(records.where('assignment', 'blockId', block.id));
     return {
       id: block.id,

@@ -1,5 +1,6 @@
 import { unitsOf, type Stage } from '../model/enums';
 import type { Block, Order, Resource } from '../model/records';
+import { canTake, isForwarder } from '../planning/work';
 import type { Records } from '../records/records';
 import { newestFirst } from './notes';
 import { blockProgress } from './progress';
@@ -8,7 +9,7 @@ import { blockProgress } from './progress';
 const LEAST_LAG_M3 = 0.5;
 
 export const stageOf = (resource: Resource | undefined): Stage =>
-  resource?.type === 'forwarder' ? 'roadside' : 'cut';
+  isForwarder(resource) ? 'roadside' : 'cut';
 
 /** The name of each resource that is assigned to the block, by its id. */
 export const assignedResources = (records: Records, blockId: string) =>
@@ -18,16 +19,13 @@ export const assignedResources = (records: Records, blockId: string) =>
       .map(({ resourceId, resourceName }) => [resourceId, resourceName]),
   );
 
-export const mayLogWith = (resource: Resource, { workType }: Order) =>
-  resource.status === 'active' && resource.module === workType;
-
 /** A new log starts with the user's last resource, or else the only one that is assigned. */
 export function logDefaults(records: Records, userId: string, block: Block, order: Order) {
   const own = records.where('workLog', 'userId', userId).sort(newestFirst);
   const assigned = [...assignedResources(records, block.id).keys()];
   const resource = [...own.map((log) => log.resourceId), ...(assigned.length === 1 ? assigned : [])]
     .map((id) => records.get('resource', id))
-    .find((candidate) => candidate && mayLogWith(candidate, order));
+    .find((candidate) => candidate && canTake(candidate, order.workType));
   return {
     unit: own.find((log) => log.blockId === block.id)?.unit ?? unitsOf[order.workType][0],
     resourceId: resource?.id,

@@ -1,9 +1,10 @@
+import { compareText } from '../lists';
 import type { Records } from '../records/records';
 
 export const hazardKinds = ['hazard', 'protected'] as const;
 
 export const newestFirst = (a: { createdAt: string }, b: { createdAt: string }) =>
-  Number(a.createdAt < b.createdAt) - Number(a.createdAt > b.createdAt);
+  compareText(b.createdAt, a.createdAt);
 
 /** What a crew must know before it starts: hazards, then protected spots, the newest of each first. */
 export function hazardsOf(records: Records, blockId: string) {

@@ -1,6 +1,6 @@
+import { sum } from '../lists';
 import { stages, unitsOf, type Stage, type Unit } from '../model/enums';
 import type { Block } from '../model/records';
-import { sum } from '../quality/figures';
 import type { Records } from '../records/records';
 
 export interface ProgressLine {

@@ -1,12 +1,9 @@
 import { isContractor, isPlanner, mayWriteOrders, type Actor } from '../access/actor';
 import { hasReached } from '../model/enums';
 import type { Block, Order } from '../model/records';
+import { isLiveOrder, isShelved } from '../model/states';
 import type { Records } from '../records/records';
-import { isShelved } from '../rules/blocks';
 import { needsRework } from '../rules/rework';
-
-/** Sent and not rejected: its blocks can be planned, logged and measured. */
-export const isLiveOrder = ({ status }: Order) => status !== 'draft' && status !== 'rejected';
 
 /** Whether the actor may assign or shelve the block, or bring it back. */
 export const mayPlanBlock = (actor: Actor, block: Block, order: Order) =>

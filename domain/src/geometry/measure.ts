@@ -1,4 +1,5 @@
 import geodesic from 'geographiclib-geodesic';
+import { sum } from '../lists';
 import type { LatLng } from '../model/values';
 import { distanceToRing, edgesOf, planeAt, ringContains, ringsOf, type Shape } from './plane';
 
@@ -11,8 +12,19 @@ function ringAreaM2(ring: LatLng[]) {
 }
 
 export function areaHaOf({ boundary, holes }: Shape) {
-  const holesM2 = (holes ?? []).reduce((sum, hole) => sum + ringAreaM2(hole), 0);
+  const holesM2 = sum((holes ?? []).map(ringAreaM2));
   return (ringAreaM2(boundary) - holesM2) / 10_000;
+}
+
+export function perimeterM(ring: LatLng[]) {
+  const flat = ring[0] ? ring.map(planeAt(ring[0]).toXY) : [];
+  return sum(edgesOf(flat).map(([a, b]) => Math.hypot(b.x - a.x, b.y - a.y)));
+}
+
+/** The longest scale bar of 1, 2 or 5 times a power of ten that fits. */
+export function scaleBarM(longestM: number) {
+  const decade = 10 ** Math.floor(Math.log10(longestM));
+  return decade * ([5, 2].find((step) => step * decade <= longestM) ?? 1);
 }
 
 /** The straight line between two places; the bearing is clockwise from north. */

@@ -1,5 +1,5 @@
+import { groupBy } from '../lists';
 import { limits } from '../model/limits';
-import { groupBy } from '../records/records';
 import type { PreviewBlock, PreviewLayer } from './previews';
 
 type Attributed = Pick<PreviewBlock, 'attributes'>;

@@ -1,4 +1,5 @@
 // From a machine file's preview to the changes that save it.
+import { newestFirst } from '../fieldwork/notes';
 import { metresOutside } from '../geometry/measure';
 import type { Shape } from '../geometry/plane';
 import type { WorkLog } from '../model/records';
@@ -30,7 +31,7 @@ export function likeliestResource(records: Records, { kind, machineKey, blockId 
   const [latest] = records
     .where('workLog', 'machineKey', machineKey)
     .filter(({ resourceId }) => records.get('resource', resourceId))
-    .sort((a, b) => b.createdAt.localeCompare(a.createdAt));
+    .sort(newestFirst);
   const [only, other] = new Set(
     records
       .where('assignment', 'blockId', blockId)

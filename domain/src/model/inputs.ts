@@ -61,7 +61,7 @@ export const resourceFields = z.object({
   outages: z.array(period).max(limits.outagesPerResource).nullish(),
 });
 
-export const targetFields = z
+const targetFields = z
   .object({
     stemsPerHaMin: v.amount.nullish(),
     stemsPerHaMax: v.amount.nullish(),

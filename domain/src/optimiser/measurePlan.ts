@@ -1,6 +1,5 @@
 import { daysBetween } from '../calendar';
-import { sum } from '../quality/figures';
-import { groupBy } from '../records/records';
+import { groupBy, sum } from '../lists';
 import { kmBetween, placeOf } from './problem';
 import type { PlacedJob, PlanInput } from './types';
 

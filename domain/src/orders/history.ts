@@ -1,3 +1,4 @@
+import { compareText } from '../lists';
 import { eventKinds, type EventKind } from '../model/enums';
 import type { HistoryEvent } from '../model/records';
 import type { Records } from '../records/records';
@@ -12,8 +13,6 @@ export interface HistoryLine {
 /** One change to the plan can leave hundreds of these. */
 const planKinds: readonly EventKind[] = ['assigned', 'moved', 'unassigned'];
 
-export const latestFirst = (a: string, b: string) => Number(a < b) - Number(a > b);
-
 /** Orders events of the same instant. An order is completed by its last block, so after it. */
 const rankOf = ({ kind }: HistoryEvent) =>
   kind === 'order_completed' ? eventKinds.indexOf('block_done') + 0.5 : eventKinds.indexOf(kind);
@@ -23,7 +22,7 @@ export function historyOf(records: Records, orderId: string, blockId?: string): 
   const events = blockId
     ? records.where('event', 'blockId', blockId)
     : records.where('event', 'orderId', orderId);
-  events.sort((a, b) => latestFirst(a.createdAt, b.createdAt) || rankOf(b) - rankOf(a));
+  events.sort((a, b) => compareText(b.createdAt, a.createdAt) || rankOf(b) - rankOf(a));
   const lines = new Map<string, HistoryLine>();
   for (const event of events) {
     const folds = !blockId && planKinds.includes(event.kind);

@@ -1,9 +1,9 @@
 // The list of orders: what each shows, in what order, and how it is filtered.
 import type { Actor } from '../access/actor';
+import { compareText } from '../lists';
 import type { Module, OrderStatus } from '../model/enums';
 import type { Order } from '../model/records';
 import type { Records } from '../records/records';
-import { latestFirst } from './history';
 import { blocksToAssign, isOverdue, orderProgress, partyField } from './standing';
 
 export const summariseOrder = (records: Records, order: Order, today: string) => ({
@@ -28,9 +28,9 @@ function urgencyOf({ order: { status }, isOverdue: isLate, toRework, toAssign }:
 const byUrgency = (a: OrderSummary, b: OrderSummary) =>
   urgencyOf(a) - urgencyOf(b) ||
   (urgencyOf(a) === urgencies.closed
-    ? latestFirst(a.order.updatedAt, b.order.updatedAt)
-    : latestFirst(b.order.dueDate, a.order.dueDate)) ||
-  latestFirst(a.id, b.id);
+    ? compareText(b.order.updatedAt, a.order.updatedAt)
+    : compareText(a.order.dueDate, b.order.dueDate)) ||
+  compareText(b.id, a.id);
 
 export const listOrders = (records: Records, today: string) =>
   records

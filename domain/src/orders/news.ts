@@ -2,10 +2,10 @@
 // without a signal arrives days after it was made.
 import { mayWriteOrders, type Actor } from '../access/actor';
 import { addDays } from '../calendar';
+import { compareText } from '../lists';
 import type { EventKind } from '../model/enums';
 import type { HistoryEvent, Note, Order } from '../model/records';
 import { orderOfBlock, type Records } from '../records/records';
-import { latestFirst } from './history';
 
 const fieldKinds = [
   'note',
@@ -100,7 +100,7 @@ export function newsFor(records: Records, actor: Actor, look: LastLook) {
 }
 
 function lastHeardFirst(a: Source, b: Source) {
-  return latestFirst(a.receivedAt, b.receivedAt) || latestFirst(a.createdAt, b.createdAt);
+  return compareText(b.receivedAt, a.receivedAt) || compareText(b.createdAt, a.createdAt);
 }
 
 export const afterOpening = (look: LastLook, { id, latest }: NewsLine): LastLook => ({

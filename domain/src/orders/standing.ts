@@ -2,8 +2,8 @@
 import { isContractor, isPlanner, type Actor } from '../access/actor';
 import { hasReached } from '../model/enums';
 import type { Block, Order } from '../model/records';
+import { isShelved } from '../model/states';
 import type { Records } from '../records/records';
-import { isShelved } from '../rules/blocks';
 import { unassignedBlocks } from '../rules/orderMoves';
 import { needsRework } from '../rules/rework';
 

@@ -1,6 +1,7 @@
 // What there is to plan, and what it can be planned on.
 import { hasReached, type BlockState, type Module } from '../model/enums';
 import type { Assignment, Block, Order, Resource } from '../model/records';
+import { isLiveOrder, isShelved } from '../model/states';
 import type { Records } from '../records/records';
 
 type Work = Pick<Assignment, 'blockId'>;
@@ -42,8 +43,7 @@ function blocksIn(records: Records, states: BlockState[]): BlockToPlan[] {
     .flatMap((state) => records.where('block', 'state', state))
     .flatMap((block) => {
       const order = records.get('order', block.orderId);
-      if (!order || order.status === 'draft' || order.status === 'rejected') return [];
-      if (block.shelvedReason !== undefined) return [];
+      if (!order || !isLiveOrder(order) || isShelved(block)) return [];
       const isPlanned = records.where('assignment', 'blockId', block.id).length > 0;
       return { id: block.id, block, order, isPlanned };
     });

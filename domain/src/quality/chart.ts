@@ -1,5 +1,5 @@
 // Where the marks of the two sides' chart go, for the screen and the PDF alike.
-import { groupBy } from '../records/records';
+import { groupBy } from '../lists';
 import type { SideComparison, TargetRange } from './results';
 
 const MOST_TICKS = 4;

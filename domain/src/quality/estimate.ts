@@ -1,7 +1,7 @@
 /// <reference path="./jstat.d.ts" />
 // Estimates from a simple random sample. docs/quality.md gives the method.
 import jStat from 'jstat';
-import { mean, sum } from './figures';
+import { mean, sum } from '../lists';
 
 export const CONFIDENCE = 0.9;
 

@@ -1,7 +1,7 @@
 import { dequal } from 'dequal';
-import { isLiveOrder } from '../fieldwork/steps';
 import type { CompanyKind } from '../model/enums';
 import type { Block, Order, QualityPlot } from '../model/records';
+import { isLiveOrder } from '../model/states';
 import type { Records } from '../records/records';
 
 export interface ListedPlot extends QualityPlot {

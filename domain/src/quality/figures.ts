@@ -1,5 +1,6 @@
 import { metresOutside } from '../geometry/measure';
 import type { Shape } from '../geometry/plane';
+import { mean, sum } from '../lists';
 import { hasReached } from '../model/enums';
 import type { Block, QualityPlot } from '../model/records';
 import type { LatLng } from '../model/values';
@@ -22,9 +23,6 @@ export const stemsPerHa = (stemCount: number, radiusM: number) =>
 
 export const isFarOutside = (block: Shape, place: LatLng) =>
   metresOutside(block, place) > OUTSIDE_WARNING_M;
-
-export const sum = (values: readonly number[]) => values.reduce((total, value) => total + value, 0);
-export const mean = (values: readonly number[]) => sum(values) / values.length;
 
 export function damagePct(plots: readonly Pick<QualityPlot, 'stemCount' | 'damagedStems'>[]) {
   const stems = sum(plots.map((plot) => plot.stemCount));

@@ -1,9 +1,10 @@
 // Quality across blocks: where each stands, and what the assessed ones add up to.
 import { isContractor, type Actor } from '../access/actor';
+import { compareText, mean } from '../lists';
 import { hasReached } from '../model/enums';
 import type { Assessment, Block, Order, QualityPlot } from '../model/records';
 import type { Records } from '../records/records';
-import { assessmentObstacle, mean } from './figures';
+import { assessmentObstacle } from './figures';
 
 export type QualityStage = 'awaiting' | 'measuring' | 'no_stems' | 'assessed';
 
@@ -25,7 +26,7 @@ function stageOf(block: Block, plots: readonly QualityPlot[]): QualityStage {
 
 const awaitingFirst = (a: QualityEntry, b: QualityEntry) =>
   Number(b.stage === 'awaiting') - Number(a.stage === 'awaiting') ||
-  (a.lastAt === b.lastAt ? 0 : a.lastAt < b.lastAt ? 1 : -1);
+  compareText(b.lastAt, a.lastAt);
 
 /** The blocks that are done or have plots: those awaiting assessment, then the latest. */
 export function qualityEntries(records: Records) {

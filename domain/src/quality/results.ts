@@ -1,4 +1,5 @@
 // What a block's plots say, and how surely. docs/quality.md gives the method.
+import { mean, sum } from '../lists';
 import { companyKinds, type CompanyKind } from '../model/enums';
 import type { QualityPlot, Targets } from '../model/records';
 import {
@@ -11,7 +12,7 @@ import {
   type Interval,
   type Summary,
 } from './estimate';
-import { damagePct, mean, stemsPerHa, sum } from './figures';
+import { damagePct, stemsPerHa } from './figures';
 
 /** With fewer plots, a reading is an early sign. */
 export const FIRM_FROM_PLOTS = 5;

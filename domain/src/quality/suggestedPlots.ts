@@ -1,10 +1,10 @@
 // Where to measure: parallel lines across the block, with points at an even interval that carries
 // on from one line to the next. Unlike a fixed lattice, this gives the wanted number in any shape.
-import { areaHaOf } from '../geometry/measure';
+import { areaHaOf, perimeterM } from '../geometry/measure';
 import { distanceToRing, edgesOf, planeAt, ringsOf, type XY } from '../geometry/plane';
+import { sum } from '../lists';
 import type { Block } from '../model/records';
 import type { LatLng } from '../model/values';
-import { sum } from './figures';
 
 /** The usual plot's radius, and as much again for GPS error. */
 const EDGE_MARGIN_M = 11;
@@ -94,8 +94,7 @@ export function suggestedPlots(block: Site, companyId: string): LatLng[] {
   const rings = ringsOf(block).map((ring) => ring.map(plane.toXY));
   const areaM2 = areaHaOf(block) * 10_000;
   // A sliver has no room for plots, and would need lines without number.
-  const perimeterM = sum(edgesOf(rings[0] ?? []).map(([a, b]) => Math.hypot(b.x - a.x, b.y - a.y)));
-  if (areaM2 <= perimeterM / 2) return [];
+  if (areaM2 <= perimeterM(block.boundary) / 2) return [];
 
   const roll = (purpose: string) => fractionFrom(`${purpose} ${block.id} ${companyId} ${purpose}`);
   const dice = { direction: roll('turn'), firstLine: roll('line'), firstPoint: roll('point') };

@@ -33,15 +33,3 @@ export const keyOf = ({ entity, id }: Ref) => `${entity}:${id}`;
 
 export const orderOfBlock = (records: Records, blockId: string | undefined) =>
   records.get('order', records.get('block', blockId)?.orderId);
-
-/** `Map.groupBy`, which Hermes and Node 20 lack. */
-export function groupBy<Item, Key>(items: Iterable<Item>, keyFor: (item: Item) => Key) {
-  const groups = new Map<Key, Item[]>();
-  for (const item of items) {
-    const key = keyFor(item);
-    const group = groups.get(key);
-    if (group) group.push(item);
-    else groups.set(key, [item]);
-  }
-  return groups;
-}

@@ -8,6 +8,7 @@ import { blockMove, newBlock } from '../model/payloads';
 import type { Change } from '../model/protocol';
 import type { Block, Order } from '../model/records';
 import { fieldRefusal, parseOrRefuse, refusal } from '../model/refusal';
+import { isAccepted, isShelved } from '../model/states';
 import {
   addToHistory,
   allow,
@@ -22,10 +23,8 @@ import {
   type Context,
   type Rules,
 } from './context';
-import { checkLive, followBlocks, isAccepted } from './orderMoves';
+import { checkLive, followBlocks } from './orderMoves';
 import { checkEditable } from './orders';
-
-export const isShelved = (block: Block) => block.shelvedReason !== undefined;
 
 function saveDraftBlock(context: Context, order: Order, input: z.output<typeof newBlock>) {
   const units = unitsOf[order.workType];

@@ -1,7 +1,7 @@
 // Founding, joining and leaving a company. These need a connection, so only servers run them.
 import type { z } from 'zod';
 import { isAdmin } from '../access/actor';
-import { DAY_MS } from '../calendar';
+import { instantAfter } from '../calendar';
 import { rolesOf } from '../model/enums';
 import type { newCompany, newInvite } from '../model/inputs';
 import type { Account, Company, Invite } from '../model/records';
@@ -10,7 +10,7 @@ import type { Overlay } from '../records/overlay';
 import type { Records } from '../records/records';
 import { allow, find, subjectId, type Context, type Rules } from './context';
 
-export const INVITE_DAYS = 7;
+const INVITE_DAYS = 7;
 
 export const isOpenInvite = (invite: Invite, now: string) =>
   !invite.usedBy && invite.expiresAt > now;
@@ -67,7 +67,7 @@ export function issueInvite(
     companyId: customerId ?? actor.companyId,
     handedOverBy: customerId && actor.companyId,
     modules: role === 'field' ? modules : null,
-    expiresAt: new Date(Date.parse(context.now) + INVITE_DAYS * DAY_MS).toISOString(),
+    expiresAt: instantAfter(new Date(context.now), INVITE_DAYS),
   });
 }
 
@@ -102,7 +102,7 @@ export function redeemInvite(
   return company;
 }
 
-export const hasOrders = (records: Records, companyId: string) =>
+const hasOrders = (records: Records, companyId: string) =>
   records.where('order', 'contractorId', companyId).length +
     records.where('order', 'customerId', companyId).length >
   0;

@@ -6,14 +6,12 @@ import { reasonFields } from '../model/inputs';
 import type { orderMove } from '../model/payloads';
 import type { Order } from '../model/records';
 import { fieldRefusal, parseOrRefuse, refusal } from '../model/refusal';
+import { isAccepted } from '../model/states';
 import type { Records } from '../records/records';
 import { addToHistory, allow, conflict, type Context } from './context';
 import { linkRework, unlinkRework } from './rework';
 
 type Move = z.output<typeof orderMove>;
-
-export const isAccepted = ({ status }: Order) =>
-  status === 'planned' || status === 'in_progress' || status === 'completed';
 
 export const unassignedBlocks = (records: Records, orderId: string) =>
   records

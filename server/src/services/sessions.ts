@@ -1,5 +1,5 @@
 import { createHash, randomBytes } from 'node:crypto';
-import { DAY_MS, refusal } from '@standmark/domain';
+import { instantAfter, refusal } from '@standmark/domain';
 import { v5 as uuidFromName } from 'uuid';
 import * as accounts from '../db/accounts';
 import type { Runtime } from '../runtime';
@@ -11,14 +11,16 @@ const LAST_SYNC_PRECISION_MS = 60_000;
 const ACCOUNT_NAMESPACE = '6f1c0f0e-8d0b-4b57-9a53-3f5d1c7be2a4';
 
 const hash = (secret: string) => createHash('sha256').update(secret).digest('base64url');
-const daysAfter = (time: Date, days: number) =>
-  new Date(time.getTime() + days * DAY_MS).toISOString();
 
 export async function signIn({ db, identity, clock }: Runtime, idToken: string) {
   const now = clock();
   const { sub, nonce, exp, name, email } = await verifyIdToken(identity, idToken, now);
   // Remembered past the token's end, since servers' clocks differ.
-  const isFirstUse = await accounts.claimNonce(db, hash(nonce), daysAfter(new Date(exp * 1000), 1));
+  const isFirstUse = await accounts.claimNonce(
+    db,
+    hash(nonce),
+    instantAfter(new Date(exp * 1000), 1),
+  );
   if (!isFirstUse) throw refusal('sign_in_failed');
 
   // The id follows from the subject, so a device's queue finds its user again after a restore.
@@ -28,7 +30,7 @@ export async function signIn({ db, identity, clock }: Runtime, idToken: string) 
   await accounts.createSession(db, {
     tokenHash: hash(token),
     accountId: id,
-    expiresAt: daysAfter(now, SESSION_DAYS),
+    expiresAt: instantAfter(now, SESSION_DAYS),
   });
   await accounts.deleteExpired(db, now.toISOString());
   return { token, user: (await accounts.findPerson(db, id)).account };
@@ -46,8 +48,8 @@ export async function sessionWithToken({ db, clock }: Runtime, token: string | u
   const now = clock();
   const found = token ? await accounts.findSession(db, hash(token)) : undefined;
   const session = checkSession(found, now);
-  if (session.expiresAt < daysAfter(now, SESSION_DAYS - 1))
-    await accounts.extendSession(db, session.tokenHash, daysAfter(now, SESSION_DAYS));
+  if (session.expiresAt < instantAfter(now, SESSION_DAYS - 1))
+    await accounts.extendSession(db, session.tokenHash, instantAfter(now, SESSION_DAYS));
   return session;
 }
 

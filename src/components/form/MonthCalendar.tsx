@@ -4,26 +4,24 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Calendar, type DateData } from 'react-native-calendars';
-import { addDays } from '@standmark/domain';
 import { IconButton } from '@components/shared/Button';
 import { Row } from '@components/shared/Layout';
 import { Tappable } from '@components/shared/Tappable';
 import { Text } from '@components/shared/Text';
 import { useToday } from '@hooks/useToday';
-import { languageTag } from '@i18n/format';
+import { languageTag, weekdayNames } from '@i18n/format';
 import { localDay } from '@sync/localView';
 import { colors, radii, sizes, tones } from '@theme/tokens';
 
-const A_MONDAY = '2024-01-01';
 const spell = (day: string, options: Intl.DateTimeFormatOptions) =>
   parseISO(day).toLocaleDateString(languageTag, options);
 
 function Weekdays() {
   return (
     <Row gap="none">
-      {[0, 1, 2, 3, 4, 5, 6].map((offset) => (
-        <Text key={offset} variant="caption" style={styles.weekday}>
-          {spell(addDays(A_MONDAY, offset), { weekday: 'short' })}
+      {weekdayNames().map(({ value, label }) => (
+        <Text key={value} variant="caption" style={styles.weekday}>
+          {label}
         </Text>
       ))}
     </Row>

@@ -1,3 +1,4 @@
+import { totalAreaHa } from '@standmark/domain';
 import { i18n } from '@i18n/index';
 import { formatNumber } from '@i18n/format';
 
@@ -6,7 +7,7 @@ export const importedArea = (areaHa: number) =>
   Number(areaHa >= 10 ? areaHa.toFixed(2) : areaHa.toPrecision(4));
 
 export function areaText(blocks: readonly { areaHa: number }[]) {
-  const areaHa = blocks.reduce((sum, block) => sum + block.areaHa, 0);
+  const areaHa = totalAreaHa(blocks);
   return `${formatNumber(areaHa, areaHa < 0.1 ? 4 : 2)}\u00A0${i18n.t('unit.ha')}`;
 }
 

@@ -1,3 +1,4 @@
+import { scaleBarM } from '@standmark/domain';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '@components/shared/Text';
@@ -11,8 +12,7 @@ const LONGEST_PX = 96;
 export function ScaleBar({ camera, isRaised }: { camera: Camera; isRaised: boolean }) {
   const { t } = useTranslation();
   const mostM = LONGEST_PX * metresPerPx(camera);
-  const decade = 10 ** Math.floor(Math.log10(mostM));
-  const metres = decade * ([5, 2].find((step) => step * decade <= mostM) ?? 1);
+  const metres = scaleBarM(mostM);
   const [length, unit] = metres < 1000 ? [metres, t('unit.m')] : [metres / 1000, t('unit.km')];
   return (
     <View testID="map-scale" style={[styles.frame, isRaised && styles.raised]}>

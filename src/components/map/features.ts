@@ -2,7 +2,7 @@
 import type { Block, Note, QualityPlot } from '@standmark/domain';
 import { formatStems } from '@i18n/format';
 import { i18n } from '@i18n/index';
-import { blockStateLooks, noteKindLooks } from '@theme/looks';
+import { blockStateLooks, noteLook } from '@theme/looks';
 import type { MapPin, MapShape } from './types';
 
 export const blockShape = ({ id, name, boundary, holes, state }: Block): MapShape => ({
@@ -25,8 +25,6 @@ export function plotPin({ id, lat, lng, stemsPerHa }: QualityPlot, number?: numb
 export const notePins = (notes: readonly Note[]) =>
   notes.flatMap(({ id, lat, lng, kind, text }): MapPin[] => {
     if (lat === undefined || lng === undefined) return [];
-    const pin = { id, position: { lat, lng } };
-    return kind
-      ? [{ ...pin, ...noteKindLooks[kind], title: `${i18n.t(`noteKind.${kind}`)}: ${text}` }]
-      : [{ ...pin, icon: 'message-square', tone: 'neutral', title: text }];
+    const title = kind ? `${i18n.t(`noteKind.${kind}`)}: ${text}` : text;
+    return [{ id, position: { lat, lng }, title, ...noteLook(kind) }];
   });

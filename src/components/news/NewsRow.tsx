@@ -10,16 +10,14 @@ import { Tappable } from '@components/shared/Tappable';
 import { Text } from '@components/shared/Text';
 import { useActor, useRecords } from '@hooks/useRecords';
 import { formatDay } from '@i18n/format';
-import { noteKindLooks, type Look } from '@theme/looks';
+import { noteLook } from '@theme/looks';
 import { sizes, spacing } from '@theme/tokens';
-
-const plainNote: Look = { icon: 'message-square', tone: 'neutral' };
 
 function useGist({ kind, order, latest, count }: NewsLine) {
   const { t } = useTranslation(['news', 'common']);
   if (!isEvent(latest)) {
     return {
-      look: latest.kind ? noteKindLooks[latest.kind] : plainNote,
+      look: noteLook(latest.kind),
       headline: latest.kind ? t(`common:noteKind.${latest.kind}`) : t('line.note'),
       detail: dotted(count > 1 && t('notes', { count }), latest.text),
     };

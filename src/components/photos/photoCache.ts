@@ -15,7 +15,7 @@ const isInOutbox = ({ outbox }: Replica, id: string) =>
   outbox.entries.some(({ photoIds }) => photoIds.includes(id));
 
 /** Drops the copies that have gone unused for longest, but only those that the server can give again. */
-export async function trimPhotos(replica: Replica, size: PhotoSize) {
+async function trimPhotos(replica: Replica, size: PhotoSize) {
   const recordOf = (id: string) => replica.view.records.get('photo', id);
   const lastUse = (id: string) => shownAt.get(id) ?? recordOf(id)?.takenAt ?? '';
   const suffix = photoFileName('', size);

@@ -1,4 +1,5 @@
 import {
+  compareText,
   outputOf,
   type BlockToPlan,
   type Placement,
@@ -34,8 +35,6 @@ export function outageText({ outages }: Resource, today: string) {
 /** "5.2 ha · due 12 Mar". */
 export const sizeAndDue = ({ block, order }: Pick<BlockToPlan, 'block' | 'order'>) =>
   dotted(quantityText(block.areaHa, 'ha'), t('due', { date: formatDay(order.dueDate) }));
-
-const compareText = (a: string, b: string) => (a === b ? 0 : a < b ? -1 : 1);
 
 /** Unplanned blocks first, by due date, with each order's blocks together. */
 export const byUrgency = (a: BlockToPlan, b: BlockToPlan) =>

@@ -1,6 +1,6 @@
 import { blockRoutes } from './block';
 import { importsRoutes } from './imports';
-import { mapRoutes, mapTab } from './map';
+import { mapTab } from './map';
 import { moreRoutes, moreTab } from './more';
 import { ordersRoutes, ordersTab } from './orders';
 import { planRoutes, planTab } from './plan';
@@ -15,7 +15,6 @@ export const tabs = [ordersTab, planTab, mapTab, qualityTab, moreTab];
 export const routes = {
   ...ordersRoutes,
   ...planRoutes,
-  ...mapRoutes,
   ...blockRoutes,
   ...qualityRoutes,
   ...importsRoutes,

@@ -1,10 +1,8 @@
-import { parseISO } from 'date-fns/parseISO';
 import { useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 import {
-  addDays,
   defaultWorkdays,
   outputOf,
   outputUnitsOf,
@@ -27,17 +25,10 @@ import { Text } from '@components/shared/Text';
 import type { Typed } from '@hooks/typedValues';
 import { useEntryForm } from '@hooks/useEntryForm';
 import { today } from '@hooks/useToday';
-import { formatPeriod, languageTag } from '@i18n/format';
+import { formatPeriod, weekdayNames } from '@i18n/format';
 
 type Schema = typeof resourceFields;
 type Props = Pick<Bound<Typed<z.input<Schema>>, z.output<Schema>>, 'control'>;
-
-const A_SUNDAY = '2023-12-31';
-const weekdayOptions = () =>
-  [1, 2, 3, 4, 5, 6, 7].map((value) => ({
-    value,
-    label: parseISO(addDays(A_SUNDAY, value)).toLocaleDateString(languageTag, { weekday: 'short' }),
-  }));
 
 /** Daily output and working days, showing the defaults that hold until they are changed. */
 export function ResourceCapacity({ control }: Props) {
@@ -77,7 +68,7 @@ export function ResourceCapacity({ control }: Props) {
           look="pills"
           columns={4}
           label={t('form.workdays')}
-          options={weekdayOptions()}
+          options={weekdayNames()}
           chosen={days}
           onChoose={(day) => workdays.field.onChange(toggled(days, day).sort())}
         />

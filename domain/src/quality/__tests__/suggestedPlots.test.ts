@@ -3,7 +3,7 @@ import { it } from 'node:test';
 import fc from 'fast-check';
 import { areaHaOf, metresOutside } from '../../geometry/measure';
 import { distanceToRing, planeAt, ringsOf } from '../../geometry/plane';
-import { mean } from '../figures';
+import { mean } from '../../lists';
 import {
   nearestPoint,
   suggestedPlotCount,

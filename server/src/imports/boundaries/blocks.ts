@@ -3,9 +3,8 @@ import {
   blockFields,
   cleanRing,
   courseBetween,
-  edgesOf,
   limits,
-  planeAt,
+  perimeterM,
   shapeProblem,
   type LatLng,
   type PreviewBlock,
@@ -25,11 +24,6 @@ const REPAIR_SHARE = 0.01;
 type Part = Omit<PreviewBlock, 'feature' | 'attributes'>;
 
 const unusable = (problem: string): Part => ({ boundary: [], holes: [], areaHa: 0, problem });
-
-function perimeterM(ring: LatLng[]) {
-  const flat = ring[0] ? ring.map(planeAt(ring[0]).toXY) : [];
-  return edgesOf(flat).reduce((sum, [a, b]) => sum + Math.hypot(b.x - a.x, b.y - a.y), 0);
-}
 
 function gapM(line: LatLng[]) {
   const [start, end] = [line[0], line.at(-1)];

@@ -4,6 +4,7 @@ import {
   metresOutside,
   planeAt,
   ringsOf,
+  scaleBarM,
   type Block,
   type LatLng,
 } from '@standmark/domain';
@@ -69,9 +70,7 @@ function drawKey(pdf: Pdf, pins: Pin[], top: number, scale: number) {
     caption(entry.text, x + 2 * PIN + 5, y - 5);
   }
 
-  const longestM = (KEY_WIDTH - 3 * INSET) / scale;
-  const magnitude = 10 ** Math.floor(Math.log10(longestM));
-  const metres = magnitude * ([5, 2].find((step) => step * magnitude <= longestM) ?? 1);
+  const metres = scaleBarM((KEY_WIDTH - 3 * INSET) / scale);
   const base = top + HEIGHT - INSET;
   pdf.rect(x, base - 2, metres * scale, 2).fill(inks.secondary);
   caption(`${metres} m`, x, base - 14);

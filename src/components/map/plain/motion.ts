@@ -9,7 +9,7 @@ export function driftBetween(drawn: Viewport, live: Viewport) {
 }
 
 /** Whether the drawn picture is about to show its edge, or has grown coarse. */
-export function needsRedraw(drawn: Viewport, live: Viewport) {
+function needsRedraw(drawn: Viewport, live: Viewport) {
   const drift = driftBetween(drawn, live);
   return pxBetween(drift, { x: 0, y: 0 }) > OVERSCAN || drift.scale < 0.75 || drift.scale > 1.5;
 }

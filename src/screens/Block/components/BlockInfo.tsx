@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { daysBetween, mayPlanBlock, mayWriteOrders, type Block } from '@standmark/domain';
+import { byStart, mayPlanBlock, mayWriteOrders, type Block } from '@standmark/domain';
 import { orderTitle } from '@components/orders/orderTitle';
 import { Card, Divided } from '@components/shared/Card';
 import { Column } from '@components/shared/Layout';
@@ -40,9 +40,7 @@ export function BlockInfo({ block, order }: Site) {
   const { t } = useTranslation(['block', 'common']);
   const records = useRecords();
   const actor = useActor();
-  const assignments = records
-    .where('assignment', 'blockId', block.id)
-    .sort((a, b) => daysBetween(b.start, a.start));
+  const assignments = records.where('assignment', 'blockId', block.id).sort(byStart);
   const workable = workableDays(block);
   const original = records.get('block', order.reworkOf);
   const reworkOrder = records.get('order', block.reworkOrderId);

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { changes, type Block, type BlockStep } from '@standmark/domain';
+import { changes, reworkDraftOf, type Block, type BlockStep } from '@standmark/domain';
 import { ProblemBanner } from '@components/shared/Banner';
 import { Button } from '@components/shared/Button';
 import { useAction } from '@hooks/useAction';
@@ -11,9 +11,7 @@ import { MarkDone, StartWork } from './WorkSteps';
 
 function OrderRework({ block }: { block: Block }) {
   const { t } = useTranslation('block');
-  const draft = useRecords()
-    .where('order', 'reworkOf', block.id)
-    .find(({ status }) => status === 'draft');
+  const draft = reworkDraftOf(useRecords(), block.id);
   return (
     <Button
       icon="rotate-ccw"

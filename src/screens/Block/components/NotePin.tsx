@@ -8,9 +8,9 @@ import { Card } from '@components/shared/Card';
 import { Row } from '@components/shared/Layout';
 import { Text } from '@components/shared/Text';
 import { usePosition } from '@hooks/usePosition';
+import { noteLook } from '@theme/looks';
 import { usePlace } from '../hooks/usePlace';
 import { CoordinateFields, GpsButton } from './CoordinateFields';
-import { noteLook } from './noteLook';
 
 interface Props {
   block: Block;

@@ -13,9 +13,9 @@ import { PendingBadge } from '@components/status/StateBadges';
 import { useRecords } from '@hooks/useRecords';
 import { formatInstant } from '@i18n/format';
 import { go } from '@services/navigator';
+import { noteLook } from '@theme/looks';
 import { spacing } from '@theme/tokens';
 import type { Site } from '../hooks/useSite';
-import { noteLook } from './noteLook';
 import { Entries } from './Entries';
 
 function NoteRow({ note }: { note: Note }) {

@@ -1,13 +1,7 @@
 import { useState } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import {
-  assignedResources,
-  mayLogWith,
-  stageOf,
-  type Stage,
-  type WorkLog,
-} from '@standmark/domain';
+import { assignedResources, canTake, stageOf, type Stage, type WorkLog } from '@standmark/domain';
 import { ChoiceField } from '@components/form/ChoiceField';
 import { Button } from '@components/shared/Button';
 import { useRecords } from '@hooks/useRecords';
@@ -25,7 +19,7 @@ export function ResourceChoice({ site: { block, order }, log }: { site: Site; lo
 
   const names = assignedResources(records, block.id);
   if (log?.resourceId && log.resourceName) names.set(log.resourceId, log.resourceName);
-  const fleet = records.all('resource').filter((resource) => mayLogWith(resource, order));
+  const fleet = records.all('resource').filter((resource) => canTake(resource, order.workType));
   for (const { id, name } of fleet) if (showsAll || id === firstId) names.set(id, name);
   if (names.size === 0 && fleet.length === 0) return null;
 

@@ -1,11 +1,15 @@
 import { useMemo } from 'react';
-import { agendaGroups, agendaOf, groupBy, ownFirst, type AgendaEntry } from '@standmark/domain';
+import {
+  agendaGroups,
+  agendaOf,
+  compareText,
+  groupBy,
+  ownFirst,
+  type AgendaEntry,
+} from '@standmark/domain';
 import { useActor, useRecords } from '@hooks/useRecords';
 import { useToday } from '@hooks/useToday';
 import { byName } from '@i18n/format';
-
-const soonestFirst = (a: AgendaEntry, b: AgendaEntry) =>
-  Number(a.day > b.day) - Number(a.day < b.day);
 
 /** The Map tab's blocks in the order of its list. A field worker gets no shelved ones. */
 export function useAgenda() {
@@ -18,7 +22,7 @@ export function useAgenda() {
     return agendaGroups.flatMap((group) => {
       const direction = group === 'finished' ? -1 : 1;
       return (groups.get(group) ?? []).sort(
-        (a, b) => direction * soonestFirst(a, b) || byName(a.block, b.block),
+        (a, b) => direction * compareText(a.day, b.day) || byName(a.block, b.block),
       );
     });
   }, [records, role, today]);

@@ -1,3 +1,4 @@
+import { byStart } from '@standmark/domain';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Block } from '@standmark/domain';
@@ -13,7 +14,7 @@ import { dotted } from '@components/shared/ListRow';
 import { SectionHeading } from '@components/shared/SectionHeading';
 import { useRecords } from '@hooks/useRecords';
 import { useToday } from '@hooks/useToday';
-import { byName, compareNames, formatPeriod } from '@i18n/format';
+import { byName, formatPeriod } from '@i18n/format';
 
 /** More than this are folded away, so that what follows the blocks stays within reach. */
 const SHOWN_AT_FIRST = 12;
@@ -22,9 +23,7 @@ function BlockCard({ block, onPress }: { block: Block; onPress: () => void }) {
   const { t } = useTranslation('orders');
   const today = useToday();
   const { expectedQuantity, expectedUnit, workableUntil = today } = block;
-  const assignments = useRecords()
-    .where('assignment', 'blockId', block.id)
-    .sort((a, b) => compareNames(a.start, b.start) || compareNames(a.end, b.end));
+  const assignments = useRecords().where('assignment', 'blockId', block.id).sort(byStart);
   const expected =
     expectedQuantity && expectedUnit
       ? t('detail.expected', { quantity: quantityText(expectedQuantity, expectedUnit) })
