@@ -16,10 +16,10 @@ import { SheetHost } from '@components/shared/Sheet';
 import { problemText } from '@hooks/problemText';
 import { FirstSyncScreen } from '@screens/Onboarding/FirstSyncScreen';
 import { SignInScreen, type IdentityControl } from '@screens/Onboarding/SignInScreen';
-import { WelcomeScreen } from '@screens/Onboarding/WelcomeScreen';
 import type { Services } from '@services/services';
 import { companyOf, start, useSession } from '@store/session';
 import { useWorkspace } from '@store/workspace';
+import { Joining } from './Joining';
 import { SafeEdges } from './SafeEdges';
 import { Tabs } from './Tabs';
 
@@ -36,7 +36,7 @@ function Stage({ identity }: Pick<Props, 'identity'>) {
   const session = useSession((state) => state.session);
   const isReady = useWorkspace((state) => state.isReady);
   if (!session) return <SignInScreen identity={identity} />;
-  if (!companyOf(session)) return <WelcomeScreen user={session.user} />;
+  if (!companyOf(session)) return <Joining user={session.user} />;
   return isReady ? <Tabs key={session.token} /> : <FirstSyncScreen />;
 }
 

@@ -1,15 +1,16 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { Suspense, useMemo } from 'react';
+import { createElement, Suspense, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { EmptyState } from '@components/shared/EmptyState';
 import { ErrorBoundary } from '@components/shared/ErrorBoundary';
 import { GoneScreen } from '@components/shared/Screen';
 import { useIsWide } from '@hooks/useIsWide';
+import { PaneContext } from '@hooks/usePane';
 import { useActor } from '@hooks/useRecords';
 import { SelectionContext } from '@hooks/useSelection';
 import { TAB_ROOT } from '@services/navigator';
 import { sizes } from '@theme/tokens';
+import { stackOptions } from './Container';
 import { Coverable, presentation, ScreenFrame } from './Coverable';
 import { routes } from './routes';
 import type { TabSpec } from './routes/types';
@@ -19,17 +20,12 @@ const Stack = createNativeStackNavigator();
 export function TabStack({ tab }: { tab: TabSpec }) {
   const { t } = useTranslation();
   const actor = useActor();
-  const isSplit = useIsWide() && tab.isList;
+  const restingPane = useIsWide() && tab.restingPane?.(actor);
+  const isSplit = Boolean(restingPane);
   const root = useMemo(() => <tab.root />, [tab]);
   return (
     <Stack.Navigator
-      // Screens are transparent, so one sliding over another would show both.
-      screenOptions={{
-        headerShown: false,
-        animation: 'fade',
-        animationDuration: 120,
-        presentation,
-      }}
+      screenOptions={stackOptions}
       screenLayout={({ children }) => (
         <ScreenFrame>
           <ErrorBoundary>
@@ -53,22 +49,22 @@ export function TabStack({ tab }: { tab: TabSpec }) {
     >
       <Stack.Screen name={TAB_ROOT} options={{ title: t(`tab.${tab.name}`) }}>
         {() =>
-          isSplit ? (
-            <View style={styles.prompt}>
-              <EmptyState icon={tab.icon} title={t('nothingSelected')} />
-            </View>
+          restingPane ? (
+            <PaneContext value="resting">{createElement(restingPane)}</PaneContext>
           ) : (
             root
           )
         }
       </Stack.Screen>
-      {Object.entries(routes).map(([name, { component: Component, isFor }]) => (
+      {Object.entries(routes).map(([name, { component: Component, isFor, isForm }]) => (
         <Stack.Screen key={name} name={name}>
           {({ route }) =>
             isFor?.(actor) === false ? (
               <GoneScreen />
             ) : (
-              <Component key={JSON.stringify(route.params)} {...route.params} />
+              <PaneContext value={isSplit && !isForm ? 'detail' : 'whole'}>
+                <Component key={JSON.stringify(route.params)} {...route.params} />
+              </PaneContext>
             )
           }
         </Stack.Screen>
@@ -82,5 +78,4 @@ const styles = StyleSheet.create({
   list: { width: sizes.listPane, maxWidth: '48%' },
   underForm: { position: 'absolute', height: '100%' },
   fill: { flex: 1 },
-  prompt: { flex: 1, justifyContent: 'center' },
 });

@@ -1,12 +1,9 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { dotted } from '@components/shared/ListRow';
 import { Notices } from '@components/status/Notices';
 import { useIsWide } from '@hooks/useIsWide';
 import { useActor } from '@hooks/useRecords';
-import { navigationRef } from '@services/navigator';
+import { Container } from './Container';
 import { ScreenFrame } from './Coverable';
 import { linking } from './linking';
 import { reopeningForms } from './reopeningForms';
@@ -16,25 +13,14 @@ import { TabStack } from './TabStack';
 import { usePreloadedScreens } from './usePreloadedScreens';
 
 const Tab = createBottomTabNavigator();
-const seeThrough = {
-  ...DefaultTheme,
-  colors: { ...DefaultTheme.colors, background: 'transparent' },
-};
 
 export function Tabs() {
-  const { t } = useTranslation();
   const actor = useActor();
   const isWide = useIsWide();
   const [reopening] = useState(reopeningForms);
   usePreloadedScreens();
   return (
-    <NavigationContainer
-      ref={navigationRef}
-      theme={seeThrough}
-      linking={linking}
-      {...reopening}
-      documentTitle={{ formatter: (options) => dotted(options?.title, t('appName')) }}
-    >
+    <Container linking={linking} {...reopening}>
       <Notices />
       <Tab.Navigator
         backBehavior="history"
@@ -50,6 +36,6 @@ export function Tabs() {
             </Tab.Screen>
           ))}
       </Tab.Navigator>
-    </NavigationContainer>
+    </Container>
   );
 }

@@ -2,6 +2,7 @@ import {
   CommonActions,
   createNavigationContainerRef,
   StackActions,
+  type NavigationState,
   type ParamListBase,
 } from '@react-navigation/native';
 import type { ScreenName, ScreenParams, TabName } from '@app-types/navigation';
@@ -25,14 +26,13 @@ export const go = {
 
   /** From a tab's list: on a wide screen it takes the place of the detail beside the list. */
   select: <Name extends ScreenName>(...[name, params]: Target<Name>) =>
-    navigationRef.dispatch(({ routes: [root] }) =>
+    navigationRef.dispatch((state) =>
+      // With the stack's own key kept, a browser gets a step in its history for Back to undo.
       CommonActions.reset({
+        ...state,
         index: 1,
-        routes: [
-          { name: TAB_ROOT, key: root?.key },
-          { name, params },
-        ],
-      }),
+        routes: [...state.routes.slice(0, 1), { name, params }],
+      } as NavigationState),
     ),
 
   back: () => navigationRef.goBack(),

@@ -41,6 +41,7 @@ export const sizes = {
   target: 48,
   countingTarget: 56,
   wideFrom: 900,
+  mapBesideFrom: 1100,
   sideBar: 208,
   listPane: 420,
   readable: 680,

@@ -12,7 +12,7 @@ test('check 1: a new user creates a company, is its admin and has no orders', as
   await expect(shown(page, 'No orders yet')).toBeVisible();
   await expect(button(page, /Add a resource/)).toBeVisible();
   await button(page, /Invite people/).click();
-  await expect(button(page, /\(you\) Admin/)).toBeVisible();
+  await expect(button(page, /\(you\) Active Admin/)).toBeVisible();
   await expectAccessible(page);
 
   await button(page, /Leave company/).click();
@@ -31,7 +31,7 @@ test('check 2: an invited user appears as an active field worker, until deactiva
   const worker = await device(person);
   await enterInviteCode(worker, code);
   await expect(worker.getByRole('tab')).toHaveText([/Map/, /Quality/, /More/]);
-  const row = button(admin, new RegExp(`${person.name} Field worker.*Active`));
+  const row = button(admin, new RegExp(`${person.name} Active Field worker`));
   await row.click();
   await expectAccessible(admin);
 

@@ -4,6 +4,7 @@ import { Button } from '@components/shared/Button';
 import { Screen, type ScreenProps } from '@components/shared/Screen';
 import type { FormStatus } from '@hooks/useEntryForm';
 import type { IconName } from '@theme/looks';
+import { SubmitContext } from './enterKey';
 
 interface Submitting {
   form: FormStatus;
@@ -40,7 +41,7 @@ export function FormScreen({
           action={{ label: t('action.startOver'), onPress: form.startOver }}
         />
       )}
-      {children}
+      <SubmitContext value={form.submit}>{children}</SubmitContext>{' '}
     </Screen>
   );
 }

@@ -4,6 +4,7 @@ import { Platform, StyleSheet, TextInput, type TextInputProps } from 'react-nati
 import { Row } from '@components/shared/Layout';
 import { Text } from '@components/shared/Text';
 import { colors, fonts, radii, sizes, spacing, textStyles } from '@theme/tokens';
+import { useSubmitOnEnter } from './enterKey';
 import { Field, type Bound, type FieldLook } from './Field';
 
 interface InputProps extends FieldLook, TextInputProps {
@@ -57,8 +58,10 @@ export function TextField<Fields extends FieldValues, Output>({
     field: { ref, value, onChange, onBlur },
     fieldState,
   } = useController({ control, name });
+  const submit = useSubmitOnEnter();
   return (
     <Input
+      onSubmitEditing={props.multiline ? undefined : submit}
       {...props}
       ref={ref}
       value={value ?? ''}

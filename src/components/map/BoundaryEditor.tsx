@@ -29,10 +29,12 @@ interface Props {
   /** Other blocks, shown faintly to draw beside. */
   neighbours?: readonly (Shape & Partial<MapShape>)[];
   error?: string;
+  /** Takes its parent's whole height. */
+  fills?: boolean;
 }
 
 /** Draws a boundary by tapping, from the GPS or from typed coordinates. */
-export function BoundaryEditor({ value, onChange, neighbours, error }: Props) {
+export function BoundaryEditor({ value, onChange, neighbours, error, fills }: Props) {
   const { t } = useTranslation(['map', 'common']);
   const records = useRecords();
   const { height } = useWindowDimensions();
@@ -76,11 +78,11 @@ export function BoundaryEditor({ value, onChange, neighbours, error }: Props) {
   };
 
   return (
-    <Column gap="sm">
+    <Column gap="sm" grow={fills}>
       <MapView
         ref={map}
         label={t('editor.map')}
-        height={Math.max(260, Math.round(height * 0.42))}
+        height={fills ? undefined : Math.max(260, Math.round(height * 0.42))}
         shapes={shapes}
         lines={lines}
         fitTo={value.boundary.length > 0 ? value.boundary : knownPlace}

@@ -1,14 +1,7 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import {
-  afterOpening,
-  afterSeeingAll,
-  firstLook,
-  newsFor,
-  type LastLook,
-  type NewsLine,
-} from '@standmark/domain';
+import type { NewsLine } from '@standmark/domain';
 import { Button, IconButton } from '@components/shared/Button';
 import { Card, Divided } from '@components/shared/Card';
 import { Row } from '@components/shared/Layout';
@@ -16,47 +9,47 @@ import { Sheet } from '@components/shared/Sheet';
 import { ShortList } from '@components/shared/ShortList';
 import { Tappable } from '@components/shared/Tappable';
 import { Text } from '@components/shared/Text';
-import { useKept } from '@hooks/useKept';
-import { useActor, useRecords } from '@hooks/useRecords';
-import { useToday } from '@hooks/useToday';
-import { go } from '@services/navigator';
 import { sizes, spacing } from '@theme/tokens';
 import { NewsRow } from './NewsRow';
+import { useNews } from './useNews';
 
 const LINES_ON_CARD = 2;
 
-/** What others have done since the user last looked. It takes no room when there is nothing. */
+interface LinesProps {
+  lines: NewsLine[];
+  /** How many show at first. */
+  first: number;
+  onOpen: (line: NewsLine) => void;
+}
+
+export const NewsLines = ({ lines, first, onOpen }: LinesProps) => (
+  <ShortList items={lines} first={first}>
+    {(shown) => (
+      <Divided>
+        {shown.map((line) => (
+          <NewsRow key={line.id} line={line} textLines={3} onPress={() => onOpen(line)} />
+        ))}
+      </Divided>
+    )}
+  </ShortList>
+);
+
+/** The latest news on a card, and the rest in a sheet. It takes no room when there is nothing. */
 export function WhatsNew() {
   const { t } = useTranslation('news');
-  const records = useRecords();
-  const actor = useActor();
-  const today = useToday();
-  const [lastLook, setLook] = useKept<LastLook>('news');
-  const look = useMemo(() => lastLook ?? firstLook(today), [lastLook, today]);
-  // Kept from the first sight on, so that unread news outlasts a holiday.
-  useEffect(() => {
-    if (!lastLook) setLook(look);
-  }, [lastLook, look, setLook]);
+  const { lines, ...news } = useNews();
   const [showsAll, setShowsAll] = useState(false);
-  const lines = useMemo(() => newsFor(records, actor, look), [records, actor, look]);
   if (lines.length === 0) return null;
 
   const closeSheet = () => setShowsAll(false);
   function markAllSeen() {
     closeSheet();
-    setLook(afterSeeingAll(records, actor, look));
+    news.markAllSeen();
   }
   function open(line: NewsLine) {
     closeSheet();
-    setLook(afterOpening(look, line));
-    const [blockId] = line.blockIds;
-    if (blockId && line.blockIds.size === 1) go.select('Block', { blockId });
-    else go.select('Order', { orderId: line.order.id });
+    news.open(line);
   }
-  const rows = (shown: NewsLine[], textLines: number) =>
-    shown.map((line) => (
-      <NewsRow key={line.id} line={line} textLines={textLines} onPress={() => open(line)} />
-    ));
 
   const actions = (
     <Row gap="none" style={styles.actions}>
@@ -72,16 +65,16 @@ export function WhatsNew() {
   );
   return (
     <Card testID="whats-new" title={t('title')} aside={actions} style={styles.card}>
-      {rows(lines.slice(0, LINES_ON_CARD), 1)}
+      {lines.slice(0, LINES_ON_CARD).map((line) => (
+        <NewsRow key={line.id} line={line} textLines={1} onPress={() => open(line)} />
+      ))}
       {showsAll && (
         <Sheet
           title={t('title')}
           onClose={closeSheet}
           footer={<Button icon="check" label={t('markSeen')} onPress={markAllSeen} />}
         >
-          <ShortList items={lines} first={40}>
-            {(shown) => <Divided>{rows(shown, 3)}</Divided>}
-          </ShortList>
+          <NewsLines lines={lines} first={40} onOpen={open} />
         </Sheet>
       )}
     </Card>

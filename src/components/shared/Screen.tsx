@@ -3,6 +3,8 @@ import { useContext, useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useFocusOnOpening } from '@hooks/useFocusOnOpening';
+import { usePane } from '@hooks/usePane';
 import { go } from '@services/navigator';
 import { sizes, spacing } from '@theme/tokens';
 import { IconButton } from './Button';
@@ -30,7 +32,9 @@ export interface ScreenProps {
 
 function Header({ title, subtitle, isRoot, onBack = go.back, actions }: ScreenProps) {
   const { t } = useTranslation();
-  if (isRoot) {
+  const isResting = usePane() === 'resting';
+  const focus = useFocusOnOpening(!isRoot && !isResting);
+  if (isRoot || isResting) {
     return (
       <Row style={styles.header}>
         <Column gap="none" grow>
@@ -39,7 +43,7 @@ function Header({ title, subtitle, isRoot, onBack = go.back, actions }: ScreenPr
               {subtitle}
             </Text>
           ) : null}
-          <Text variant="title" role="heading" numberOfLines={1}>
+          <Text variant="title" role="heading" aria-level={isResting ? 2 : 1} numberOfLines={1}>
             {title}
           </Text>
         </Column>
@@ -48,7 +52,7 @@ function Header({ title, subtitle, isRoot, onBack = go.back, actions }: ScreenPr
     );
   }
   return (
-    <Row style={styles.header}>
+    <Row {...focus} style={styles.header}>
       <IconButton icon="chevron-left" label={t('action.back')} onPress={onBack} />
       <Column gap="none" grow>
         <Text variant="heading" role="heading" numberOfLines={2} style={styles.centred}>
@@ -70,7 +74,10 @@ export function Screen(props: ScreenProps) {
   const navigation = useContext(NavigationContext);
   const { top } = useSafeAreaInsets();
   const width = !fullWidth && styles.readable;
-  useEffect(() => navigation?.setOptions({ title }), [navigation, title]);
+  const isResting = usePane() === 'resting';
+  useEffect(() => {
+    if (!isResting) navigation?.setOptions({ title });
+  }, [navigation, title, isResting]);
   return (
     <AboveKeyboard style={[styles.fill, { paddingTop: top }]}>
       <View style={width}>
@@ -118,6 +125,9 @@ const styles = StyleSheet.create({
     paddingTop: spacing.lg,
     paddingBottom: spacing.md,
     minHeight: 82,
+    // It takes the focus only so that Tab starts from here.
+    outlineWidth: 0,
+    outlineStyle: 'solid',
   },
   centred: { textAlign: 'center' },
   actions: { minWidth: sizes.target },

@@ -1,5 +1,6 @@
+import { NavigationContext } from '@react-navigation/native';
 import { BlurView } from 'expo-blur';
-import { useId, useLayoutEffect, type ReactNode } from 'react';
+import { useContext, useEffect, useId, useLayoutEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -29,6 +30,10 @@ const useSheets = create<{ open: Record<string, Props> }>(() => ({ open: {} }));
  */
 export function Sheet(props: Props) {
   const id = useId();
+  const navigation = useContext(NavigationContext);
+  const { onClose } = props;
+  // A browser's Back can leave the screen while it stays mounted.
+  useEffect(() => navigation?.addListener('blur', () => onClose()), [navigation, onClose]);
   useLayoutEffect(() => useSheets.setState(({ open }) => ({ open: { ...open, [id]: props } })));
   useLayoutEffect(
     () => () => useSheets.setState(({ open: { [id]: _closed, ...open } }) => ({ open })),

@@ -2,6 +2,10 @@ export const news = {
   title: 'What’s new',
   showAll: 'Show all {{count}}',
   markSeen: 'Mark all as seen',
+  none: {
+    title: 'Nothing new',
+    hint: 'Orders, answers, notes and verdicts show here as they come in.',
+  },
   notes: '{{count}} notes',
   line: {
     order_sent: 'New order',

@@ -18,7 +18,7 @@ export const moreTab: TabSpec = {
   name: 'More',
   icon: 'menu',
   root: More,
-  isList: true,
+  restingPane: (actor) => (isAdmin(actor) ? Company : isPlanner(actor) ? Resources : undefined),
   isFor: () => true,
 };
 

@@ -1,5 +1,6 @@
 import { mayWriteOrders } from '@standmark/domain';
 import { useOrdersToAnswer } from '@screens/Orders/hooks/useOrdersToAnswer';
+import { OrdersRestingPane } from '@screens/Orders/OrdersRestingPane';
 import { OrdersScreen } from '@screens/Orders/OrdersScreen';
 import { lazyScreen } from '@services/lazyScreen';
 import type { Routes, TabSpec } from './types';
@@ -11,7 +12,7 @@ export const ordersTab: TabSpec = {
   icon: 'clipboard',
   root: OrdersScreen,
   isFor: mayWriteOrders,
-  isList: true,
+  restingPane: () => OrdersRestingPane,
   useCount: useOrdersToAnswer,
 };
 

@@ -3,15 +3,16 @@ import { QualityScreen } from '@screens/Quality/QualityScreen';
 import { lazyScreen } from '@services/lazyScreen';
 import type { Routes, TabSpec } from './types';
 
+const screens = () => import('@screens/Quality/detailScreens');
+const Overview = lazyScreen(async () => (await screens()).OverviewScreen);
+
 export const qualityTab: TabSpec = {
   name: 'Quality',
   icon: 'check-circle',
   root: QualityScreen,
   isFor: hasWork,
-  isList: true,
+  restingPane: () => Overview,
 };
-
-const screens = () => import('@screens/Quality/detailScreens');
 
 export const qualityRoutes: Routes = {
   BlockQuality: {
@@ -24,7 +25,7 @@ export const qualityRoutes: Routes = {
     isForm: true,
   },
   QualityOverview: {
-    component: lazyScreen(async () => (await screens()).OverviewScreen),
+    component: Overview,
     path: 'overview',
   },
 };

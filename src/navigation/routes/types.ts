@@ -18,8 +18,11 @@ export interface TabSpec {
   name: TabName;
   icon: IconName;
   root: ComponentType;
-  /** On a wide screen the root is a list that stays beside what is opened from it. */
-  isList?: boolean;
+  /**
+   * With this, the root is a list that stays beside what is opened from it on a wide screen. It gives
+   * the screen that stands there until something is.
+   */
+  restingPane?: (actor: Actor) => ComponentType | undefined;
   isFor: (actor: Actor) => boolean;
   /** A hook that counts what awaits the user on this tab. */
   useCount?: () => number;

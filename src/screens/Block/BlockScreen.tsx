@@ -11,6 +11,7 @@ import { ReportRow } from '@components/reports/ReportRow';
 import { Banner } from '@components/shared/Banner';
 import { Card, Divided } from '@components/shared/Card';
 import { dotted } from '@components/shared/ListRow';
+import { MapBeside, useRoomForMap } from '@components/shared/MapBeside';
 import { GoneScreen, Screen } from '@components/shared/Screen';
 import { useActor, useRecords } from '@hooks/useRecords';
 import { BlockInfo, Instructions } from './components/BlockInfo';
@@ -27,46 +28,49 @@ export function BlockScreen({ blockId }: ScreenParams['Block']) {
   const records = useRecords();
   const actor = useActor();
   const { site, isGone } = useSite(blockId);
+  const hasRoom = useRoomForMap();
   if (!site || isGone) return <GoneScreen />;
   const { block, order } = site;
   const step = nextStepOf(records, actor, block, order);
   // A crew at work looks for its logs first, and everyone else for the plots.
   const isAtWork = step === 'finish';
   return (
-    <Screen
-      title={block.name}
-      subtitle={dotted(quantityText(block.areaHa, 'ha'), partyName(records, actor, order))}
-      actions={<BlockMenu {...site} />}
-      footer={step && <NextStep {...site} step={step} />}
-    >
-      <Hazards blockId={blockId} />
-      {block.shelvedReason !== undefined && (
-        <Banner
-          icon="pause-circle"
-          message={t('shelving.banner', { reason: block.shelvedReason })}
-        />
-      )}
-      {needsRework(records, block) && (
-        <Banner tone="danger" icon="rotate-ccw" message={t('rework.banner')} />
-      )}
-      {order.status === 'rejected' && <Banner icon="lock" message={t('rules:order_rejected')} />}
-      <PlanNotice orderId={order.id} />
-      <BlockMap block={block} />
-      <ProgressCard block={block} />
-      <Instructions {...site} />
-      {isAtWork && <WorkLogs {...site} />}
-      {isLiveOrder(order) && <BlockPlots block={block} />}
-      {!isAtWork && <WorkLogs {...site} />}
-      <Notes {...site} />
-      <BlockInfo {...site} />
-      {isLiveOrder(order) && (
-        <Card>
-          <Divided>
-            <ReportRow blockId={blockId} />
-          </Divided>
-        </Card>
-      )}
-      <History orderId={order.id} blockId={blockId} />
-    </Screen>
+    <MapBeside map={hasRoom && <BlockMap block={block} fills />}>
+      <Screen
+        title={block.name}
+        subtitle={dotted(quantityText(block.areaHa, 'ha'), partyName(records, actor, order))}
+        actions={<BlockMenu {...site} />}
+        footer={step && <NextStep {...site} step={step} />}
+      >
+        <Hazards blockId={blockId} />
+        {block.shelvedReason !== undefined && (
+          <Banner
+            icon="pause-circle"
+            message={t('shelving.banner', { reason: block.shelvedReason })}
+          />
+        )}
+        {needsRework(records, block) && (
+          <Banner tone="danger" icon="rotate-ccw" message={t('rework.banner')} />
+        )}
+        {order.status === 'rejected' && <Banner icon="lock" message={t('rules:order_rejected')} />}
+        <PlanNotice orderId={order.id} />
+        {!hasRoom && <BlockMap block={block} />}
+        <ProgressCard block={block} />
+        <Instructions {...site} />
+        {isAtWork && <WorkLogs {...site} />}
+        {isLiveOrder(order) && <BlockPlots block={block} />}
+        {!isAtWork && <WorkLogs {...site} />}
+        <Notes {...site} />
+        <BlockInfo {...site} />
+        {isLiveOrder(order) && (
+          <Card>
+            <Divided>
+              <ReportRow blockId={blockId} />
+            </Divided>
+          </Card>
+        )}
+        <History orderId={order.id} blockId={blockId} />
+      </Screen>
+    </MapBeside>
   );
 }

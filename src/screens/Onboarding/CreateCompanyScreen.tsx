@@ -10,7 +10,7 @@ import { changeMembership } from '@store/session';
 
 const kindIcons = { contractor: 'truck', customer: 'clipboard' } as const;
 
-export function CreateCompanyScreen({ onBack }: { onBack: () => void }) {
+export function CreateCompanyScreen() {
   const { t } = useTranslation(['onboarding', 'common']);
   const form = useEntryForm({
     schema: newCompany,
@@ -26,12 +26,7 @@ export function CreateCompanyScreen({ onBack }: { onBack: () => void }) {
     icon: kindIcons[value],
   }));
   return (
-    <FormScreen
-      title={t('create.title')}
-      onBack={onBack}
-      form={form}
-      submitLabel={t('create.title')}
-    >
+    <FormScreen title={t('create.title')} form={form} submitLabel={t('create.title')}>
       <Card>
         <ChoiceField control={control} name="kind" label={t('create.kind')} options={kinds} />
       </Card>

@@ -6,7 +6,7 @@ import { Card } from '@components/shared/Card';
 import { useEntryForm } from '@hooks/useEntryForm';
 import { changeMembership } from '@store/session';
 
-export function InviteCodeScreen({ onBack }: { onBack: () => void }) {
+export function InviteCodeScreen() {
   const { t } = useTranslation('onboarding');
   const form = useEntryForm({
     schema: inviteCodeFields,
@@ -14,7 +14,7 @@ export function InviteCodeScreen({ onBack }: { onBack: () => void }) {
     onSubmit: ({ code }) => changeMembership((api) => api.redeemInvite(code)),
   });
   return (
-    <FormScreen title={t('join.title')} onBack={onBack} form={form} submitLabel={t('join.submit')}>
+    <FormScreen title={t('join.title')} form={form} submitLabel={t('join.submit')}>
       <Card>
         <TextField
           control={form.control}

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Account } from '@standmark/domain';
 import { Banner } from '@components/shared/Banner';
@@ -8,14 +8,14 @@ import { ListRow } from '@components/shared/ListRow';
 import { services } from '@store/services';
 import { resumeMembership, signOut } from '@store/session';
 import { Entrance } from './components/Entrance';
-import { CreateCompanyScreen } from './CreateCompanyScreen';
-import { InviteCodeScreen } from './InviteCodeScreen';
 
-/** For someone who is signed in and works in no company. */
-export function WelcomeScreen({ user }: { user: Account }) {
+interface Props {
+  user: Account;
+  onOpen: (screen: 'CreateCompany' | 'InviteCode') => void;
+}
+
+export function WelcomeScreen({ user, onOpen }: Props) {
   const { t } = useTranslation(['onboarding', 'common']);
-  const [way, setWay] = useState<'create' | 'join'>();
-  const back = () => setWay(undefined);
   useEffect(
     () =>
       services().signals.onForeground((isInForeground) => {
@@ -24,8 +24,6 @@ export function WelcomeScreen({ user }: { user: Account }) {
       }),
     [],
   );
-  if (way === 'create') return <CreateCompanyScreen onBack={back} />;
-  if (way === 'join') return <InviteCodeScreen onBack={back} />;
   return (
     <Entrance title={t('welcome', { name: user.name })}>
       {user.status === 'deactivated' && <Banner tone="warning" message={t('deactivated')} />}
@@ -34,14 +32,14 @@ export function WelcomeScreen({ user }: { user: Account }) {
           icon="briefcase"
           title={t('create.title')}
           subtitle={t('create.hint')}
-          onPress={() => setWay('create')}
+          onPress={() => onOpen('CreateCompany')}
         />
         <ListRow
           icon="key"
           tone="info"
           title={t('join.title')}
           subtitle={t('join.hint')}
-          onPress={() => setWay('join')}
+          onPress={() => onOpen('InviteCode')}
         />
       </Divided>
       <Button kind="secondary" label={t('common:action.signOut')} onPress={signOut} />

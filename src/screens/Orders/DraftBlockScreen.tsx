@@ -3,14 +3,17 @@ import { useTranslation } from 'react-i18next';
 import { blockFields, changes, unitsOf } from '@standmark/domain';
 import type { ScreenParams } from '@app-types/navigation';
 import { FormScreen } from '@components/form/FormScreen';
+import { TextField } from '@components/form/TextField';
 import { IconButton } from '@components/shared/Button';
+import { Card } from '@components/shared/Card';
 import { ConfirmDialog } from '@components/shared/ConfirmDialog';
+import { MapBeside, useRoomForMap } from '@components/shared/MapBeside';
 import { useRecordForm } from '@hooks/useRecordForm';
 import { useRecords } from '@hooks/useRecords';
 import { go } from '@services/navigator';
 import { save } from '@store/workspace';
 import { CrewFields } from './components/editor/CrewFields';
-import { SiteFields } from './components/editor/SiteFields';
+import { AreaField, BoundaryField } from './components/editor/SiteFields';
 
 /** Adds a block to a draft, or edits one. */
 export function DraftBlockScreen({ orderId, blockId, fixChangeId }: ScreenParams['DraftBlock']) {
@@ -28,28 +31,40 @@ export function DraftBlockScreen({ orderId, blockId, fixChangeId }: ScreenParams
     onSaved: go.back,
   });
   const { record } = form;
+  const hasRoom = useRoomForMap();
+  const boundary = <BoundaryField form={form} orderId={orderId} fills={hasRoom} />;
   return (
-    <FormScreen
-      title={t(blockId || fixChangeId ? 'block.editTitle' : 'block.newTitle')}
-      actions={
-        record && (
-          <IconButton icon="trash-2" label={t('block.remove')} onPress={() => setDeleting(true)} />
-        )
-      }
-      form={form}
-      submitLabel={t('block.save')}
-    >
-      <SiteFields form={form} orderId={orderId} />
-      <CrewFields form={form} units={units} />
-      {isDeleting && record && (
-        <ConfirmDialog
-          destructive
-          title={t('block.removeTitle', { name: record.name })}
-          confirmLabel={t('common:action.delete')}
-          onConfirm={() => save(changes.remove('block', record.id), fixChangeId).then(go.back)}
-          onClose={() => setDeleting(false)}
-        />
-      )}
-    </FormScreen>
+    <MapBeside map={hasRoom && boundary}>
+      <FormScreen
+        title={t(blockId || fixChangeId ? 'block.editTitle' : 'block.newTitle')}
+        actions={
+          record && (
+            <IconButton
+              icon="trash-2"
+              label={t('block.remove')}
+              onPress={() => setDeleting(true)}
+            />
+          )
+        }
+        form={form}
+        submitLabel={t('block.save')}
+      >
+        <Card>
+          <TextField control={form.control} name="name" label={t('block.name')} />
+        </Card>
+        {!hasRoom && boundary}
+        <AreaField form={form} />
+        <CrewFields form={form} units={units} />
+        {isDeleting && record && (
+          <ConfirmDialog
+            destructive
+            title={t('block.removeTitle', { name: record.name })}
+            confirmLabel={t('common:action.delete')}
+            onConfirm={() => save(changes.remove('block', record.id), fixChangeId).then(go.back)}
+            onClose={() => setDeleting(false)}
+          />
+        )}
+      </FormScreen>
+    </MapBeside>
   );
 }

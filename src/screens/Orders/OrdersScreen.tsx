@@ -9,6 +9,7 @@ import { CardList } from '@components/shared/CardList';
 import { EmptyState } from '@components/shared/EmptyState';
 import { matchesSearch, NoMatches, SearchBar } from '@components/shared/ListFilters';
 import { TabScreen } from '@components/status/TabScreen';
+import { useIsWide } from '@hooks/useIsWide';
 import { useActor, useRecords } from '@hooks/useRecords';
 import { useToday } from '@hooks/useToday';
 import { go } from '@services/navigator';
@@ -19,6 +20,7 @@ export function OrdersScreen() {
   const { t } = useTranslation(['orders', 'common']);
   const records = useRecords();
   const actor = useActor();
+  const isWide = useIsWide();
   const today = useToday();
   const [search, setSearch] = useState('');
   const [filter, setFilter] = useState(everyOrder);
@@ -51,7 +53,7 @@ export function OrdersScreen() {
       />
       <OrderCounts orders={found} {...filtering} />
       <OrderChips {...filtering} />
-      {shown.length === orders.length && <WhatsNew />}
+      {!isWide && shown.length === orders.length && <WhatsNew />}
     </>
   );
   const noOrders = (

@@ -12,7 +12,7 @@ const LEAST_HEIGHT = 220;
 /** A landing or a hazard this close to the block is brought into view with it. */
 const NEARBY_M = 300;
 
-export function BlockMap({ block }: { block: Block }) {
+export function BlockMap({ block, fills }: { block: Block; fills?: boolean }) {
   const { t } = useTranslation('block');
   const { height } = useWindowDimensions();
   const records = useRecords();
@@ -43,7 +43,7 @@ export function BlockMap({ block }: { block: Block }) {
   return (
     <MapView
       label={t('map', { name: block.name })}
-      height={Math.max(LEAST_HEIGHT, Math.round(height * 0.3))}
+      height={fills ? undefined : Math.max(LEAST_HEIGHT, Math.round(height * 0.3))}
       shapes={shapes}
       pins={pins}
       fitTo={[...block.boundary, ...nearby]}

@@ -10,7 +10,7 @@ import {
   roundedArea,
   type Shape,
 } from '@standmark/domain';
-import { NumberField, TextField } from '@components/form/TextField';
+import { NumberField } from '@components/form/TextField';
 import { BoundaryEditor } from '@components/map/BoundaryEditor';
 import { blockShape } from '@components/map/features';
 import { Banner } from '@components/shared/Banner';
@@ -28,17 +28,31 @@ function readArea(typed = '') {
   return area.problem ? undefined : area.value;
 }
 
-/** A block's name, its boundary, and the area that follows the boundary until it is typed over. */
-export function SiteFields({ form, orderId }: { form: BlockForm; orderId: string }) {
-  const { t } = useTranslation(['orders', 'common']);
+function useArea({ control, setValue }: BlockForm) {
+  const [boundary, holes, typed] = useWatch({ control, name: ['boundary', 'holes', 'areaHa'] });
+  return {
+    typed,
+    stated: readArea(typed),
+    drawn: useMemo(() => drawnArea({ boundary: boundary ?? [], holes }), [boundary, holes]),
+    fill: (areaHa?: number) =>
+      setValue('areaHa', areaHa ? numberText(areaHa) : '', { shouldValidate: true }),
+  };
+}
+
+interface BoundaryProps {
+  form: BlockForm;
+  orderId: string;
+  fills: boolean;
+}
+
+/** A block's boundary. The area follows it until that is typed over. */
+export function BoundaryField({ form, orderId, fills }: BoundaryProps) {
   const { control, setValue, id } = form;
   const records = useRecords();
   const { field, fieldState } = useController({ control, name: 'boundary' });
   const holes = useWatch({ control, name: 'holes' });
-  const typedArea = useWatch({ control, name: 'areaHa' });
   const shape = useMemo(() => ({ boundary: field.value ?? [], holes }), [field.value, holes]);
-  const drawn = useMemo(() => drawnArea(shape), [shape]);
-  const stated = readArea(typedArea);
+  const { typed, stated, drawn, fill } = useArea(form);
   const neighbours = useMemo(
     () =>
       records
@@ -48,42 +62,43 @@ export function SiteFields({ form, orderId }: { form: BlockForm; orderId: string
     [records, orderId, id],
   );
 
-  const fillArea = (areaHa?: number) =>
-    setValue('areaHa', areaHa ? numberText(areaHa) : '', { shouldValidate: true });
   function reshape(next: Shape) {
     field.onChange(next.boundary);
     setValue('holes', next.holes ?? undefined);
-    if (!typedArea || (stated && roundedArea(stated) === drawn)) fillArea(drawnArea(next));
+    if (!typed || (stated && roundedArea(stated) === drawn)) fill(drawnArea(next));
   }
+  return (
+    <BoundaryEditor
+      value={shape}
+      onChange={reshape}
+      neighbours={neighbours}
+      error={fieldState.error?.message}
+      fills={fills}
+    />
+  );
+}
 
+export function AreaField({ form }: { form: BlockForm }) {
+  const { t } = useTranslation(['orders', 'common']);
+  const { control } = form;
+  const { stated, drawn, fill } = useArea(form);
   const area = `${numberText(drawn ?? 0)} ${t('common:unit.ha')}`;
   return (
-    <>
-      <Card>
-        <TextField control={control} name="name" label={t('block.name')} />
-      </Card>
-      <BoundaryEditor
-        value={shape}
-        onChange={reshape}
-        neighbours={neighbours}
-        error={fieldState.error?.message}
+    <Card>
+      <NumberField
+        control={control}
+        name="areaHa"
+        label={t('block.area')}
+        unit={t('common:unit.ha')}
+        hint={t('block.areaHint')}
       />
-      <Card>
-        <NumberField
-          control={control}
-          name="areaHa"
-          label={t('block.area')}
-          unit={t('common:unit.ha')}
-          hint={t('block.areaHint')}
+      {stated !== undefined && drawn !== undefined && areasDisagree(stated, drawn) && (
+        <Banner
+          tone="warning"
+          message={t('block.areaDiffers', { percent: AREA_TOLERANCE_PCT, area })}
+          action={{ label: t('block.useDrawnArea', { area }), onPress: () => fill(drawn) }}
         />
-        {stated !== undefined && drawn !== undefined && areasDisagree(stated, drawn) && (
-          <Banner
-            tone="warning"
-            message={t('block.areaDiffers', { percent: AREA_TOLERANCE_PCT, area })}
-            action={{ label: t('block.useDrawnArea', { area }), onPress: () => fillArea(drawn) }}
-          />
-        )}
-      </Card>
-    </>
+      )}
+    </Card>
   );
 }

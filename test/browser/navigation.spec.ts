@@ -1,0 +1,45 @@
+import { box, onServer } from './support/fieldWork';
+import { button, expect, openTab, test, viewports } from './support/fixtures';
+
+for (const size of ['phone', 'pc']) {
+  test(`on a ${size}, the browser’s Back undoes each step, and the keyboard keeps its place`, async ({
+    device,
+  }) => {
+    const page = await device('Planner', { viewport: viewports[size] });
+    const order = button(page, /^Lakeside Estates.*Long Mire 1/);
+    await order.press('Enter');
+    await expect(page).toHaveTitle('Lakeside Estates · Standmark');
+    await page.keyboard.press('Tab');
+    await expect(button(page, 'Back')).toBeFocused();
+    await page.goBack();
+    await expect(page).toHaveURL('/orders');
+    await expect(order).toBeFocused();
+
+    await openTab(page, 'Quality');
+    await expect(page).toHaveURL('/quality');
+    await button(page, 'Filters').click();
+    await expect(page.getByRole('dialog')).toBeVisible();
+    await page.goBack();
+    await expect(page).toHaveTitle('Orders · Standmark');
+    await expect(page.getByRole('dialog')).toBeHidden();
+  });
+}
+
+test('on a PC, Enter in a box saves its form', async ({ team, device }) => {
+  const page = await device(team.planner, { path: '/more/resource', viewport: viewports.pc });
+  await page.getByRole('radio', { name: 'Harvester' }).click();
+  await page.getByRole('radio', { name: 'Harvesting' }).click();
+  await box(page, 'Name').fill('Harvester 2');
+  await page.keyboard.press('Enter');
+  await onServer(team.planner, 'resource').toHaveLength(2);
+});
+
+test('creating a company has an address that survives a reload and Back', async ({ device }) => {
+  const page = await device({ name: 'Undecided' });
+  await button(page, /Create company/).click();
+  await expect(page).toHaveURL('/create-company');
+  await page.reload();
+  await expect(page).toHaveTitle('Create company · Standmark');
+  await page.goBack();
+  await expect(button(page, /Enter invite code/)).toBeVisible();
+});
