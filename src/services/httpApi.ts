@@ -1,4 +1,3 @@
-import { gzipSync, strToU8 } from 'fflate';
 import {
   COMMIT_TAGS_HEADER,
   formatTags,
@@ -8,6 +7,7 @@ import {
   type CommitTags,
 } from '@standmark/domain';
 import type { Api, SessionApi } from './api';
+import { gzipBody } from './gzipBody';
 import { isFinal, TIMEOUT_MS, Unreachable, type Http, type HttpRequest } from './http';
 
 const orderCalls: Record<string, string> = {
@@ -19,7 +19,7 @@ const orderCalls: Record<string, string> = {
 const post = (url: string, data: unknown = {}): HttpRequest => ({ method: 'POST', url, data });
 
 const postGzipped = (url: string, data: unknown): HttpRequest => ({
-  ...post(url, gzipSync(strToU8(JSON.stringify(data)))),
+  ...post(url, gzipBody(JSON.stringify(data))),
   headers: { 'content-type': 'application/json', 'content-encoding': 'gzip' },
 });
 
