@@ -7,6 +7,7 @@ import {
   anAssessment,
   anAssignment,
   anOrder,
+  aNote,
   aPlot,
   aResource,
   idOf,
@@ -136,6 +137,17 @@ onBothBackends('A job', (signIn) => {
       422,
       'order_rejected',
     );
+  });
+
+  it('keeps the plots, logs and notes of a rejected order as they are', async () => {
+    const team = await setUpCompanies(signIn);
+    const { orderId, blockId } = await setUpJob(team, 'received');
+    const entries = [aPlot, aLog, aNote].map((build) => build({ blockId }));
+    await team.planner.save(...entries, changes.rejectOrder(orderId, 'Too far'));
+    for (const entry of entries) {
+      for (const op of ['update', 'delete'])
+        await refusedWith(team.planner.save({ ...entry, op }), 422, 'order_rejected');
+    }
   });
 
   it('takes only an active resource of its module, with the end not before the start', async () => {

@@ -38,20 +38,21 @@ export interface BlockToPlan {
   isPlanned: boolean;
 }
 
-function blocksIn(records: Records, states: BlockState[]): BlockToPlan[] {
-  return states
+/** Work that was never begun by a resource that has since been deleted is in nobody's plan. */
+const isPlanned = (records: Records, { id, state }: Block) =>
+  records
+    .where('assignment', 'blockId', id)
+    .some(({ resourceId }) => state === 'in_progress' || records.get('resource', resourceId));
+
+/** Every block that can be given an assignment. */
+export const plannableBlocks = (records: Records): BlockToPlan[] =>
+  ['open', 'assigned', 'in_progress']
     .flatMap((state) => records.where('block', 'state', state))
     .flatMap((block) => {
       const order = records.get('order', block.orderId);
       if (!order || !isLiveOrder(order) || isShelved(block)) return [];
-      const isPlanned = records.where('assignment', 'blockId', block.id).length > 0;
-      return { id: block.id, block, order, isPlanned };
+      return { id: block.id, block, order, isPlanned: isPlanned(records, block) };
     });
-}
-
-/** Every block that can be given an assignment. */
-export const plannableBlocks = (records: Records) =>
-  blocksIn(records, ['open', 'assigned', 'in_progress']);
 
 export const unplannedBlocks = (records: Records) =>
-  blocksIn(records, ['open', 'in_progress']).filter(({ isPlanned }) => !isPlanned);
+  plannableBlocks(records).filter((each) => !each.isPlanned);

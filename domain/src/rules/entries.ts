@@ -16,6 +16,7 @@ import {
   type Rules,
   type Viewpoint,
 } from './context';
+import { checkNotRejected } from './orderMoves';
 
 /** Days may pass before an entry arrives, so the block need not be assigned any more. */
 export function orderForEntry(context: Context, blockId: string) {
@@ -38,7 +39,10 @@ export function entryToCorrect<E extends PhotoOwner>(
 ): RecordOf<E> {
   const id = subjectId(change);
   const stored = context.records.get(entity, id);
-  if (stored && mayCorrect(context.actor, stored)) return stored;
+  if (stored && mayCorrect(context.actor, stored)) {
+    checkNotRejected(orderOfBlock(context.records, stored.blockId));
+    return stored;
+  }
   find(context, entity, id);
   throw refusal('not_author');
 }

@@ -1,16 +1,12 @@
 import { noteFields } from '../model/inputs';
 import { newNote } from '../model/payloads';
-import { refusal } from '../model/refusal';
-import { alters, authorship, creating, merge, type Context, type Rules } from './context';
+import { alters, authorship, creating, merge, type Rules } from './context';
 import { deleteEntry, entryToCorrect, orderForEntry, withPhotosAttached } from './entries';
-
-function checkOpenForNotes(context: Context, blockId: string) {
-  if (orderForEntry(context, blockId).status === 'rejected') throw refusal('order_rejected');
-}
+import { checkNotRejected } from './orderMoves';
 
 export const noteRules: Rules = {
   create: creating('note', newNote, (context, input) => {
-    checkOpenForNotes(context, input.blockId);
+    checkNotRejected(orderForEntry(context, input.blockId));
     return context.records.put('note', {
       ...withPhotosAttached(context, 'note', input),
       ...authorship(context),
@@ -19,7 +15,6 @@ export const noteRules: Rules = {
   }),
   update(context, change) {
     const note = entryToCorrect(context, 'note', change);
-    checkOpenForNotes(context, note.blockId);
     const edited = merge(context, 'note', note, noteFields, change);
     // A note that becomes a hazard, moves or is opened to the other side is news again.
     const isNews = alters(change, note, ['kind', 'lat', 'lng', 'internal']);

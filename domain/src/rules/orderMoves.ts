@@ -93,8 +93,12 @@ export function followBlocks(context: Context, order: Order) {
   if (status === 'completed') addToHistory(context, 'order_completed', { orderId: order.id });
 }
 
+export function checkNotRejected(order: Order | undefined) {
+  if (order?.status === 'rejected') throw refusal('order_rejected');
+}
+
 /** Nothing is planned, logged or measured on a draft or on a rejected order. */
 export function checkLive(order: Order) {
   if (order.status === 'draft') throw refusal('order_not_sent');
-  if (order.status === 'rejected') throw refusal('order_rejected');
+  checkNotRejected(order);
 }

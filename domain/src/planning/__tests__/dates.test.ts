@@ -177,6 +177,17 @@ test('a shelved block is neither planned nor waiting to be', () => {
   assert.deepEqual(idsOf(unplannedBlocks(records)), [waiting.id]);
 });
 
+test('a block that a deleted resource never began waits to be planned again', () => {
+  const { records, resource, block, assign, save } = desk();
+  const [sold, missed] = [resource(), block()];
+  assign(missed, sold, during(-5, -3));
+  assert.deepEqual(unplannedBlocks(records), []);
+  save(changes.remove('resource', sold.id));
+  assert.deepEqual(idsOf(unplannedBlocks(records)), [missed.id]);
+  assign(missed, resource(), during(0, 2));
+  assert.deepEqual(unplannedBlocks(records), []);
+});
+
 test('flags name overlaps, outages, late days, workable dates and a forwarder that runs ahead', () => {
   const { records, resource, block, assign } = desk();
   const forwarder = resource({ type: 'forwarder', outages: [during(3, 3)] });
