@@ -56,6 +56,9 @@ const notInHermes = [
   { object: 'Array', property: 'fromAsync' },
 ];
 
+const bareText =
+  'JSXElement[openingElement.name.name!=/Text$/] > :matches(JSXText[value=/\\S|^ +$/], JSXExpressionContainer[expression.type=/Literal$/])';
+
 module.exports = defineConfig([
   { ignores: ['**/dist/', '**/.expo/', '.cache/', 'android/', 'ios/', 'test-results/'] },
   expo,
@@ -89,6 +92,10 @@ module.exports = defineConfig([
       'no-restricted-properties': [
         'error',
         ...notInHermes.map((rule) => ({ ...rule, message: 'Hermes lacks this.' })),
+      ],
+      'no-restricted-syntax': [
+        'error',
+        { selector: bareText, message: 'A phone draws text only inside Text.' },
       ],
       'no-restricted-globals': [
         'error',

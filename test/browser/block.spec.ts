@@ -1,7 +1,7 @@
 import { changes } from '@standmark/domain';
 import { aLog, anAssignment, aResource, idOf, setUpJob } from '../support/builders';
-import { box, fillIn, onServer, withGps } from './support/fieldWork';
-import { button, expect, expectAccessible, shown, test } from './support/fixtures';
+import { fillIn, onServer, withGps } from './support/fieldWork';
+import { button, expect, expectAccessible, shown, test, textbox } from './support/fixtures';
 
 test('a block is started once accepted, logged at both stages and marked done', async ({
   team,
@@ -52,9 +52,9 @@ test('a day’s log takes at most 4 taps from the opening screen', async ({ team
   const page = await device(team.field);
   await button(page, /Ridge 1 .*ha/).click();
   await button(page, 'Log work').click();
-  await expect(box(page, 'Hours')).toBeFocused();
+  await expect(textbox(page, 'Hours')).toBeFocused();
   await page.keyboard.type('8');
-  await box(page, 'Quantity').click();
+  await textbox(page, 'Quantity').click();
   await page.keyboard.insertText('96');
   await button(page, 'Save log').click();
   const { date, hours, quantity } = aLog().payload;
@@ -125,7 +125,7 @@ test('a hazard pinned offline meets the crew at "Start work", and an internal no
   await fillIn(customer, { Note: 'Power line' });
   await customer.getByRole('radio', { name: 'Hazard' }).click();
   await customer.getByRole('group', { name: 'Map of Ridge 1' }).click();
-  await expect(box(customer, 'Latitude')).toHaveValue(/^62\.240/);
+  await expect(textbox(customer, 'Latitude')).toHaveValue(/^62\.240/);
   await expectAccessible(customer);
   await button(customer, 'Save note').click();
   await expect(customer.getByTestId('notes')).toContainText('Pending');

@@ -1,5 +1,5 @@
-import { box, onServer } from './support/fieldWork';
-import { button, expect, openTab, test, viewports } from './support/fixtures';
+import { onServer } from './support/fieldWork';
+import { button, expect, openTab, test, textbox, viewports } from './support/fixtures';
 
 for (const size of ['phone', 'pc']) {
   test(`on a ${size}, the browser’s Back undoes each step, and the keyboard keeps its place`, async ({
@@ -29,7 +29,7 @@ test('on a PC, Enter in a box saves its form', async ({ team, device }) => {
   const page = await device(team.planner, { path: '/more/resource', viewport: viewports.pc });
   await page.getByRole('radio', { name: 'Harvester' }).click();
   await page.getByRole('radio', { name: 'Harvesting' }).click();
-  await box(page, 'Name').fill('Harvester 2');
+  await textbox(page, 'Name').fill('Harvester 2');
   await page.keyboard.press('Enter');
   await onServer(team.planner, 'resource').toHaveLength(2);
 });

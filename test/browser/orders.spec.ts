@@ -1,8 +1,16 @@
 import { found, link } from '../../dev/demo/member';
 import { anAssignment, newPerson, setUpJob, square } from '../support/builders';
 import { drawBoundary, FOUR_CORNERS, typeBoundary } from './support/drawing';
-import { button, expect, expectAccessible, shown, test, viewports } from './support/fixtures';
-import { addBlock, finishDetails, previewAndSend, textbox } from './support/ordering';
+import {
+  button,
+  expect,
+  expectAccessible,
+  shown,
+  test,
+  textbox,
+  viewports,
+} from './support/fixtures';
+import { addBlock, finishDetails, previewAndSend } from './support/ordering';
 
 const radio = (page, name) => page.getByRole('radio', { name });
 const ordersOf = async (person) => (await person.records()).all('order');

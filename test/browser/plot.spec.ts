@@ -1,7 +1,7 @@
 import { changes } from '@standmark/domain';
 import { anAssessment, aPlot, idOf, setUpJob } from '../support/builders';
-import { box, fillIn, inTheBlock, onServer, withGps } from './support/fieldWork';
-import { button, expect, expectAccessible, shown, test } from './support/fixtures';
+import { fillIn, inTheBlock, onServer, withGps } from './support/fieldWork';
+import { button, expect, expectAccessible, shown, test, textbox } from './support/fixtures';
 
 const measurements = { Stems: '12', 'Mean height': '14.5' };
 
@@ -34,7 +34,7 @@ test('check 8: 12 stems in a radius of 5.64 m show as 1200 stems/ha', async ({ t
   const { page } = await openBlock(team, device, withGps);
   await button(page, 'Measure plot').click();
   await expect(shown(page, 'GPS ±4 m · Inside the block')).toBeVisible();
-  await expect(box(page, 'Radius')).toHaveValue('5.64');
+  await expect(textbox(page, 'Radius')).toHaveValue('5.64');
   await button(page, 'Save plot').click();
   await expect(shown(page, 'Fill this in')).toHaveCount(2);
 
@@ -78,7 +78,7 @@ test('fault 4: a half-filled plot outlives changes to its block, and its removal
   await fillIn(page, { 'Mean height': '11' });
   await team.planner.save(changes.remove('assignment', assignmentIds[0]));
   await expect(shown(page, 'This block has left this device')).toBeVisible();
-  await expect(box(page, 'Stems')).toHaveValue('9');
+  await expect(textbox(page, 'Stems')).toHaveValue('9');
 
   await page.reload();
   await button(page, 'Save plot').click();

@@ -2,12 +2,11 @@ import { readFile } from 'node:fs/promises';
 import { changes, planeAt, suggestedPlots } from '@standmark/domain';
 import { readPdf, readWorkbook } from '../reports/files';
 import { aLog, aPlot, setUpJob } from '../support/builders';
-import { button, expect, expectAccessible, shown, test } from './support/fixtures';
+import { button, expect, expectAccessible, shown, test, textbox } from './support/fixtures';
 
 const targets = { stemsPerHaMin: 900, stemsPerHaMax: 1300, damagePctMax: 5 };
 const plotsOf = (blockId, counts) => counts.map((stemCount) => aPlot({ blockId, stemCount }));
 const radio = (page, name) => page.getByRole('radio', { name, exact: typeof name === 'string' });
-const textbox = (page, name) => page.getByRole('textbox', { name, exact: true });
 
 test('offline, a worker walks to a suggested point, reads the result and assesses', async ({
   team,

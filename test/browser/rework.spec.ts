@@ -1,6 +1,6 @@
 import { setUpRejectedJob, targets } from '../support/rejectedJob';
-import { button, expect, shown, test } from './support/fixtures';
-import { finishDetails, previewAndSend, textbox } from './support/ordering';
+import { button, expect, shown, test, textbox } from './support/fixtures';
+import { finishDetails, previewAndSend } from './support/ordering';
 
 for (const [role, otherRole] of [
   ['inspector', 'planner'],

@@ -1,6 +1,6 @@
 import { changes } from '@standmark/domain';
 import { aLog, aNote, setUpJob } from '../support/builders';
-import { box, fillIn, onServer } from './support/fieldWork';
+import { fillIn, onServer } from './support/fieldWork';
 import {
   button,
   expect,
@@ -9,6 +9,7 @@ import {
   shown,
   signInAs,
   test,
+  textbox,
 } from './support/fixtures';
 
 /** Stops changes on their way until the returned function is called. */
@@ -71,7 +72,7 @@ test('a 409 and a 422 go under "Not sent", to be fixed or discarded', async ({ t
   await expect(refused).toContainText(/Work log edited.*Ridge 1.*70 m³Now: 80 m³/);
   await expectAccessible(page);
   await button(refused, 'Fix').click();
-  await expect(box(page, 'Quantity')).toHaveValue('70');
+  await expect(textbox(page, 'Quantity')).toHaveValue('70');
   await fillIn(page, { Quantity: '75' });
   await button(page, 'Save log').click();
   await expect(shown(page, 'Nothing is waiting')).toBeVisible();
@@ -121,7 +122,7 @@ test('fault 18: signing out warns with the count, and a 401 keeps the open form'
   await page.request.post('/auth/sign-out', { headers: { authorization }, data: {} });
   await team.planner.save(aNote({ blockId }));
   await signInAs(page, team.field);
-  await expect(box(page, 'Hours')).toHaveValue('6');
+  await expect(textbox(page, 'Hours')).toHaveValue('6');
 });
 
 test('fault 19: two tabs save offline, and both changes arrive once', async ({ team, device }) => {
@@ -134,7 +135,7 @@ test('fault 19: two tabs save offline, and both changes arrive once', async ({ t
   const second = await first.context().newPage();
   await second.goto(path);
   await button(second, 'Log work').click();
-  await expect(box(second, 'Hours')).toHaveValue('8');
+  await expect(textbox(second, 'Hours')).toHaveValue('8');
   await first.context().setOffline(true);
   await saveLog(first, '11', null);
   await saveLog(second, '22', null);

@@ -15,9 +15,9 @@ import { ChoiceField } from '@components/form/ChoiceField';
 import { FormScreen } from '@components/form/FormScreen';
 import { moduleOptions } from '@components/form/options';
 import { TextField } from '@components/form/TextField';
-import { Button, IconButton } from '@components/shared/Button';
+import { Button } from '@components/shared/Button';
 import { Card } from '@components/shared/Card';
-import { ConfirmDialog } from '@components/shared/ConfirmDialog';
+import { DeleteButton } from '@components/shared/DeleteButton';
 import { Row } from '@components/shared/Layout';
 import { Sheet } from '@components/shared/Sheet';
 import { Text } from '@components/shared/Text';
@@ -29,23 +29,15 @@ import { replica, save } from '@store/workspace';
 import { resourceIcons } from '@theme/looks';
 import { ResourceCapacity, ResourceOutages } from './ResourceCapacity';
 
-function DeleteResource({ resource }: { resource: Resource }) {
-  const { t } = useTranslation(['resources', 'common']);
-  const [isAsking, setAsking] = useState(false);
+function DeleteResource({ resource: { id, name } }: { resource: Resource }) {
+  const { t } = useTranslation('resources');
   return (
-    <>
-      <IconButton icon="trash-2" label={t('remove.action')} onPress={() => setAsking(true)} />
-      {isAsking && (
-        <ConfirmDialog
-          destructive
-          title={t('remove.title', { name: resource.name })}
-          message={t('remove.message')}
-          confirmLabel={t('common:action.delete')}
-          onConfirm={() => save(changes.remove('resource', resource.id)).then(go.back)}
-          onClose={() => setAsking(false)}
-        />
-      )}
-    </>
+    <DeleteButton
+      label={t('remove.action')}
+      title={t('remove.title', { name })}
+      message={t('remove.message')}
+      onConfirm={() => save(changes.remove('resource', id)).then(go.back)}
+    />
   );
 }
 

@@ -1,14 +1,12 @@
-import { button, expect } from './fixtures';
+import { button, expect, textbox } from './fixtures';
 
 /** Inside the first block of `setUpJob`. */
 export const inTheBlock = { latitude: 62.2406, longitude: 25.7415, accuracy: 4 };
 export const withGps = { permissions: ['geolocation'], geolocation: inTheBlock };
 
-export const box = (page, name) => page.getByRole('textbox', { name, exact: true });
-
 /** Types into each box, given by its label. */
 export async function fillIn(page, texts) {
-  for (const [name, text] of Object.entries(texts)) await box(page, name).fill(text);
+  for (const [name, text] of Object.entries(texts)) await textbox(page, name).fill(text);
 }
 
 /** `source` is the button: "Photo" or "Gallery". */

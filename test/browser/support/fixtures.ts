@@ -18,6 +18,7 @@ export const button = (scope, name) =>
   scope.getByRole('button', { name, exact: typeof name === 'string' });
 /** Screens under the open one stay mounted, so text is looked for among what shows. */
 export const shown = (scope, text) => scope.getByText(text).filter({ visible: true });
+export const textbox = (page, name) => page.getByRole('textbox', { name, exact: true });
 export const openTab = (page, name) => page.getByRole('tab', { name }).click();
 
 /** `who` is a demo login's title, such as "Planner", or anyone with a `name`, such as `team.field`. */

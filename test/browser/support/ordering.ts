@@ -1,9 +1,7 @@
 // The order editor's steps, as a person goes through them.
 import { inDays } from '../../support/builders';
 import { drawBoundary, typeBoundary } from './drawing';
-import { button, expect, pickDate, shown } from './fixtures';
-
-export const textbox = (page, name) => page.getByRole('textbox', { name, exact: true });
+import { button, expect, pickDate, shown, textbox } from './fixtures';
 
 /** From the first step, with party and work type chosen, to the blocks. */
 export async function finishDetails(page) {

@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { call, upload as formWith } from '../../production/support/calls';
 
 export const fileOf = (name, content) => ({
   name,
@@ -8,15 +9,9 @@ export const fileOf = (name, content) => ({
 
 /** Posts a file to `/imports/<kind>` as `person`. */
 export async function upload(url, person, kind, { name, buffer }, fields = {}) {
-  const form = new FormData();
-  form.append('file', new Blob([buffer]), name);
-  for (const [field, value] of Object.entries(fields)) form.append(field, String(value));
-  const response = await fetch(`${url}/imports/${kind}`, {
-    method: 'POST',
-    headers: { authorization: `Bearer ${person.token}` },
-    body: form,
-  });
-  return { status: response.status, ...(await response.json()) };
+  const request = formWith(`/imports/${kind}`, name, buffer, fields);
+  const { status, body } = await call({ url }, person, request);
+  return { status, ...body };
 }
 
 export function assertRefused(reply, status, message) {

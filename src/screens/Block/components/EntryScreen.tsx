@@ -4,9 +4,8 @@ import { changes, type PhotoOwner } from '@standmark/domain';
 import { FormScreen } from '@components/form/FormScreen';
 import { PhotoField } from '@components/photos/PhotoField';
 import { Banner } from '@components/shared/Banner';
-import { IconButton } from '@components/shared/Button';
 import { Card } from '@components/shared/Card';
-import { ConfirmDialog } from '@components/shared/ConfirmDialog';
+import { DeleteButton } from '@components/shared/DeleteButton';
 import { GoneScreen } from '@components/shared/Screen';
 import { useAction } from '@hooks/useAction';
 import type { FormStatus } from '@hooks/useEntryForm';
@@ -17,31 +16,19 @@ import { useSite } from '../hooks/useSite';
 type EntryForm = FormStatus & { id: string; record?: object };
 
 function DeleteEntry({ entity, form }: { entity: PhotoOwner; form: EntryForm }) {
-  const { t } = useTranslation(['block', 'common']);
-  const [isAsking, setAsking] = useState(false);
+  const { t } = useTranslation('block');
   async function remove() {
     await save(changes.remove(entity, form.id));
     form.startOver();
     go.back();
   }
   return (
-    <>
-      <IconButton
-        icon="trash-2"
-        label={t(`form.${entity}.remove`)}
-        onPress={() => setAsking(true)}
-      />
-      {isAsking && (
-        <ConfirmDialog
-          destructive
-          title={t(`form.${entity}.removeTitle`)}
-          message={t(`form.${entity}.removeMessage`)}
-          confirmLabel={t('common:action.delete')}
-          onConfirm={remove}
-          onClose={() => setAsking(false)}
-        />
-      )}
-    </>
+    <DeleteButton
+      label={t(`form.${entity}.remove`)}
+      title={t(`form.${entity}.removeTitle`)}
+      message={t(`form.${entity}.removeMessage`)}
+      onConfirm={remove}
+    />
   );
 }
 
