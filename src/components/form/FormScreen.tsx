@@ -41,7 +41,7 @@ export function FormScreen({
           action={{ label: t('action.startOver'), onPress: form.startOver }}
         />
       )}
-      <SubmitContext value={form.submit}>{children}</SubmitContext>{' '}
+      <SubmitContext value={form.submit}>{children}</SubmitContext>
     </Screen>
   );
 }
