@@ -80,7 +80,7 @@ describe('When PostgreSQL goes away', { timeout: 120_000 }, () => {
 
   it('does not run out of connections when they die at BEGIN', async () => {
     link.state.dropsAtBegin = true;
-    for (let tries = 0; tries < 12; tries++)
+    for (let tries = 0; tries < 25; tries++)
       assert.equal(await ask(change(aResource())), '503 unavailable');
     link.state.dropsAtBegin = false;
     assert.equal(await ask(change(aResource())), '200');

@@ -1,9 +1,10 @@
+import { Socket } from 'node:net';
 import { userInfo } from 'node:os';
 import { fileURLToPath } from 'node:url';
 import { DrizzleQueryError, sql } from 'drizzle-orm';
 import { drizzle, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
-import type { PgDatabase, PgTransactionConfig } from 'drizzle-orm/pg-core';
+import type { PgDatabase } from 'drizzle-orm/pg-core';
 import pg from 'pg';
 import { memo } from '../memo';
 
@@ -49,19 +50,33 @@ export async function runMigrations(databaseUrl: string) {
   }
 }
 
+const POOL_SIZE = 20;
+
+/** Sends the queries of one moment in one write. */
+class PatientSocket extends Socket {
+  override uncork() {
+    process.nextTick(() => super.uncork());
+  }
+}
+
 /** Connections open as they are needed. Queries started together share a round trip, in order. */
 export function createPool(databaseUrl: string, onError: (error: Error) => void): Pool {
-  const pool = new pg.Pool({ ...connectionSettings(databaseUrl), pipeline: true });
+  const pool = new pg.Pool({
+    ...connectionSettings(databaseUrl),
+    max: POOL_SIZE,
+    pipeline: true,
+    stream: () => new PatientSocket(),
+  });
   // Without listeners, a connection that PostgreSQL drops would end the process.
   pool.on('error', onError).on('connect', (client) => client.on('error', onError));
   return drizzle(pool, naming);
 }
 
-/** A prepared statement past drizzle, which fails as drizzle's queries do. */
+/** A statement past drizzle, which fails as drizzle's queries do. */
 export const plainQuery = <Row extends object>(
   db: Database,
   statement: { name: string; text: string },
-  values: unknown[],
+  values: unknown[] = [],
 ) =>
   db.$client.query<Row>({ ...statement, values }).then(
     ({ rows }) => rows,
@@ -78,19 +93,29 @@ const perClient = new WeakMap<pg.PoolClient, Database>();
 export async function inTransaction<Result>(
   pool: Pool,
   work: (transaction: Database) => Promise<Result>,
-  config?: PgTransactionConfig,
+  begin = 'begin',
 ) {
   const client = await pool.$client.connect().catch((cause: unknown) => {
     throw new NoConnection('No connection to the database', { cause });
   });
   // `work` gets the connection's own lasting object, under which its prepared queries are kept.
   const db = memo(perClient, client, () => drizzle(client, naming));
-  return db.transaction(() => work(db), config).finally(() => client.release());
+  const run = (text: string) => plainQuery(db, { name: text, text });
+  try {
+    const [, result] = await Promise.all([run(begin), work(db)]);
+    await run('commit');
+    return result;
+  } catch (error) {
+    await run('rollback');
+    throw error;
+  } finally {
+    client.release();
+  }
 }
 
 /** Several reads that see the database at one moment. */
 export const inSnapshot = <Result>(pool: Pool, read: (snapshot: Database) => Promise<Result>) =>
-  inTransaction(pool, read, { isolationLevel: 'repeatable read', accessMode: 'read only' });
+  inTransaction(pool, read, 'begin isolation level repeatable read read only');
 
 /** The code with which PostgreSQL refused a query. */
 export const sqlStateOf = (error: unknown) =>

@@ -67,17 +67,6 @@ const readPage = readTogether(async (pool, pulls: readonly Pull[]) => {
   });
 });
 
-/** The empty page for a cursor that is up to date. */
-function emptyPage({ person, latest }: Session, since = '') {
-  const actor = activeActor(person);
-  const cursor = parseCursor(since);
-  const isUpToDate =
-    cursor.scope === scopeOf(actor) &&
-    formatTags(cursor.tags) === formatTags(latest) &&
-    !progressOf(cursor).more;
-  return isUpToDate ? pageAt(actor, cursor) : undefined;
-}
-
 /** The next page. If there is nothing new, it first waits for news until `patience` aborts. */
 export async function pull(
   { db, live, clock }: Runtime,
@@ -85,11 +74,13 @@ export async function pull(
   { since, maxBytes }: PullRequest,
   patience?: AbortSignal,
 ) {
+  const actor = activeActor(session.person);
   const spaceIds = Object.keys(session.latest);
-  const empty = emptyPage(session, since);
-  // A device that comes back while news is being gathered gets it with the others.
-  if (patience && (empty || spaceIds.some((id) => live.holdsNews(id))))
+  const cursor = parseCursor(since ?? '');
+  const hadCaughtUp = cursor.scope === scopeOf(actor) && !progressOf(cursor).more;
+  const isUpToDate = hadCaughtUp && formatTags(cursor.tags) === formatTags(session.latest);
+  if (patience && (isUpToDate || (hadCaughtUp && live.joinGathering(spaceIds))))
     await live.nextChange(spaceIds, session.readAt, patience);
-  if (empty && (!patience || patience.aborted)) return empty;
+  if (isUpToDate && (!patience || patience.aborted)) return pageAt(actor, cursor);
   return readPage(db, { since, maxBytes, session, now: clock() });
 }
