@@ -3,6 +3,7 @@ import { useContext, useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useBackKey } from '@hooks/useBackKey';
 import { useFocusOnOpening } from '@hooks/useFocusOnOpening';
 import { usePane } from '@hooks/usePane';
 import { go } from '@services/navigator';
@@ -74,6 +75,7 @@ export function Screen(props: ScreenProps) {
   const navigation = useContext(NavigationContext);
   const { top } = useSafeAreaInsets();
   const width = !fullWidth && styles.readable;
+  useBackKey(props.onBack);
   const isResting = usePane() === 'resting';
   useEffect(() => {
     if (!isResting) navigation?.setOptions({ title });

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
 import { RecordSet } from '@standmark/domain';
 import { barsIn, MOST_BARS, rowsOf } from '@components/plan/timeline/layout';
 import { syncNow } from '@store/workspace';
@@ -25,6 +26,18 @@ it('assigns an order’s blocks in a row, and lets a screen reader reorder them'
   );
   await press('Use these dates');
   expect(await blocksByDate()).toEqual([...blockIds].reverse());
+});
+
+it('goes back one step of a proposal, with Android’s own Back too', async () => {
+  const { fake, team } = await fakeCompanies();
+  const { orderId } = await setUpJob(team, 'received');
+  await renderApp(fake, team.planner, 'ProposePlan', { orderId });
+  await press('Next');
+  expect(screen.getByText('Step 2 of 3')).toBeVisible();
+  if (Platform.OS === 'android')
+    await act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
+  else await press('Back');
+  expect(screen.getByText('Step 1 of 3')).toBeVisible();
 });
 
 it('shares bars on a crowded timeline, and leaves no work out', () => {
