@@ -103,6 +103,13 @@ export function NumberField<Fields extends FieldValues, Output>({
   );
 }
 
+/** For an invite or link code, which is all that its form holds. */
+export function CodeField<Fields extends FieldValues, Output>(
+  props: Bound<Fields, Output> & InputProps,
+) {
+  return <TextField autoFocus autoCapitalize="characters" autoCorrect={false} {...props} />;
+}
+
 export const boxStyles = StyleSheet.create({
   box: {
     minHeight: sizes.target + spacing.xs,

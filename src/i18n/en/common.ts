@@ -80,7 +80,6 @@ export const common = {
   chooseDate: 'Choose',
   previousMonth: 'Previous month',
   nextMonth: 'Next month',
-  nothingSelected: 'Choose from the list to see it here',
   noMatches: { title: 'Nothing matches', hint: 'Try another search, or remove a filter.' },
   gone: { title: 'Not available', hint: 'It has been removed, or it is no longer yours to see.' },
   problem: {

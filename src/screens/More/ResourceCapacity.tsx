@@ -12,7 +12,7 @@ import {
 } from '@standmark/domain';
 import { DateField } from '@components/form/DateField';
 import { Field, type Bound } from '@components/form/Field';
-import { SubmitBar } from '@components/form/FormScreen';
+import { FormSheet } from '@components/form/FormSheet';
 import { NumberField } from '@components/form/TextField';
 import { outputText } from '@components/plan/planText';
 import { Button, IconButton } from '@components/shared/Button';
@@ -20,7 +20,6 @@ import { Card, Divided } from '@components/shared/Card';
 import { Choices, toggled } from '@components/shared/Choices';
 import { Row } from '@components/shared/Layout';
 import { ListRow } from '@components/shared/ListRow';
-import { Sheet } from '@components/shared/Sheet';
 import { Text } from '@components/shared/Text';
 import type { Typed } from '@hooks/typedValues';
 import { useEntryForm } from '@hooks/useEntryForm';
@@ -86,16 +85,17 @@ function NewOutage({ onAdd, onClose }: { onAdd: (outage: Period) => void; onClos
     onDone: onClose,
   });
   return (
-    <Sheet
+    <FormSheet
       title={t('outage.add')}
       onClose={onClose}
-      footer={<SubmitBar form={form} submitLabel={t('common:action.done')} />}
+      form={form}
+      submitLabel={t('common:action.done')}
     >
       <Row top>
         <DateField grow control={form.control} name="start" label={t('outage.first')} />
         <DateField grow control={form.control} name="end" label={t('outage.last')} />
       </Row>
-    </Sheet>
+    </FormSheet>
   );
 }
 

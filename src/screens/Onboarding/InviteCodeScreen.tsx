@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { inviteCodeFields } from '@standmark/domain';
 import { FormScreen } from '@components/form/FormScreen';
-import { TextField } from '@components/form/TextField';
+import { CodeField } from '@components/form/TextField';
 import { Card } from '@components/shared/Card';
 import { useEntryForm } from '@hooks/useEntryForm';
 import { changeMembership } from '@store/session';
@@ -16,14 +16,11 @@ export function InviteCodeScreen() {
   return (
     <FormScreen title={t('join.title')} form={form} submitLabel={t('join.submit')}>
       <Card>
-        <TextField
+        <CodeField
           control={form.control}
           name="code"
           label={t('join.code')}
           hint={t('join.codeHint')}
-          autoFocus
-          autoCapitalize="characters"
-          autoCorrect={false}
           onSubmitEditing={form.submit}
         />
       </Card>

@@ -1,12 +1,10 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { blockFields, changes, unitsOf } from '@standmark/domain';
 import type { ScreenParams } from '@app-types/navigation';
 import { FormScreen } from '@components/form/FormScreen';
 import { TextField } from '@components/form/TextField';
-import { IconButton } from '@components/shared/Button';
 import { Card } from '@components/shared/Card';
-import { ConfirmDialog } from '@components/shared/ConfirmDialog';
+import { DeleteButton } from '@components/shared/DeleteButton';
 import { MapBeside, useRoomForMap } from '@components/shared/MapBeside';
 import { useRecordForm } from '@hooks/useRecordForm';
 import { useRecords } from '@hooks/useRecords';
@@ -17,10 +15,9 @@ import { AreaField, BoundaryField } from './components/editor/SiteFields';
 
 /** Adds a block to a draft, or edits one. */
 export function DraftBlockScreen({ orderId, blockId, fixChangeId }: ScreenParams['DraftBlock']) {
-  const { t } = useTranslation(['orders', 'common']);
+  const { t } = useTranslation('orders');
   const order = useRecords().get('order', orderId);
   const units = order ? unitsOf[order.workType] : [];
-  const [isDeleting, setDeleting] = useState(false);
   const form = useRecordForm({
     entity: 'block',
     schema: blockFields,
@@ -39,10 +36,10 @@ export function DraftBlockScreen({ orderId, blockId, fixChangeId }: ScreenParams
         title={t(blockId || fixChangeId ? 'block.editTitle' : 'block.newTitle')}
         actions={
           record && (
-            <IconButton
-              icon="trash-2"
+            <DeleteButton
               label={t('block.remove')}
-              onPress={() => setDeleting(true)}
+              title={t('block.removeTitle', { name: record.name })}
+              onConfirm={() => save(changes.remove('block', record.id), fixChangeId).then(go.back)}
             />
           )
         }
@@ -55,15 +52,6 @@ export function DraftBlockScreen({ orderId, blockId, fixChangeId }: ScreenParams
         {!hasRoom && boundary}
         <AreaField form={form} />
         <CrewFields form={form} units={units} />
-        {isDeleting && record && (
-          <ConfirmDialog
-            destructive
-            title={t('block.removeTitle', { name: record.name })}
-            confirmLabel={t('common:action.delete')}
-            onConfirm={() => save(changes.remove('block', record.id), fixChangeId).then(go.back)}
-            onClose={() => setDeleting(false)}
-          />
-        )}
       </FormScreen>
     </MapBeside>
   );

@@ -8,7 +8,7 @@ import {
   type Invite,
 } from '@standmark/domain';
 import { FormSheet } from '@components/form/FormSheet';
-import { TextField } from '@components/form/TextField';
+import { CodeField, TextField } from '@components/form/TextField';
 import { ProblemBanner } from '@components/shared/Banner';
 import { Button } from '@components/shared/Button';
 import { Divider } from '@components/shared/Card';
@@ -34,14 +34,11 @@ export function LinkCustomerSheet({ onClose }: { onClose: () => void }) {
       submitLabel={t('customers.linkSubmit')}
       onClose={onClose}
     >
-      <TextField
+      <CodeField
         control={form.control}
         name="linkCode"
         label={t('linkCode.title')}
         hint={t('customers.linkHint')}
-        autoFocus
-        autoCapitalize="characters"
-        autoCorrect={false}
         onSubmitEditing={form.submit}
       />
     </FormSheet>

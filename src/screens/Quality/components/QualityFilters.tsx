@@ -36,7 +36,6 @@ export function QualityFilters({ filter, count, onClose }: Props) {
   const facets = [...facetsFor(useActor()), 'verdict' as const];
   return (
     <FilterSheet showLabel={t('filter.show', { count })} onClear={filter.clear} onClose={onClose}>
-      {' '}
       {facets.map((facet) => (
         <Facet key={facet} facet={facet} filter={filter} />
       ))}

@@ -110,7 +110,6 @@ export function OrderFilterSheet({
       onClear={() => props.onChange(everyOrder)}
       onClose={onClose}
     >
-      {' '}
       {pills(t('list.status'), status)}
       <PartyChoices parties={parties} chosen={party.chosen} onChoose={party.onChoose} />
       {workType.options.length > 1 && pills(t('field.workType'), workType)}
