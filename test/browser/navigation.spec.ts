@@ -25,6 +25,16 @@ for (const size of ['phone', 'pc']) {
   });
 }
 
+test('the timeline keeps its place when a tablet is turned', async ({ device }) => {
+  const { width, height } = viewports.tablet;
+  const page = await device('Planner', { path: '/plan', viewport: viewports.tablet });
+  const bar = button(page, /^Crane Hill 4.*Harvester 1/);
+  await expect(bar).toBeInViewport();
+  await page.setViewportSize({ width: height, height: width });
+  await expect(page.getByRole('navigation').getByText('Standmark')).toBeVisible();
+  await expect(bar).toBeInViewport();
+});
+
 test('on a PC, Enter in a box saves its form', async ({ team, device }) => {
   const page = await device(team.planner, { path: '/more/resource', viewport: viewports.pc });
   await page.getByRole('radio', { name: 'Harvester' }).click();

@@ -3,6 +3,7 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import { areaHaOf, courseBetween } from '@standmark/domain';
 import { gripsIn, withCorner, withoutCorner } from '@components/map/editor/corners';
+import { CLUSTER_PX } from '@components/map/scene/clusters';
 import { shapeAt } from '@components/map/scene/hits';
 import { sceneOf } from '@components/map/scene/scene';
 import {
@@ -86,6 +87,26 @@ test('a fitted block is whole, to scale and tappable, and zooming keeps the focu
       const metres = pxBetween(toScreen(view, centre), focus) * metresPerPx(view);
       assert.ok(Math.abs(metres / courseBetween(centre, corner).distanceM - 1) < 0.01);
       assert.ok(pxBetween(toScreen(zoomed(view, levels, focus), corner), focus) < 0.01);
+    }),
+  );
+});
+
+test('clusters never cover each other, and hold every block once', () => {
+  const spot = fc.record({ x: between(0, phone.width), y: between(0, phone.height) });
+  check(
+    fc.property(fc.array(spot, { maxLength: 60, size: 'max' }), (spots) => {
+      const view = { ...phone, centre: toWorld(origin), zoom: 8 };
+      const shapes = spots.map((point, id) => ({
+        id,
+        boundary: circle(fromScreen(view, point), 50, 4),
+      }));
+      const { marks } = sceneOf(view, { shapes });
+      const points = marks.map(({ position }) => toScreen(view, position));
+      for (const [index, point] of points.entries())
+        assert.ok(
+          points.slice(0, index).every((other) => pxBetween(point, other) > CLUSTER_PX - 1),
+        );
+      assert.equal(marks.flatMap((mark) => mark.members ?? mark).length, shapes.length);
     }),
   );
 });

@@ -17,7 +17,9 @@ export async function importBoundaries({ page, look }) {
   await page.getByRole('radio', { name: 'British National Grid' }).click();
   await look('import-grid');
   await button(page, 'Place the blocks').click();
-  await button(page, /^(Next|Add 3 blocks)$/).waitFor();
+  await button(page, 'Next').waitFor();
+  await look('import-layer');
+  await button(page, 'Next').click();
   await look('import-blocks');
 }
 

@@ -50,7 +50,7 @@ const NONE: never[] = [];
 
 export function MapView({ ref, ...props }: MapViewProps) {
   const { label, shapes, pins = NONE, pinsOf, lines = NONE, fitTo = NONE, height } = props;
-  const { showOwnPosition = false, handlesIn } = props;
+  const { showOwnPosition = false, handlesIn, outlinesOnly } = props;
   const { onPressShape, onPressPin, onPressMap } = props;
   const { t } = useTranslation('map');
 
@@ -67,8 +67,8 @@ export function MapView({ ref, ...props }: MapViewProps) {
     wanted && !handlesIn ? JSON.stringify(wanted) : '',
   );
   const scene = useMemo(
-    () => view && sceneOf(view, { shapes, pins, pinsOf }),
-    [view, shapes, pins, pinsOf],
+    () => view && sceneOf(view, { shapes, pins, pinsOf, outlinesOnly }),
+    [view, shapes, pins, pinsOf, outlinesOnly],
   );
   const goTo = (place: LatLng) => moveTo(closeOn(toWorld(place)));
   /** What a finger adds or moves must not refit the map from under it. */

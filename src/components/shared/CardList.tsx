@@ -27,7 +27,7 @@ export function CardList<Item extends { id: string }>({
       getItemType={getItemType}
       renderItem={({ item }) => <View style={styles.item}>{renderItem(item)}</View>}
       ListHeaderComponent={header ? <Column style={styles.item}>{header}</Column> : null}
-      ListEmptyComponent={<View style={styles.item}>{empty}</View>}
+      ListEmptyComponent={<Column style={styles.item}>{empty}</Column>}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}

@@ -32,7 +32,7 @@ export function clustered<Item extends { position: LatLng }>(
     const wider = radius * Math.SQRT2 ** Math.ceil(Math.log2(groups.length / most));
     return clustered(items, { zoom, most, radiusPx: wider });
   }
-  return groups.map(({ properties, geometry }) => {
+  const gathered = groups.map(({ properties, geometry }) => {
     const [lng = 0, lat = 0] = geometry.coordinates;
     const members =
       'cluster_id' in properties
@@ -40,4 +40,10 @@ export function clustered<Item extends { position: LatLng }>(
         : [properties.item];
     return { position: { lat, lng }, members };
   });
+  if (gathered.length === items.length) return gathered;
+  // A group stands at its members' centre, which may have brought it onto another.
+  return clustered(gathered, { zoom, most, radiusPx: radius }).map(({ position, members }) => ({
+    position,
+    members: members.flatMap((group) => group.members),
+  }));
 }

@@ -6,7 +6,8 @@ export const LABEL_SIZE: Size = { width: 160, height: 22 };
 const LETTER_PX = 7.5;
 const ICON_AND_PADDING_PX = 30;
 export const MARK_PX = 28;
-/** The corner that the map's buttons take. */
+/** The corners that the map's own controls take. */
+const SCALE_BAR: Size = { width: 110, height: 36 };
 const BUTTONS: Size = { width: 52, height: 150 };
 const MOST_LABELS = 40;
 
@@ -23,6 +24,7 @@ export function placeLabels(view: Viewport, shapes: (Patch & { shape: MapShape }
   const taken: Patch[] = marks.map((mark) => ({ ...mark, width: MARK_PX, height: MARK_PX }));
   taken.push(...shapes.filter(({ height }) => height < 2 * LABEL_SIZE.height));
   taken.push({ x: view.width - BUTTONS.width / 2, y: BUTTONS.height / 2, ...BUTTONS });
+  taken.push({ x: SCALE_BAR.width / 2, y: view.height - SCALE_BAR.height / 2, ...SCALE_BAR });
   const labels = [];
   for (const { shape, x, y, width, height } of shapes) {
     if (labels.length === MOST_LABELS) break;

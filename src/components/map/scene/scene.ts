@@ -26,6 +26,8 @@ export interface Content {
   pins?: readonly MapPin[];
   /** A shape's own pins, which are asked for only when it is drawn large enough to hold them. */
   pinsOf?: (shapeId: string) => MapPin[];
+  /** Where pins stand for the shapes, one that is too small to draw gets no mark of its own. */
+  outlinesOnly?: boolean;
 }
 
 /** A pin, a shape that is too small to draw, or a cluster of either. */
@@ -123,7 +125,10 @@ function pinsWithRoom(view: Viewport, pins: MapPin[]) {
   });
 }
 
-export function sceneOf(view: Viewport, { shapes, pins = [], pinsOf }: Content): Scene {
+export function sceneOf(
+  view: Viewport,
+  { shapes, pins = [], pinsOf, outlinesOnly }: Content,
+): Scene {
   const { zoom } = view;
   const near = shapesNear(view, shapes);
   const visible = near.filter(({ span }) => span >= SMALLEST_OUTLINE_PX);
@@ -135,14 +140,11 @@ export function sceneOf(view: Viewport, { shapes, pins = [], pinsOf }: Content):
     .slice(0, MOST.outlines);
   const isDrawn = new Set(drawn);
 
-  const shapeMarks = clustered(
-    near.filter((each) => !isDrawn.has(each)),
-    {
-      zoom,
-      radiusPx: CLUSTER_PX,
-      most: Math.min(MOST_SHAPE_MARKS, MOST.withShapeMarks - drawn.length),
-    },
-  ).map(({ position, members }) =>
+  const shapeMarks = clustered(outlinesOnly ? [] : near.filter((each) => !isDrawn.has(each)), {
+    zoom,
+    radiusPx: CLUSTER_PX,
+    most: Math.min(MOST_SHAPE_MARKS, MOST.withShapeMarks - drawn.length),
+  }).map(({ position, members }) =>
     shapeMark(
       position,
       members.map(({ shape }) => shape),

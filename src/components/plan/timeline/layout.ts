@@ -17,7 +17,7 @@ export const DAYS = 7 * (WEEKS_BEFORE_TODAY + 105);
 export const dayWidths = { weeks: 36, months: 12 };
 export type Scale = keyof typeof dayWidths;
 
-export const NAMES_WIDTH = 176;
+export const NAMES_WIDTH = 188;
 const BAR_HEIGHT = sizes.target;
 const BAR_GAP = spacing.xs;
 const MOST_LANES = 3;

@@ -7,6 +7,7 @@ import {
   type NativeSyntheticEvent,
   type ScrollView,
 } from 'react-native';
+import { useIsWide } from '@hooks/useIsWide';
 import { DAYS, dayWidths, NAMES_WIDTH, type Scale } from './layout';
 
 /** What is mounted changes in steps of this many px, with some to spare on each side. */
@@ -31,6 +32,8 @@ export function useViewport(firstDay: number) {
   const stepDays = Math.ceil(STEP / dayWidth);
   const daysInView = Math.floor(width / dayWidth);
   const isLaidOut = width > 0;
+  // When the tab bar changes sides, a browser silently scrolls everything back to its start.
+  const isWide = useIsWide();
 
   useLayoutEffect(() => {
     scroller.current?.scrollTo({ x: position.current.day * dayWidth, animated: false });
@@ -45,7 +48,7 @@ export function useViewport(firstDay: number) {
       clearTimeout(rest);
       scrollX.removeListener(listener);
     };
-  }, [dayWidth, isLaidOut, scrollX, stepDays]);
+  }, [dayWidth, isLaidOut, isWide, scrollX, stepDays]);
 
   const showDay = useCallback(
     (index: number) => scroller.current?.scrollTo({ x: Math.round(index) * dayWidth }),

@@ -51,19 +51,19 @@ export const OrderCard = memo(function OrderCard({ summary }: { summary: OrderSu
       selected={useSelection()?.orderId === order.id}
       onPress={() => go.select('Order', { orderId: order.id })}
     >
-      <Row top>
-        <Column gap="none" grow>
+      <Column gap="none">
+        <Row top spread>
           <Text variant="control" numberOfLines={2}>
             {party}
           </Text>
-          {reference !== '' && (
-            <Text variant="caption" numberOfLines={1}>
-              {reference}
-            </Text>
-          )}
-        </Column>
-        <OrderStatusBadge status={order.status} />
-      </Row>
+          <OrderStatusBadge status={order.status} />
+        </Row>
+        {reference !== '' && (
+          <Text variant="caption" numberOfLines={1}>
+            {reference}
+          </Text>
+        )}
+      </Column>
       <Row>
         <Row grow wrap gap="md">
           <Fact icon={moduleIcons[order.workType]} label={t(`common:module.${order.workType}`)} />

@@ -58,6 +58,7 @@ export function RouteMap({ records, proposal, resource }: Props) {
         key={resource.id}
         label={t('propose.route', { name: resource.name })}
         height={MAP_HEIGHT}
+        outlinesOnly
         {...route}
       />
       <Text variant="caption">{t('propose.routesHint')}</Text>
