@@ -1,24 +1,22 @@
 import {
   actorOf,
   refusal,
-  withoutNulls,
   type Account,
   type Actor,
   type CommitTags,
+  type Company,
+  type User,
   type Write,
 } from '@standmark/domain';
-import { and, eq, isNotNull, lt, sql } from 'drizzle-orm';
-import { companies, users } from './companyTables';
-import type { Database } from './connection';
-import { builtOnce, readTogether } from './reuse';
-import { latestCommitsFor } from './spaces';
+import { and, eq, isNotNull, lt } from 'drizzle-orm';
+import { plainQuery, type Database } from './connection';
+import { readTogether } from './reuse';
 import { accounts, sessions, usedNonces } from './systemTables';
 
 /** A signed-in person. Only an active member of a company is also an actor. */
 export interface Person {
   account: Account;
   actor?: Actor;
-  lastSyncAt: string | null;
 }
 
 export function activeActor({ actor, account }: Person) {
@@ -26,59 +24,44 @@ export function activeActor({ actor, account }: Person) {
   throw refusal(account.companyId ? 'deactivated' : 'no_company');
 }
 
-const personColumns = {
-  account: accounts,
-  user: {
-    name: users.name,
-    companyId: users.companyId,
-    role: users.role,
-    status: users.status,
-    modules: users.modules,
-  },
-  company: { kind: companies.kind, modules: companies.modules },
-};
-const membership = and(eq(users.spaceId, accounts.companyId), eq(users.id, accounts.id));
-const ownCompany = and(
-  eq(companies.spaceId, accounts.companyId),
-  eq(companies.id, accounts.companyId),
-);
+// Every call reads these, so they come as one JSON value: a column each took far longer to unpack.
+const people = `
+  accounts a
+  left join users u on u.space_id = a.company_id and u.id = a.id
+  left join companies c on c.space_id = a.company_id and c.id = a.company_id`;
+const personJson = `json_strip_nulls(json_build_object(
+  'account', json_build_object('id', a.id, 'authSubject', a.auth_subject, 'name', a.name),
+  'user', case when u.id is not null then json_build_object(
+    'name', u.name, 'companyId', u.company_id, 'role', u.role, 'status', u.status, 'modules', u.modules
+  ) end,
+  'company', case when c.id is not null then json_build_object('kind', c.kind, 'modules', c.modules) end
+))`;
 
-const selectPeople = (db: Database) =>
-  db
-    .select(personColumns)
-    .from(accounts)
-    .leftJoin(users, membership)
-    .leftJoin(companies, ownCompany);
+interface PersonJson {
+  account: Pick<Account, 'id' | 'authSubject' | 'name'>;
+  user?: Omit<User, 'id' | 'authSubject'>;
+  company?: Pick<Company, 'kind' | 'modules'>;
+}
 
-function toPerson({
-  account,
-  user,
-  company,
-}: Awaited<ReturnType<typeof selectPeople>>[number]): Person {
-  const { id, authSubject, name, lastSyncAt } = account;
+function toPerson({ account, user, company }: PersonJson): Person {
   if (!user || !company)
-    return {
-      account: { id, authSubject, name, companyId: null, role: null, status: 'active' },
-      lastSyncAt,
-    };
-  const member = withoutNulls({ id, authSubject, ...user });
+    return { account: { ...account, companyId: null, role: null, status: 'active' } };
+  const member = { ...account, ...user };
   return {
     account: member,
     actor: user.status === 'active' ? actorOf(member, company) : undefined,
-    lastSyncAt,
   };
 }
 
-const personById = builtOnce((db) =>
-  selectPeople(db)
-    .where(eq(accounts.id, sql.placeholder('id')))
-    .prepare('person'),
-);
+const personById = {
+  name: 'person',
+  text: `select ${personJson} person from ${people} where a.id = $1`,
+};
 
 export async function findPerson(db: Database, id: string) {
-  const [row] = await personById(db).execute({ id });
+  const [row] = await plainQuery<{ person: PersonJson }>(db, personById, [id]);
   if (!row) throw new Error(`Account ${id} does not exist`);
-  return toPerson(row);
+  return toPerson(row.person);
 }
 
 /** Holds off the same person's other attempts to found, join or leave a company. */
@@ -91,37 +74,68 @@ export async function lockPerson(transaction: Database, id: string) {
   return findPerson(transaction, id);
 }
 
-export type Session = typeof sessions.$inferSelect & {
-  person: Person;
-  /** The latest commit of each space that the person reads from. */
+/** What a caller presents: their token's hash, and the commits that they have seen. */
+export interface Claim {
+  tokenHash: string;
+  seen: CommitTags;
+}
+
+export interface Session<Holder = Person> {
+  tokenHash: string;
+  expiresAt: string;
+  endedByDeactivation: boolean;
+  lastSyncAt: string | null;
+  person: Holder;
+  /** The latest commit of each space that the person reads from, in the order of `spacesOf`. */
   latest: CommitTags;
+  /** Whether all the commits claimed are in this database's history. */
+  knowsSeen: boolean;
   /** `performance.now()` just before all this was read. */
   readAt: number;
+}
+
+const sessionsOfClaims = {
+  name: 'sessions',
+  text: `
+    select (
+      select json_build_object(
+        'tokenHash', s.token_hash,
+        'expiresAt', s.expires_at,
+        'endedByDeactivation', s.ended_by_deactivation,
+        'lastSyncAt', a.last_sync_at,
+        'person', ${personJson},
+        'latest', (
+          select coalesce(json_object_agg(space, (
+            select json_build_object('version', version, 'tag', tag) from spaces where id = space
+          )), '{}')
+          from unnest(a.company_id || array(
+            select space_id from customer_links where customer_id = a.company_id order by space_id
+          )) space
+          where space is not null
+        ),
+        'knowsSeen', not exists (
+          select from json_each(claim.seen) where value->>'tag' is distinct from (
+            select tag from commits where space_id = key::uuid and version = (value->>'version')::bigint
+          )
+        )
+      )
+      from ${people} join sessions s on s.account_id = a.id
+      where s.token_hash = claim."tokenHash"
+    ) as session
+    from json_to_recordset($1) as claim("tokenHash" text, seen json)`,
 };
 
-const sessionsByHash = builtOnce((db) =>
-  db
-    .select({ ...personColumns, session: sessions, latest: latestCommitsFor(accounts.companyId) })
-    .from(sessions)
-    .innerJoin(accounts, eq(accounts.id, sessions.accountId))
-    .leftJoin(users, membership)
-    .leftJoin(companies, ownCompany)
-    // With the list's length out of its sight, PostgreSQL plans this once.
-    .where(
-      sql`${sessions.tokenHash} = any(array(select unnest(${sql.placeholder('hashes')}::text[])))`,
-    )
-    .prepare('sessions'),
-);
-
-/** In the order of `hashes`. */
-export async function findSessions(db: Database, hashes: readonly string[]) {
+/** In the order of `claims`. */
+export async function findSessions(db: Database, claims: readonly Claim[]) {
   const readAt = performance.now();
-  const rows = await sessionsByHash(db).execute({ hashes });
-  const byHash = new Map(rows.map((row) => [row.session.tokenHash, row]));
-  return hashes.map((hash): Session | undefined => {
-    const row = byHash.get(hash);
-    return row && { ...row.session, person: toPerson(row), latest: row.latest, readAt };
-  });
+  const rows = await plainQuery<{ session: Omit<Session<PersonJson>, 'readAt'> | null }>(
+    db,
+    sessionsOfClaims,
+    [JSON.stringify(claims)],
+  );
+  return rows.map(({ session }): Session | undefined =>
+    session ? { ...session, person: toPerson(session.person), readAt } : undefined,
+  );
 }
 
 export const findSession = readTogether(findSessions);

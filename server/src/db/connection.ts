@@ -26,6 +26,8 @@ const sessionSettings = [
   'idle_in_transaction_session_timeout=60s',
   // Every query has an index. The default, meant for spinning disks, scans thousands of rows instead.
   'random_page_cost=1.1',
+  // Compiling a query takes longer than any of ours runs.
+  'jit=off',
 ];
 
 export const connectionSettings = (databaseUrl: string): pg.ClientConfig => ({
@@ -59,7 +61,7 @@ class PatientSocket extends Socket {
   }
 }
 
-/** Connections open as they are needed. Queries started together share a round trip, in order. */
+/** Connections open as they are needed. */
 export function createPool(databaseUrl: string, onError: (error: Error) => void): Pool {
   const pool = new pg.Pool({
     ...connectionSettings(databaseUrl),
@@ -83,6 +85,15 @@ export const plainQuery = <Row extends object>(
     (cause: Error) => Promise.reject(new DrizzleQueryError(statement.text, values, cause)),
   );
 
+/**
+ * Awaits queries that were started together on one connection, and so share a round trip and run
+ * in order. It throws the first one's failure, since those behind it fail only because of it.
+ */
+export async function pipelined<const Queries extends readonly unknown[]>(queries: Queries) {
+  await Promise.allSettled(queries);
+  return Promise.all(queries);
+}
+
 export const ping = (db: Database) => db.execute(sql`select 1`);
 
 class NoConnection extends Error {}
@@ -102,7 +113,7 @@ export async function inTransaction<Result>(
   const db = memo(perClient, client, () => drizzle(client, naming));
   const run = (text: string) => plainQuery(db, { name: text, text });
   try {
-    const [, result] = await Promise.all([run(begin), work(db)]);
+    const [, result] = await pipelined([run(begin), work(db)]);
     await run('commit');
     return result;
   } catch (error) {

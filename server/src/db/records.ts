@@ -10,7 +10,7 @@ import { and, eq, getTableColumns, gte, sql } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import { isAnyOf } from './columns';
 import { companies, customerLinks, invites, resources, users } from './companyTables';
-import type { Database } from './connection';
+import { pipelined, type Database } from './connection';
 import { builtOnce, UNNAMED } from './reuse';
 import { prepareUpsert } from './upsert';
 import * as work from './workTables';
@@ -107,7 +107,7 @@ export function storeWrites(db: Database, spaceId: string, writes: readonly Writ
         .execute()
     );
   });
-  return Promise.all([...saving, ...deleting]);
+  return pipelined([...saving, ...deleting]);
 }
 
 export async function spaceWithInvite(db: Database, code: string) {

@@ -1,9 +1,8 @@
-import { isContractor, type Actor, type CommitTags } from '@standmark/domain';
+import { isContractor, type Actor } from '@standmark/domain';
 import { eq, sql } from 'drizzle-orm';
-import type { PgColumn } from 'drizzle-orm/pg-core';
 import { customerLinks } from './companyTables';
 import { plainQuery, type Database } from './connection';
-import { builtOnce, readTogether } from './reuse';
+import { builtOnce } from './reuse';
 import { spaces } from './systemTables';
 
 export type Space = typeof spaces.$inferSelect;
@@ -53,35 +52,3 @@ export const spacesOf = async (db: Database, actor: Actor) => [
   actor.companyId,
   ...(isContractor(actor) ? [] : await contractorsOf(db, actor.companyId)),
 ];
-
-/** A subquery for the latest commits of the spaces that a company reads from, in the same order. */
-export const latestCommitsFor = (companyId: PgColumn) => sql<CommitTags>`(
-  select coalesce(json_object_agg(
-    id, json_build_object('version', version, 'tag', tag) order by id <> ${companyId}, id
-  ), '{}')
-  from spaces
-  where id = any(${companyId} || array(select space_id from customer_links where customer_id = ${companyId}))
-)`;
-
-const tagsAtVersions = {
-  name: 'commit_tags',
-  text: `
-    select (select tag from commits where space_id = seen.space and version = seen.version)
-    from rows from (json_to_recordset($1) as (space uuid, version bigint)) with ordinality seen
-    order by ordinality`,
-};
-
-/** For each set of commits, whether all of it is in this database's history. */
-export async function areKnown(db: Database, sets: readonly CommitTags[]) {
-  const seen = sets.flatMap((set, place) =>
-    Object.entries(set).map(([space, commit]) => ({ ...commit, space, place })),
-  );
-  const stored = await plainQuery<{ tag: string | null }>(db, tagsAtVersions, [
-    JSON.stringify(seen),
-  ]);
-  const known = sets.map(() => true);
-  for (const [index, { tag, place }] of seen.entries()) known[place] &&= tag === stored[index]?.tag;
-  return known;
-}
-
-export const knowsCommits = readTogether(areKnown);

@@ -1,7 +1,6 @@
-import { COMMIT_TAGS_HEADER, formatTags, parseTags, refusal } from '@standmark/domain';
+import { COMMIT_TAGS_HEADER, parseTags, refusal } from '@standmark/domain';
 import type { FastifyRequest } from 'fastify';
 import type { Person, Session } from '../db/accounts';
-import { knowsCommits } from '../db/spaces';
 import type { Runtime } from '../runtime';
 import { sessionWithToken } from '../services/sessions';
 import type { Api } from './api';
@@ -21,13 +20,9 @@ export function requireSession(api: Api, runtime: Runtime) {
   api.decorateRequest('session');
   api.decorateRequest('person');
   api.addHook('onRequest', async (request) => {
-    const { person, latest } = (request.session = await sessionWithToken(
-      runtime,
-      bearerToken(request),
-    ));
-    request.person = person;
     const seen = parseTags(String(request.headers[COMMIT_TAGS_HEADER] ?? ''));
-    const areLatest = formatTags({ ...latest, ...seen }) === formatTags(latest);
-    if (!areLatest && !(await knowsCommits(runtime.db, seen))) throw refusal('restored');
+    request.session = await sessionWithToken(runtime, bearerToken(request), seen);
+    request.person = request.session.person;
+    if (!request.session.knowsSeen) throw refusal('restored');
   });
 }

@@ -49,10 +49,10 @@ function patienceOf({ raw }: Pick<FastifyReply, 'raw'>, seconds: number) {
 
 export function syncRoutes(api: Api, runtime: Runtime) {
   api.get('/sync', { schema, compress }, async (request, reply) => {
-    const { session, person, query } = request;
+    const { session, query } = request;
     actorIn(request);
     const patience = query.wait > 0 ? patienceOf(reply, query.wait) : undefined;
-    await noteSync(runtime, person);
+    await noteSync(runtime, session);
     const page = await pull(runtime, session, query, patience);
     return withTags(reply.type('application/json'), page);
   });

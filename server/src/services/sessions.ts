@@ -1,5 +1,5 @@
 import { createHash, randomBytes } from 'node:crypto';
-import { instantAfter, refusal } from '@standmark/domain';
+import { instantAfter, refusal, type CommitTags } from '@standmark/domain';
 import { v5 as uuidFromName } from 'uuid';
 import * as accounts from '../db/accounts';
 import type { Runtime } from '../runtime';
@@ -37,26 +37,32 @@ export async function signIn({ db, identity, clock }: Runtime, idToken: string) 
 }
 
 export function checkSession(session: accounts.Session | undefined, now: Date) {
-  if (!session || session.expiresAt <= now.toISOString()) throw refusal('signed_out');
+  if (!session || new Date(session.expiresAt) <= now) throw refusal('signed_out');
   if (session.endedByDeactivation)
     throw refusal(session.person.actor ? 'signed_out' : 'deactivated');
   return session;
 }
 
 /** Each day of use moves the session's end on. */
-export async function sessionWithToken({ db, clock }: Runtime, token: string | undefined) {
+export async function sessionWithToken(
+  { db, clock }: Runtime,
+  token: string | undefined,
+  seen: CommitTags,
+) {
   const now = clock();
-  const found = token ? await accounts.findSession(db, hash(token)) : undefined;
+  const found = token
+    ? await accounts.findSession(db, { tokenHash: hash(token), seen })
+    : undefined;
   const session = checkSession(found, now);
-  if (session.expiresAt < instantAfter(now, SESSION_DAYS - 1))
+  if (new Date(session.expiresAt) < new Date(instantAfter(now, SESSION_DAYS - 1)))
     await accounts.extendSession(db, session.tokenHash, instantAfter(now, SESSION_DAYS));
   return session;
 }
 
-export async function noteSync({ db, clock }: Runtime, { account, lastSyncAt }: accounts.Person) {
+export async function noteSync({ db, clock }: Runtime, { person, lastSyncAt }: accounts.Session) {
   const now = clock();
   if (lastSyncAt && now.getTime() - Date.parse(lastSyncAt) < LAST_SYNC_PRECISION_MS) return;
-  await accounts.setLastSync(db, account.id, now.toISOString());
+  await accounts.setLastSync(db, person.account.id, now.toISOString());
 }
 
 export const signOut = ({ db }: Runtime, token = '') => accounts.deleteSession(db, hash(token));

@@ -3,11 +3,10 @@ import { activeActor, findSessions, type Session } from '../db/accounts';
 import { inSnapshot, type Database } from '../db/connection';
 import { readFeed } from '../db/feed';
 import { readTogether } from '../db/reuse';
-import { areKnown } from '../db/spaces';
 import { memo } from '../memo';
 import type { Runtime } from '../runtime';
 import { checkSession } from '../services/sessions';
-import { parseCursor } from './cursor';
+import { parseCursor, type Cursor } from './cursor';
 import { pageAt, progressOf, readNews, type FeedReader, type Page } from './page';
 
 export interface PullRequest {
@@ -17,32 +16,31 @@ export interface PullRequest {
 }
 
 interface Pull extends PullRequest {
+  previous: Cursor;
   session: Session;
   now: Date;
 }
 
 /** Those at one position share a read of the feed, and those who also see alike share a page. */
 async function readPages(snapshot: Database, pulls: Pull[]) {
-  const asked = pulls.map((pull) => ({ pull, previous: parseCursor(pull.since ?? '') }));
-  const hashes = pulls.map(({ session }) => session.tokenHash);
-  const seen = asked.map(({ previous }) => previous.tags);
+  const claims = pulls.map(({ session, previous }) => ({
+    tokenHash: session.tokenHash,
+    seen: previous.tags,
+  }));
   // Sessions are read again: the access that filters a page must be as new as the page.
-  const [sessions, known] = await Promise.all([
-    findSessions(snapshot, hashes),
-    areKnown(snapshot, seen),
-  ]);
+  const sessions = await findSessions(snapshot, claims);
   const stretches = new Map<string, ReturnType<FeedReader>>();
   const read: FeedReader = (stretch) =>
     memo(stretches, JSON.stringify(stretch), () => readFeed(snapshot, stretch));
   const shared = new Map<string, Promise<Page>>();
 
-  const pages = asked.map(async ({ pull: { since, maxBytes, now }, previous }, index) => {
-    const { person, latest: tags } = checkSession(sessions[index], now);
+  const pages = pulls.map(async ({ since, maxBytes, previous, now }, index) => {
+    const { person, latest: tags, knowsSeen } = checkSession(sessions[index], now);
     const actor = activeActor(person);
     const scope = scopeOf(actor);
     return memo(shared, JSON.stringify([scope, actor.ownModules, since, maxBytes]), async () => {
       const stillHolds =
-        known[index] &&
+        knowsSeen &&
         previous.scope === scope &&
         Object.keys(previous.tags).every((id) => id in tags);
       const cursor = { scope, tags, positions: stillHolds ? previous.positions : {} };
@@ -82,5 +80,5 @@ export async function pull(
   if (patience && (isUpToDate || (hadCaughtUp && live.joinGathering(spaceIds))))
     await live.nextChange(spaceIds, session.readAt, patience);
   if (isUpToDate && (!patience || patience.aborted)) return pageAt(actor, cursor);
-  return readPage(db, { since, maxBytes, session, now: clock() });
+  return readPage(db, { since, maxBytes, previous: cursor, session, now: clock() });
 }

@@ -10,6 +10,7 @@ import {
   type ErrorBody,
   type Tagged,
 } from '@standmark/domain';
+import { pipelined } from '../db/connection';
 import { findReceipts, storeReceipts, type Receipts } from '../db/receipts';
 import type { Runtime } from '../runtime';
 import { runsBySpace } from './locate';
@@ -35,9 +36,10 @@ async function applyRun(
   changes: Change[],
 ) {
   const { db, open } = transaction;
-  const writer = await open(spaceId, caller.companyId);
   const changeIds = changes.map(({ id }) => id);
-  const [actor, receipts] = await Promise.all([
+  // The lock comes first, so that the actor and the receipts are read under it.
+  const [writer, actor, receipts] = await pipelined([
+    open(spaceId, caller.companyId),
     actorNow(transaction, caller),
     findReceipts(db, spaceId, caller.id, changeIds),
   ]);

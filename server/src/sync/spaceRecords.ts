@@ -1,5 +1,5 @@
 import { RecordSet, type Entity, type FieldOf, type Floor, type Records } from '@standmark/domain';
-import type { Database } from '../db/connection';
+import { pipelined, type Database } from '../db/connection';
 import { NO_FIELD, selectRecords, type LookUp } from '../db/records';
 
 /**
@@ -72,8 +72,8 @@ export class SpaceRecords implements Records {
     this.wanted = new Map();
     const isAway = this.homeSpaceId !== this.spaceId;
     const atHome = lookUps.filter(({ entity }) => isAway && entity === 'photo');
-    await Promise.all(atHome.map((lookUp) => this.load(this.homeSpaceId, lookUp)));
-    await Promise.all(lookUps.map((lookUp) => this.load(this.spaceId, lookUp)));
+    await pipelined(atHome.map((lookUp) => this.load(this.homeSpaceId, lookUp)));
+    await pipelined(lookUps.map((lookUp) => this.load(this.spaceId, lookUp)));
   }
 
   private async load(spaceId: string, lookUp: LookUp) {

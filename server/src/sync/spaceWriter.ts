@@ -9,7 +9,7 @@ import {
   type Write,
 } from '@standmark/domain';
 import { endSessionsOfDeactivated } from '../db/accounts';
-import type { Database } from '../db/connection';
+import { pipelined, type Database } from '../db/connection';
 import { pastAudiences, storeStamps } from '../db/feed';
 import { jsonOf, storeWrites } from '../db/records';
 import { advanceSpace, type Space } from '../db/spaces';
@@ -75,7 +75,7 @@ export class SpaceWriter {
       return { ...stamp, version: ++space.version, json: record && jsonOf(stamp.entity, record) };
     });
     space.tag = randomBytes(8).toString('hex');
-    await Promise.all([
+    await pipelined([
       storeWrites(db, space.id, writes),
       storeStamps(db, space.id, versioned, past),
       advanceSpace(db, space),
