@@ -35,6 +35,16 @@ test('the timeline keeps its place when a tablet is turned', async ({ device }) 
   await expect(bar).toBeInViewport();
 });
 
+test('a refused form scrolls to a choice that is missing', async ({ device }) => {
+  const page = await device('Planner', { path: '/quality', viewport: { width: 360, height: 640 } });
+  await button(page, /Ready to assess/)
+    .first()
+    .click();
+  await button(page, 'Final assessment').click();
+  await button(page, 'Submit assessment').click();
+  await expect(page.getByText('Choose one of the options')).toBeInViewport();
+});
+
 test('on a PC, Enter in a box saves its form', async ({ team, device }) => {
   const page = await device(team.planner, { path: '/more/resource', viewport: viewports.pc });
   await page.getByRole('radio', { name: 'Harvester' }).click();

@@ -1,4 +1,4 @@
-import { Suspense, useState } from 'react';
+import { Suspense, useState, type Ref } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -11,6 +11,7 @@ import { formatDay } from '@i18n/format';
 import { lazyScreen } from '@services/lazyScreen';
 import { spacing } from '@theme/tokens';
 import { Field, type Bound, type FieldLook } from './Field';
+import { useRevealingRef } from './formContext';
 import { boxStyles } from './TextField';
 
 // The calendar is large, and few screens need it.
@@ -20,6 +21,7 @@ interface Props extends FieldLook {
   value: string | null | undefined;
   onChange: (day: string | null) => void;
   error?: string;
+  ref?: Ref<View>;
 }
 
 /** A day, chosen from a calendar, outside a form. An optional one can be cleared. */
@@ -75,8 +77,10 @@ export function DateField<Fields extends FieldValues, Output>({
   ...frame
 }: Bound<Fields, Output> & FieldLook & { onChosen?: Props['onChange'] }) {
   const { field, fieldState } = useController({ control, name });
+  const ref = useRevealingRef(field.ref);
   return (
     <DateInput
+      ref={ref}
       {...frame}
       value={field.value}
       error={fieldState.error?.message}

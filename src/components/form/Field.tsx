@@ -1,6 +1,7 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import type { Control, FieldValues, Path } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import type { View } from 'react-native';
 import { Column } from '@components/shared/Layout';
 import { Text } from '@components/shared/Text';
 import { ruleText } from '@hooks/problemText';
@@ -26,11 +27,12 @@ export function Field({
   optional,
   grow,
   error,
+  ref,
   children,
-}: FieldLook & { error?: string; children: ReactNode }) {
+}: FieldLook & { error?: string; ref?: Ref<View>; children: ReactNode }) {
   const { t } = useTranslation();
   return (
-    <Column gap="xs" grow={grow}>
+    <Column ref={ref} gap="xs" grow={grow}>
       <Text variant="label" ink="secondary">
         {label}
         {optional && <Text variant="caption"> · {t('optional')}</Text>}

@@ -1,10 +1,13 @@
+import { useCallback, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ScrollView, View } from 'react-native';
 import { Banner, ProblemBanner } from '@components/shared/Banner';
 import { Button } from '@components/shared/Button';
+import { Column } from '@components/shared/Layout';
 import { Screen, type ScreenProps } from '@components/shared/Screen';
 import type { FormStatus } from '@hooks/useEntryForm';
 import type { IconName } from '@theme/looks';
-import { SubmitContext } from './enterKey';
+import { RevealContext, SubmitContext } from './formContext';
 
 interface Submitting {
   form: FormStatus;
@@ -30,9 +33,16 @@ export function FormScreen({
   ...screen
 }: ScreenProps & Submitting) {
   const { t } = useTranslation();
+  const scroller = useRef<ScrollView>(null);
+  const fields = useRef<View>(null);
+  const reveal = useCallback((field: View) => {
+    if (fields.current)
+      field.measureLayout(fields.current, (_x, y) => scroller.current?.scrollTo({ y }));
+  }, []);
   return (
     <Screen
       {...screen}
+      scrollRef={scroller}
       footer={<SubmitBar form={form} submitLabel={submitLabel} submitIcon={submitIcon} />}
     >
       {form.isRestored && (
@@ -41,7 +51,11 @@ export function FormScreen({
           action={{ label: t('action.startOver'), onPress: form.startOver }}
         />
       )}
-      <SubmitContext value={form.submit}>{children}</SubmitContext>
+      <SubmitContext value={form.submit}>
+        <RevealContext value={reveal}>
+          <Column ref={fields}>{children}</Column>
+        </RevealContext>
+      </SubmitContext>
     </Screen>
   );
 }

@@ -2,7 +2,7 @@ import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Sheet } from '@components/shared/Sheet';
 import type { FormStatus } from '@hooks/useEntryForm';
-import { SubmitContext } from './enterKey';
+import { SubmitContext } from './formContext';
 import { SubmitBar } from './FormScreen';
 
 /** A short form in a sheet. */

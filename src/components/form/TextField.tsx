@@ -4,7 +4,7 @@ import { Platform, StyleSheet, TextInput, type TextInputProps } from 'react-nati
 import { Row } from '@components/shared/Layout';
 import { Text } from '@components/shared/Text';
 import { colors, fonts, radii, sizes, spacing, textStyles } from '@theme/tokens';
-import { useSubmitOnEnter } from './enterKey';
+import { useSubmitOnEnter } from './formContext';
 import { Field, type Bound, type FieldLook } from './Field';
 
 interface InputProps extends FieldLook, TextInputProps {

@@ -66,7 +66,7 @@ export function ProblemBanner({ error }: { error: unknown }) {
 const styles = StyleSheet.create({
   banner: { borderRadius: radii.lg, paddingHorizontal: spacing.md },
   // An action goes under the message before it would squeeze it below this width.
-  message: { flexGrow: 1, flexBasis: 190, paddingVertical: spacing.md, paddingRight: spacing.sm },
+  message: { flexGrow: 1, flexBasis: 170, paddingVertical: spacing.md, paddingRight: spacing.sm },
   action: {
     minHeight: sizes.target,
     minWidth: sizes.target,

@@ -1,5 +1,10 @@
-import type { ScrollViewProps, ViewProps } from 'react-native';
-import { KeyboardAvoidingView, KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import type { Ref } from 'react';
+import type { ScrollView, ScrollViewProps, ViewProps } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 import { sizes } from '@theme/tokens';
 
 export { KeyboardProvider } from 'react-native-keyboard-controller';
@@ -13,6 +18,11 @@ export const AboveKeyboard = (props: ViewProps) => (
 );
 
 /** Scrolls the focused field out from under the keyboard. */
-export const FieldScroll = (props: ScrollViewProps) => (
-  <KeyboardAwareScrollView bottomOffset={ROOM_UNDER_CARET} disableScrollOnKeyboardHide {...props} />
+export const FieldScroll = ({ ref, ...props }: ScrollViewProps & { ref?: Ref<ScrollView> }) => (
+  <KeyboardAwareScrollView
+    ref={ref as Ref<KeyboardAwareScrollViewRef>}
+    bottomOffset={ROOM_UNDER_CARET}
+    disableScrollOnKeyboardHide
+    {...props}
+  />
 );

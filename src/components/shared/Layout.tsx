@@ -1,8 +1,10 @@
+import type { Ref } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { styleForEach } from '@theme/styleForEach';
 import { spacing, type Space } from '@theme/tokens';
 
 interface Props extends ViewProps {
+  ref?: Ref<View>;
   gap?: Space | 'none';
   /** Takes the room that its siblings leave. */
   grow?: boolean;

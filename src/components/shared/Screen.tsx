@@ -1,7 +1,7 @@
 import { NavigationContext } from '@react-navigation/native';
-import { useContext, useEffect, type ReactNode } from 'react';
+import { useContext, useEffect, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBackKey } from '@hooks/useBackKey';
 import { useFocusOnOpening } from '@hooks/useFocusOnOpening';
@@ -26,6 +26,7 @@ export interface ScreenProps {
   footer?: ReactNode;
   /** False for content that scrolls or pans by itself. It then gets no padding. */
   scroll?: boolean;
+  scrollRef?: Ref<ScrollView>;
   /** Uses the window's whole width instead of a readable one. */
   fullWidth?: boolean;
   children?: ReactNode;
@@ -38,7 +39,7 @@ function Header({ title, subtitle, isRoot, onBack = go.back, actions }: ScreenPr
   if (isRoot || isResting) {
     return (
       <Row style={styles.header}>
-        <Column gap="none" grow>
+        <Column gap="none" grow style={styles.onBaseline}>
           {subtitle ? (
             <Text variant="label" numberOfLines={1}>
               {subtitle}
@@ -87,6 +88,7 @@ export function Screen(props: ScreenProps) {
       </View>
       {scroll ? (
         <FieldScroll
+          ref={props.scrollRef}
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.content, width]}
@@ -131,6 +133,7 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
+  onBaseline: { alignSelf: 'flex-end' },
   centred: { textAlign: 'center' },
   actions: { minWidth: sizes.target },
   content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xl, gap: spacing.md },
