@@ -77,7 +77,7 @@ module.exports = defineConfig([
   },
   { files: ['**/*.js'], languageOptions: { globals: globals.node } },
   // The peer is installed only when a benchmark first runs.
-  { files: ['bench/**'], rules: { 'import/no-unresolved': ['error', { ignore: ['^rxdb/'] }] } },
+  { files: ['bench/**'], rules: { 'import/no-unresolved': ['error', { ignore: ['^rx(db|js)'] }] } },
   forbid(['server/**']),
   forbid(['index.ts', 'App.tsx', 'src/**'], nodeOnly),
   forbid(['domain/**'], nodeOnly, {
