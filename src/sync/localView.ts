@@ -1,4 +1,4 @@
-import { format } from 'date-fns/format';
+import { formatISO } from 'date-fns/formatISO';
 import {
   actorOf,
   applyChange,
@@ -16,7 +16,7 @@ import {
 import type { PendingChange } from '@repositories/outbox';
 import { isPending } from './queue';
 
-export const localDay = (date: Date) => format(date, 'yyyy-MM-dd');
+export const localDay = (date: Date) => formatISO(date, { representation: 'date' });
 
 /** A change has the same effect on the view from when it is queued until it has been pulled back. */
 const signatureOf = ({ change, state }: PendingChange) => `${change.id}:${state === 'settled'}`;

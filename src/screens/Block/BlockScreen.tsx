@@ -9,6 +9,7 @@ import { PlanNotice } from '@components/plan/PlanNotice';
 import { BlockPlots } from '@components/quality/BlockPlots';
 import { ReportRow } from '@components/reports/ReportRow';
 import { Banner } from '@components/shared/Banner';
+import { BelowTheFold } from '@components/shared/BelowTheFold';
 import { Card, Divided } from '@components/shared/Card';
 import { dotted } from '@components/shared/ListRow';
 import { MapBeside, useRoomForMap } from '@components/shared/MapBeside';
@@ -57,19 +58,21 @@ export function BlockScreen({ blockId }: ScreenParams['Block']) {
         {!hasRoom && <BlockMap block={block} />}
         <ProgressCard block={block} />
         <Instructions {...site} />
-        {isAtWork && <WorkLogs {...site} />}
-        {isLiveOrder(order) && <BlockPlots block={block} />}
-        {!isAtWork && <WorkLogs {...site} />}
-        <Notes {...site} />
-        <BlockInfo {...site} />
-        {isLiveOrder(order) && (
-          <Card>
-            <Divided>
-              <ReportRow blockId={blockId} />
-            </Divided>
-          </Card>
-        )}
-        <History orderId={order.id} blockId={blockId} />
+        <BelowTheFold>
+          {isAtWork && <WorkLogs {...site} />}
+          {isLiveOrder(order) && <BlockPlots block={block} />}
+          {!isAtWork && <WorkLogs {...site} />}
+          <Notes {...site} />
+          <BlockInfo {...site} />
+          {isLiveOrder(order) && (
+            <Card>
+              <Divided>
+                <ReportRow blockId={blockId} />
+              </Divided>
+            </Card>
+          )}
+          <History orderId={order.id} blockId={blockId} />
+        </BelowTheFold>
       </Screen>
     </MapBeside>
   );

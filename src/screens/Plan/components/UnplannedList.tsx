@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useCallback, useState, type ReactNode } from 'react';
+import { memo, useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { isAccepted, type BlockToPlan } from '@standmark/domain';
@@ -40,38 +40,48 @@ function Carrier({ blockId, children }: { blockId: string; children: ReactNode }
   );
 }
 
-export function UnplannedList({ blocks, isDraggable, style }: Props) {
+interface LineProps extends BlockToPlan, Pick<Props, 'isDraggable'> {
+  checked: boolean;
+  onToggle: (id: string) => void;
+}
+
+/** It takes the item's fields, which outlast an edit to the plan, as the item itself does not. */
+const BlockLine = memo(function BlockLine({ checked, onToggle, isDraggable, ...item }: LineProps) {
   const { t } = useTranslation('plan');
   const records = useRecords();
   const dragging = useDragStore();
+  const tick = (
+    <View style={styles.tick}>
+      <BlockTick
+        records={records}
+        item={item}
+        checked={checked}
+        onChange={() => !dragging.getState().drag && onToggle(item.id)}
+      />
+      {isAccepted(item.order) && (
+        <View style={styles.flag}>
+          <Fact icon="alert-triangle" tone="danger" label={t('unplanned.lost')} />
+        </View>
+      )}
+    </View>
+  );
+  return (
+    <View style={styles.row}>
+      {isDraggable ? <Carrier blockId={item.id}>{tick}</Carrier> : tick}
+    </View>
+  );
+});
+
+export function UnplannedList({ blocks, isDraggable, style }: Props) {
+  const { t } = useTranslation('plan');
+  const records = useRecords();
   const [search, setSearch] = useState('');
   const [ticked, setTicked] = useState<string[]>([]);
   const isTicked = new Set(ticked);
   const chosen = blocks.map(({ id }) => id).filter((id) => isTicked.has(id));
   const found = matching(records, blocks, search);
 
-  function rowOf(item: BlockToPlan) {
-    const tick = (
-      <View style={styles.tick}>
-        <BlockTick
-          records={records}
-          item={item}
-          checked={isTicked.has(item.id)}
-          onChange={() => !dragging.getState().drag && setTicked(toggled(chosen, item.id))}
-        />
-        {isAccepted(item.order) && (
-          <View style={styles.flag}>
-            <Fact icon="alert-triangle" tone="danger" label={t('unplanned.lost')} />
-          </View>
-        )}
-      </View>
-    );
-    return (
-      <View style={styles.row}>
-        {isDraggable ? <Carrier blockId={item.id}>{tick}</Carrier> : tick}
-      </View>
-    );
-  }
+  const toggle = useCallback((id: string) => setTicked((ids) => toggled(ids, id)), []);
 
   return (
     <Card title={dotted(t('unplanned.title'), String(blocks.length))} style={style}>
@@ -79,7 +89,14 @@ export function UnplannedList({ blocks, isDraggable, style }: Props) {
         <FlashList
           data={found}
           keyExtractor={({ id }) => id}
-          renderItem={({ item }) => rowOf(item)}
+          renderItem={({ item }) => (
+            <BlockLine
+              {...item}
+              isDraggable={isDraggable}
+              checked={isTicked.has(item.id)}
+              onToggle={toggle}
+            />
+          )}
           maintainVisibleContentPosition={{ disabled: true }}
           keyboardShouldPersistTaps="handled"
           ListHeaderComponent={
