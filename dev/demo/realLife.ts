@@ -26,7 +26,7 @@ const pinsOn = ({ id: blockId, boundary }: Block) => [
     id: randomUUID(),
     blockId,
     kind: 'protected',
-    text: 'A spring. No driving within 20 m.',
+    text: 'A spring. Keep 20 m away.',
     ...boundary[7],
   }),
 ];

@@ -57,6 +57,13 @@ function iconOf({ flags, isPending, work, state }: Props & Facts): IconName | un
   return work.pinned ? 'lock' : undefined;
 }
 
+/** "Crane Hill 6" as "CH6", since a cut name would lose the number that tells blocks apart. */
+const initials = (name: string) =>
+  name
+    .split(/\s+/)
+    .map((word) => (/\d/.test(word) ? word : [...word][0]))
+    .join('');
+
 const Face = memo(function Face(props: Props & Facts) {
   const { work, left, top, width, height, isSelected, isLocked, state } = props;
   const { id, blockId } = work;
@@ -103,7 +110,7 @@ const Face = memo(function Face(props: Props & Facts) {
           {hasText && icon && <Icon name={icon} size={13} ink={ink} />}
           {hasText && !(isNarrow && icon) && (
             <Text variant="label" ink={ink} numberOfLines={isNarrow || height < 40 ? 1 : 2}>
-              {text}
+              {isNarrow ? initials(props.name) : text}
             </Text>
           )}
           {props.share > 0 && (
