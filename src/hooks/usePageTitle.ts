@@ -1,2 +1,2 @@
 /** A phone's screens have no page title. */
-export function usePageTitle(_title: string) {}
+export const usePageTitle: (title: string) => void = () => {};

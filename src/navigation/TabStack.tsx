@@ -11,7 +11,7 @@ import { SelectionContext } from '@hooks/useSelection';
 import { TAB_ROOT } from '@services/navigator';
 import { sizes } from '@theme/tokens';
 import { stackOptions } from './Container';
-import { Coverable, presentation, ScreenFrame } from './Coverable';
+import { Coverable, ScreenFrame } from './Coverable';
 import { routes } from './routes';
 import type { TabSpec } from './routes/types';
 

@@ -71,7 +71,7 @@ function Header({ title, subtitle, isRoot, onBack = go.back, actions }: ScreenPr
   );
 }
 
-export function Screen(props: ScreenProps) {
+export function Screen({ scrollRef, ...props }: ScreenProps) {
   const { title, footer, scroll = true, fullWidth, children } = props;
   const navigation = useContext(NavigationContext);
   const { top } = useSafeAreaInsets();
@@ -88,7 +88,7 @@ export function Screen(props: ScreenProps) {
       </View>
       {scroll ? (
         <FieldScroll
-          ref={props.scrollRef}
+          ref={scrollRef}
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.content, width]}
