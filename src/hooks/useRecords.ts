@@ -12,7 +12,7 @@ function trackReads() {
     return view.records;
   };
   const newReader = (): Records => ({
-    get: (entity, id) => reading(entity).get(entity, id),
+    get: (entity, id) => (id === undefined ? undefined : reading(entity).get(entity, id)),
     where: (entity, field, value) => reading(entity).where(entity, field, value),
     all: (entity) => reading(entity).all(entity),
   });
@@ -38,7 +38,9 @@ export function useRecords() {
   const subscribe = useCallback(
     (check: () => void) => {
       const stops = [
-        useWorkspace.subscribe(() => screen?.isFocused() !== false && check()),
+        useWorkspace.subscribe((now, before) => {
+          if (now.revisions !== before.revisions && screen?.isFocused() !== false) check();
+        }),
         screen?.addListener('focus', check),
       ];
       return () => stops.forEach((stop) => stop?.());
@@ -47,6 +49,10 @@ export function useRecords() {
   );
   return useSyncExternalStore(subscribe, currentReader);
 }
+
+/** A value worked out from the records once. Later changes to them render nothing again. */
+export const useOpeningValue = <Value>(valueIn: (records: Records) => Value) =>
+  useState(() => valueIn(replica().view.records))[0];
 
 /** The signed-in user, their company, and what they may do. */
 export function useMember() {

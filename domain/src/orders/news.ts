@@ -56,8 +56,10 @@ export interface NewsLine {
 
 export const isEvent = (source: Source): source is HistoryEvent => 'orderId' in source;
 
-const byOthers = (records: Records, actor: Actor) =>
-  [...records.all('event'), ...records.all('note')].filter(({ userId }) => userId !== actor.id);
+const byOthers = (records: Records, actor: Actor, { from }: LastLook) =>
+  [...records.all('event'), ...records.all('note')].filter(
+    ({ userId, receivedAt }) => receivedAt > from && userId !== actor.id,
+  );
 
 const orderOf = (records: Records, source: Source) =>
   isEvent(source) ? records.get('order', source.orderId) : orderOfBlock(records, source.blockId);
@@ -74,7 +76,7 @@ const weightOf = ({ latest }: NewsLine) => Number(latest.kind === 'hazard');
 export function newsFor(records: Records, actor: Actor, look: LastLook) {
   const kinds: readonly NewsKind[] = mayWriteOrders(actor) ? officeKinds : fieldKinds;
   const lines = new Map<string, NewsLine>();
-  for (const source of byOthers(records, actor)) {
+  for (const source of byOthers(records, actor, look)) {
     const order = orderOf(records, source);
     if (!order || source.receivedAt <= (look.contractors?.[order.contractorId] ?? look.from))
       continue;
@@ -110,7 +112,7 @@ export const afterOpening = (look: LastLook, { id, latest }: NewsLine): LastLook
 
 export function afterSeeingAll(records: Records, actor: Actor, look: LastLook): LastLook {
   const contractors = { ...look.contractors };
-  for (const source of byOthers(records, actor)) {
+  for (const source of byOthers(records, actor, look)) {
     const id = orderOf(records, source)?.contractorId;
     if (id && source.receivedAt > (contractors[id] ?? look.from))
       contractors[id] = source.receivedAt;

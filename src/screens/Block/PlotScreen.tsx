@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { FormProvider, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -20,7 +19,7 @@ import { dotted } from '@components/shared/ListRow';
 import { Screen } from '@components/shared/Screen';
 import { fromTyped } from '@hooks/typedValues';
 import { useRecordForm } from '@hooks/useRecordForm';
-import { useRecords } from '@hooks/useRecords';
+import { useOpeningValue, useRecords } from '@hooks/useRecords';
 import { formatNumber } from '@i18n/format';
 import { go } from '@services/navigator';
 import { Counter } from './components/Counter';
@@ -59,11 +58,12 @@ function PlotForm({
 }: ScreenParams['Plot'] & Heading) {
   const { t } = useTranslation(['plot', 'common']);
   const entry = { entity: 'qualityPlot', recordId: plotId, fixChangeId } as const;
+  const radiusM = useOpeningValue((records) => lastRadiusM(records, blockId));
   const form = useRecordForm({
     ...entry,
     schema: plotFields,
     parent: { blockId },
-    defaults: { radiusM: lastRadiusM(useRecords(), blockId), damagedStems: 0 },
+    defaults: { radiusM, damagedStems: 0 },
     onSaved: go.back,
   });
   const { control } = form;
@@ -139,13 +139,12 @@ function PlotDetails({
 export function PlotScreen(params: ScreenParams['Plot']) {
   const { blockId, plotId } = params;
   const { t } = useTranslation('plot');
-  const records = useRecords();
   const { site } = useSite(blockId);
-  const plot = records.get('qualityPlot', plotId);
+  const plot = useRecords().get('qualityPlot', plotId);
   const isOthers = useReadOnlyEntry('qualityPlot', plotId) !== undefined;
   // As on opening: an assessment that arrives meanwhile must not take a half-made correction away.
-  const [isLocked] = useState(() => plot !== undefined && isPlotLocked(records, plot));
-  const [number] = useState(() => {
+  const isLocked = useOpeningValue((records) => plot !== undefined && isPlotLocked(records, plot));
+  const number = useOpeningValue((records) => {
     const plots = site ? blockEvidence(records, site.block).plots : [];
     return plots.find(({ id }) => id === plotId)?.number ?? plots.length + 1;
   });

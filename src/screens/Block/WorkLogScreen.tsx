@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { FormProvider, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import {
@@ -19,7 +18,7 @@ import { Card } from '@components/shared/Card';
 import { Row } from '@components/shared/Layout';
 import { GoneScreen, Screen } from '@components/shared/Screen';
 import { useRecordForm } from '@hooks/useRecordForm';
-import { useActor, useRecords } from '@hooks/useRecords';
+import { useActor, useOpeningValue } from '@hooks/useRecords';
 import { useToday } from '@hooks/useToday';
 import { formatDay } from '@i18n/format';
 import { go } from '@services/navigator';
@@ -32,11 +31,12 @@ import { useSite } from './hooks/useSite';
 
 function WorkLogForm({ blockId, logId, fixChangeId }: ScreenParams['WorkLog']) {
   const { t } = useTranslation(['block', 'common']);
-  const records = useRecords();
   const actor = useActor();
   const today = useToday();
   const { site } = useSite(blockId);
-  const [defaults] = useState(() => site && logDefaults(records, actor.id, site.block, site.order));
+  const defaults = useOpeningValue(
+    (records) => site && logDefaults(records, actor.id, site.block, site.order),
+  );
   const entry = { entity: 'workLog', recordId: logId, fixChangeId } as const;
   const form = useRecordForm({
     ...entry,
