@@ -87,7 +87,14 @@ export class Referee {
     const before = this.rows;
     await this.readServer();
     // A batch passes through states of its own, whose records are known only from its replies.
-    const sights = [before, this.rows].map((rows) => sightIn([...replies, ...rows]));
+    const withModulesSwitched = changes
+      .filter(({ entity }, index) => entity === 'company' && results[index].status === 200)
+      .map(({ payload }) =>
+        this.rows.map((row) => (row.id === payload.id ? { ...row, ...payload } : row)),
+      );
+    const sights = [before, this.rows, ...withModulesSwitched].map((rows) =>
+      sightIn([...replies, ...rows]),
+    );
     this.checkReceived(person, replies, sights);
     this.noteSeen(replies, sights[1]);
     // An entry that one batch shares and then hides or deletes was there to be seen in between.
