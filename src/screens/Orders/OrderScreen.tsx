@@ -12,6 +12,7 @@ import { History } from '@components/history/History';
 import { orderNumber, partyName } from '@components/orders/orderTitle';
 import { PlanNotice } from '@components/plan/PlanNotice';
 import { ReportRow } from '@components/reports/ReportRow';
+import { BelowTheFold } from '@components/shared/BelowTheFold';
 import { Card, Divided } from '@components/shared/Card';
 import { dotted } from '@components/shared/ListRow';
 import { GoneScreen, Screen } from '@components/shared/Screen';
@@ -73,7 +74,7 @@ export function OrderScreen({ orderId, fixChangeId }: ScreenParams['Order']) {
           </>
         }
         below={
-          <>
+          <BelowTheFold>
             {isAccepted(order) && (
               <Card>
                 <Divided>
@@ -82,7 +83,7 @@ export function OrderScreen({ orderId, fixChangeId }: ScreenParams['Order']) {
               </Card>
             )}
             <History orderId={orderId} />
-          </>
+          </BelowTheFold>
         }
       />
     </Screen>
