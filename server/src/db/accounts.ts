@@ -146,8 +146,10 @@ export const saveAccount = (db: Database, account: Pick<Account, 'id' | 'authSub
 export const setCompany = (db: Database, id: string, companyId: string | null) =>
   db.update(accounts).set({ companyId }).where(eq(accounts.id, id));
 
-export const setLastSync = (db: Database, id: string, lastSyncAt: string) =>
-  db.update(accounts).set({ lastSyncAt }).where(eq(accounts.id, id));
+const lastSync = { name: 'last_sync', text: 'update accounts set last_sync_at = $2 where id = $1' };
+
+export const setLastSync = (db: Database, id: string, at: string) =>
+  plainQuery(db, lastSync, [id, at]);
 
 export async function lastSyncsIn(db: Database, companyId: string) {
   const rows = await db
