@@ -153,7 +153,7 @@ it('takes no owner, state or computed figure from a payload', async () => {
     ]),
     [own.field, build.anAssessment({ blockId })],
     [own.field, changes.create('photo', { id: randomUUID() })],
-    [own.field, update('user', { id: own.field.id })],
+    [own.field, update('user', { id: own.field.id, name: 'Renamed' })],
     [own.buyer, update('company', { id: own.buyer.companyId, kind: 'contractor' })],
   ];
   const stored = {};
