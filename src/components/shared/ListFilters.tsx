@@ -126,13 +126,14 @@ export function NoMatches({ bare }: { bare?: boolean }) {
   );
 }
 
+/** A list asks about the same search for each of its thousands of items. */
+let sought = { search: '', words: [''] };
+
 /** Whether every word of a search occurs somewhere in the texts. */
 export function matchesSearch(search: string, ...texts: (string | undefined)[]) {
+  if (search !== sought.search) sought = { search, words: search.toLowerCase().split(/\s+/) };
   const haystack = texts.join(' ').toLowerCase();
-  return search
-    .toLowerCase()
-    .split(/\s+/)
-    .every((word) => haystack.includes(word));
+  return sought.words.every((word) => haystack.includes(word));
 }
 
 const styles = StyleSheet.create({

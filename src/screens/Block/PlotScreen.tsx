@@ -1,4 +1,5 @@
-import { FormProvider, useWatch } from 'react-hook-form';
+import { memo } from 'react';
+import { FormProvider, useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import {
@@ -7,6 +8,7 @@ import {
   lastRadiusM,
   plotFields,
   stemsPerHa,
+  type Block,
   type QualityPlot,
   type Targets,
 } from '@standmark/domain';
@@ -49,6 +51,45 @@ function LiveDensity({ targets }: { targets?: Targets }) {
   );
 }
 
+interface MeasurementsProps {
+  block?: Block;
+  targets?: Targets;
+  isNew: boolean;
+}
+
+/** The form renders again as it starts to save, and the write would wait for these fields. */
+const Measurements = memo(function Measurements({ block, targets, isNew }: MeasurementsProps) {
+  const { t } = useTranslation(['plot', 'common']);
+  const { control } = useFormContext<Partial<Record<(typeof lengths)[number], string>>>();
+  return (
+    <>
+      <PlotPosition block={block} isNew={isNew}>
+        <Card>
+          <LiveDensity targets={targets} />
+          <Divider />
+          <Counter name="stemCount" isMain />
+          <Counter name="damagedStems" />
+        </Card>
+      </PlotPosition>
+      <Card>
+        <Row top>
+          {lengths.map((name) => (
+            <NumberField
+              key={name}
+              grow
+              control={control}
+              name={name}
+              label={t(name)}
+              unit={t('common:unit.m')}
+              hint={name === 'stripRoadWidthM' ? t('common:optional') : undefined}
+            />
+          ))}
+        </Row>
+      </Card>
+    </>
+  );
+});
+
 function PlotForm({
   blockId,
   plotId,
@@ -77,29 +118,11 @@ function PlotForm({
         }
       >
         {!plotId && site?.block.state === 'assessed' && <Banner message={t('afterAssessment')} />}
-        <PlotPosition block={site?.block} isNew={!plotId && !fixChangeId}>
-          <Card>
-            <LiveDensity targets={site?.order.targets} />
-            <Divider />
-            <Counter name="stemCount" isMain />
-            <Counter name="damagedStems" />
-          </Card>
-        </PlotPosition>
-        <Card>
-          <Row top>
-            {lengths.map((name) => (
-              <NumberField
-                key={name}
-                grow
-                control={control}
-                name={name}
-                label={t(name)}
-                unit={t('common:unit.m')}
-                hint={name === 'stripRoadWidthM' ? t('common:optional') : undefined}
-              />
-            ))}
-          </Row>
-        </Card>
+        <Measurements
+          block={site?.block}
+          targets={site?.order.targets}
+          isNew={!plotId && !fixChangeId}
+        />
       </EntryScreen>
     </FormProvider>
   );
