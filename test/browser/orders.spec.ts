@@ -40,7 +40,7 @@ test('check 4: a customer sends an order, and the contractor sees it as received
   await previewAndSend(page);
 
   await expect(
-    button(planner, /Test Timber.*Order 1.*Received.*Management.*1 block/),
+    button(planner, /Test Timber.*Received.*Order 1.*Management.*1 block/),
   ).toBeVisible();
   await expect(planner.getByRole('tab', { name: /Orders/ })).toContainText('1');
   await expectAccessible(planner);

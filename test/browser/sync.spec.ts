@@ -82,7 +82,7 @@ test('a 409 and a 422 go under "Not sent", to be fixed or discarded', async ({ t
   await page.goto(`/map/block/${blockId}/log`);
   await fillIn(page, { Hours: '8', Quantity: '33' });
   await button(page, 'Save log').click();
-  await expect(button(page, '1 pending')).toBeVisible();
+  await expect(button(page, /33 m³.*Pending/)).toBeVisible();
   await team.planner.save(changes.rejectOrder(orderId, 'No machine is free'));
   await page.goto('/more/sync');
   await expect(page.getByTestId('waiting-change')).toContainText('33 m³');
