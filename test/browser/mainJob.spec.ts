@@ -1,22 +1,17 @@
 import { centreOf } from '@standmark/domain';
 import { signInOver } from '../../dev/demo/member';
 import { fillIn } from './support/fieldWork';
-import { button, expect, openTab, shown, test as base, viewports } from './support/fixtures';
+import { button, expect, openTab, shown, test, viewports } from './support/fixtures';
 import { createCompany, enterInviteCode, inviteFieldWorker } from './support/onboarding';
 import { addBlock, finishDetails, previewAndSend } from './support/ordering';
 import { startServerProcess } from './support/serverProcess';
 
 /** An empty server of its own, which the test may restart. */
-const test = base.extend({
-  server: async ({ browserName: _browserName }, provide) => {
-    const server = await startServerProcess();
-    await provide(server);
-    await server.stop();
-  },
-});
+let server;
+test.beforeAll(async () => (server = await startServerProcess()));
+test.afterAll(() => server.stop());
 
 test('a job goes from two new companies to a verdict, and is there after a restart', async ({
-  server,
   device,
 }) => {
   const open = (name, options = {}) => device({ name }, { baseURL: server.url, ...options });
