@@ -90,6 +90,7 @@ CREATE TABLE "feed" (
 	"entity" text NOT NULL,
 	"id" uuid NOT NULL,
 	"version" bigint NOT NULL,
+	"json" text,
 	"size" integer NOT NULL,
 	"staff" text NOT NULL,
 	"customer_id" uuid,
@@ -125,6 +126,12 @@ CREATE TABLE "spaces" (
 CREATE TABLE "used_nonces" (
 	"nonce_hash" text PRIMARY KEY NOT NULL,
 	"expires_at" timestamp(3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "wrong_codes" (
+	"account_id" uuid NOT NULL,
+	"address" text NOT NULL,
+	"tried_at" timestamp(3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "assessments" (
@@ -293,6 +300,9 @@ CREATE TABLE "work_logs" (
 	"stage" text,
 	"resource_id" uuid,
 	"resource_name" text,
+	"machine_key" text,
+	"item_keys" text,
+	"split" json,
 	CONSTRAINT "work_logs_space_id_id_pk" PRIMARY KEY("space_id","id"),
 	CONSTRAINT "work_log_unit" CHECK ("work_logs"."unit" in ('m3', 'ha', 'seedlings')),
 	CONSTRAINT "work_log_stage" CHECK ("work_logs"."stage" in ('cut', 'roadside')),
@@ -333,10 +343,15 @@ CREATE INDEX "accounts_by_company" ON "accounts" USING btree ("company_id");--> 
 CREATE UNIQUE INDEX "feed_by_version" ON "feed" USING btree ("space_id","version");--> statement-breakpoint
 CREATE INDEX "feed_by_customer" ON "feed" USING btree ("space_id","ever_customer_id","version") WHERE "feed"."ever_customer_id" is not null;--> statement-breakpoint
 CREATE INDEX "sessions_by_account" ON "sessions" USING btree ("account_id");--> statement-breakpoint
+CREATE INDEX "sessions_by_end" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
+CREATE INDEX "used_nonces_by_end" ON "used_nonces" USING btree ("expires_at");--> statement-breakpoint
+CREATE INDEX "wrong_codes_by_account" ON "wrong_codes" USING btree ("account_id");--> statement-breakpoint
+CREATE INDEX "wrong_codes_by_address" ON "wrong_codes" USING btree ("address");--> statement-breakpoint
+CREATE INDEX "wrong_codes_by_time" ON "wrong_codes" USING btree ("tried_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "one_assessment_per_block" ON "assessments" USING btree ("space_id","block_id");--> statement-breakpoint
 CREATE INDEX "assignments_by_block" ON "assignments" USING btree ("space_id","block_id");--> statement-breakpoint
 CREATE INDEX "assignments_by_order" ON "assignments" USING btree ("space_id","order_id");--> statement-breakpoint
-CREATE INDEX "assignments_by_resource" ON "assignments" USING btree ("space_id","resource_id");--> statement-breakpoint
+CREATE INDEX "assignments_by_resource" ON "assignments" USING btree ("space_id","resource_id","end");--> statement-breakpoint
 CREATE INDEX "blocks_by_order" ON "blocks" USING btree ("space_id","order_id");--> statement-breakpoint
 CREATE INDEX "events_by_order" ON "events" USING btree ("space_id","order_id");--> statement-breakpoint
 CREATE INDEX "events_by_block" ON "events" USING btree ("space_id","block_id");--> statement-breakpoint
@@ -345,4 +360,5 @@ CREATE UNIQUE INDEX "orders_by_number" ON "orders" USING btree ("space_id","numb
 CREATE INDEX "orders_by_customer" ON "orders" USING btree ("space_id","customer_id");--> statement-breakpoint
 CREATE INDEX "photos_by_block" ON "photos" USING btree ("space_id","block_id");--> statement-breakpoint
 CREATE INDEX "quality_plots_by_block" ON "quality_plots" USING btree ("space_id","block_id");--> statement-breakpoint
-CREATE INDEX "work_logs_by_block" ON "work_logs" USING btree ("space_id","block_id");
+CREATE INDEX "work_logs_by_block" ON "work_logs" USING btree ("space_id","block_id");--> statement-breakpoint
+CREATE INDEX "work_logs_by_machine" ON "work_logs" USING btree ("space_id","machine_key");
