@@ -27,7 +27,14 @@ async function main() {
     ],
     {
       stdio: 'inherit',
-      env: { EXPO_OFFLINE: '1', EXPO_UNSTABLE_HEADLESS: '1', ...process.env, API_URL: apiUrl },
+      env: {
+        EXPO_OFFLINE: '1',
+        EXPO_UNSTABLE_HEADLESS: '1',
+        // Otherwise each screen stays blank for seconds, while it is bundled on first use.
+        EXPO_NO_METRO_LAZY: '1',
+        ...process.env,
+        API_URL: apiUrl,
+      },
     },
   );
   console.log(`\nStandmark: ${appUrl}\nAPI:       ${apiUrl}\n`);

@@ -66,7 +66,10 @@ export const errors = {
   last_admin: [422, 'The company needs at least one active admin'],
   role_not_available: [422, 'This role is not available in your company'],
   too_many_links: [422, `A customer can have at most ${limits.contractorsPerCustomer} contractors`],
-  resource_has_work: [422, 'This resource has future assignments. Move or remove them first'],
+  resource_has_work: [
+    422,
+    'This resource has future assignments. Move or remove them first, on shelved blocks too',
+  ],
   resource_inactive: [422, 'An inactive resource cannot be assigned'],
   resource_module: [422, 'The resource’s module must match the order’s work type'],
   work_type_not_offered: [422, 'The contractor has not enabled this work type'],
