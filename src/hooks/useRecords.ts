@@ -2,38 +2,15 @@ import { NavigationContext } from '@react-navigation/native';
 import { useCallback, useContext, useMemo, useState, useSyncExternalStore } from 'react';
 import { actorOf, keyOf, type Entity, type Records } from '@standmark/domain';
 import { replica, useWorkspace } from '@store/workspace';
-
-/** Gives the same reader until an entity that was read through it changes. */
-function trackReads() {
-  const { view } = replica();
-  const seen = new Map<Entity, number | undefined>();
-  const reading = (entity: Entity) => {
-    if (!seen.has(entity)) seen.set(entity, view.revisions[entity]);
-    return view.records;
-  };
-  const newReader = (): Records => ({
-    get: (entity, id) => (id === undefined ? undefined : reading(entity).get(entity, id)),
-    where: (entity, field, value) => reading(entity).where(entity, field, value),
-    all: (entity) => reading(entity).all(entity),
-  });
-  let reader = newReader();
-  return () => {
-    for (const [entity, revision] of seen) {
-      if (revision === view.revisions[entity]) continue;
-      seen.set(entity, view.revisions[entity]);
-      reader = newReader();
-    }
-    return reader;
-  };
-}
+import { trackReads } from '@sync/trackReads';
 
 /**
  * The user's records, unsent changes included. The component renders again, with a new value, only
- * when a kind of record that it has read changes; so the value suits a `useMemo` dependency. A
+ * when a record or list that it has read changes; so the value suits a `useMemo` dependency. A
  * covered screen waits until it shows, so that a save costs only what is in view.
  */
 export function useRecords() {
-  const [currentReader] = useState(trackReads);
+  const [currentReader] = useState(() => trackReads(replica().view));
   const screen = useContext(NavigationContext);
   const subscribe = useCallback(
     (check: () => void) => {
