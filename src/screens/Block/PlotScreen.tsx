@@ -135,6 +135,7 @@ function PlotDetails({
   subtitle,
 }: Heading & { plot: QualityPlot; isLocked: boolean }) {
   const { t } = useTranslation(['plot', 'common', 'rules']);
+  const reason = site?.order.status === 'rejected' ? 'order_rejected' : 'not_author';
   const metres = (value?: number) =>
     value !== undefined && `${formatNumber(value, 2)} ${t('common:unit.m')}`;
   return (
@@ -154,7 +155,7 @@ function PlotDetails({
         ]}
         text={plot.notes}
       />
-      <Banner icon="lock" message={t(isLocked ? 'rules:plot_locked' : 'rules:not_author')} />
+      <Banner icon="lock" message={t(`rules:${isLocked ? 'plot_locked' : reason}`)} />
     </Screen>
   );
 }
@@ -164,7 +165,7 @@ export function PlotScreen(params: ScreenParams['Plot']) {
   const { t } = useTranslation('plot');
   const { site } = useSite(blockId);
   const plot = useRecords().get('qualityPlot', plotId);
-  const isOthers = useReadOnlyEntry('qualityPlot', plotId) !== undefined;
+  const isReadOnly = useReadOnlyEntry('qualityPlot', plotId) !== undefined;
   // As on opening: an assessment that arrives meanwhile must not take a half-made correction away.
   const isLocked = useOpeningValue((records) => plot !== undefined && isPlotLocked(records, plot));
   const number = useOpeningValue((records) => {
@@ -172,7 +173,7 @@ export function PlotScreen(params: ScreenParams['Plot']) {
     return plots.find(({ id }) => id === plotId)?.number ?? plots.length + 1;
   });
   const heading = { site, subtitle: dotted(site?.block.name, site && t('number', { number })) };
-  return plot && (isOthers || isLocked) ? (
+  return plot && (isReadOnly || isLocked) ? (
     <PlotDetails {...heading} plot={plot} isLocked={isLocked} />
   ) : (
     <PlotForm {...params} {...heading} />
