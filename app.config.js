@@ -26,6 +26,7 @@ module.exports = {
   userInterfaceStyle: 'light',
   icon: './assets/icon.png',
   primaryColor: accent,
+  experiments: { reactCompiler: true },
   web: { output: 'single', favicon: './assets/favicon.png' },
   ios: {
     bundleIdentifier: appId,

@@ -92,6 +92,11 @@ module.exports = defineConfig([
       'no-restricted-properties': [
         'error',
         ...notInHermes.map((rule) => ({ ...rule, message: 'Hermes lacks this.' })),
+        ...['watch', 'formState'].map((property) => ({
+          object: 'form',
+          property,
+          message: 'React Compiler would keep its first value. Take useWatch or useFormState.',
+        })),
       ],
       'no-restricted-syntax': [
         'error',

@@ -30,7 +30,14 @@ module.exports = {
     resolver: 'react-native-worklets/jest/resolver',
     moduleNameMapper: Object.fromEntries(aliases),
     setupFiles: ['<rootDir>/test/support/jestSetup.ts'],
-    transform: { '\\.mjs$': 'babel-jest' },
+    // The preset's own transform leaves out React Compiler, which the app is built with.
+    transform: {
+      '\\.mjs$': 'babel-jest',
+      '^(?!.*(node_modules|__tests__)).*/src/.*\\.tsx?$': [
+        'babel-jest',
+        { caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true } },
+      ],
+    },
     transformIgnorePatterns: [`/node_modules/(?!(${transpiled.join('|')}))`],
   })),
 };

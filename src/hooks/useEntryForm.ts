@@ -65,7 +65,8 @@ export function useEntryForm<Schema extends z.ZodObject, Seen = never>(
         ? refusal('invalid')
         : error;
     }
-    if (draftKey) await keep(draftKey, undefined);
+    // Not awaited: a draft that outlives a kill has the saved record's id, and makes no second one.
+    if (draftKey) void keep(draftKey, undefined);
     onDone?.(values);
   }
 

@@ -1,2 +1,2 @@
 /** A phone's screens have no page title. */
-export const usePageTitle: (title: string) => void = () => {};
+export const usePageTitle: (title: string | undefined) => void = () => {};

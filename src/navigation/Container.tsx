@@ -1,7 +1,5 @@
 import { DefaultTheme, NavigationContainer, type ParamListBase } from '@react-navigation/native';
 import type { ComponentProps } from 'react';
-import { useTranslation } from 'react-i18next';
-import { dotted } from '@components/shared/ListRow';
 import { navigationRef } from '@services/navigator';
 import { presentation } from './Coverable';
 
@@ -19,12 +17,11 @@ export const stackOptions = {
 } as const;
 
 export function Container(props: ComponentProps<typeof NavigationContainer<ParamListBase>>) {
-  const { t } = useTranslation();
   return (
     <NavigationContainer
       ref={navigationRef}
       theme={seeThrough}
-      documentTitle={{ formatter: (options) => dotted(options?.title, t('appName')) }}
+      documentTitle={{ enabled: false }}
       {...props}
     />
   );

@@ -22,9 +22,11 @@ export function ScreenFrame({ children }: { children: ReactNode }) {
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
+  // The tab navigator toggles `pointerEvents`, which would be inherited too.
+  fill: { flex: 1, pointerEvents: 'auto' },
   covered: Platform.select<object>({
-    web: { visibility: 'hidden', contentVisibility: 'hidden' },
+    // Unlike `visibility`, these are not inherited, so a browser restyles nothing inside.
+    web: { opacity: 0, contentVisibility: 'hidden' },
     default: { opacity: 0, pointerEvents: 'none' },
   }),
 });

@@ -1,6 +1,5 @@
 import type { LinkingOptions, ParamListBase } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useTranslation } from 'react-i18next';
 import type { Account } from '@standmark/domain';
 import { CreateCompanyScreen } from '@screens/Onboarding/CreateCompanyScreen';
 import { InviteCodeScreen } from '@screens/Onboarding/InviteCodeScreen';
@@ -20,14 +19,13 @@ const linking: LinkingOptions<ParamListBase> = {
 
 /** The screens of someone who is signed in and works in no company. */
 export function Joining({ user }: { user: Account }) {
-  const { t } = useTranslation('onboarding');
   return (
     <Container linking={linking}>
       <Stack.Navigator
         screenOptions={stackOptions}
         screenLayout={({ children }) => <ScreenFrame>{children}</ScreenFrame>}
       >
-        <Stack.Screen name="Welcome" options={{ title: t('welcome', { name: user.name }) }}>
+        <Stack.Screen name="Welcome">
           {({ navigation }) => <WelcomeScreen user={user} onOpen={navigation.navigate} />}
         </Stack.Screen>
         <Stack.Screen name="CreateCompany" component={CreateCompanyScreen} />

@@ -8,25 +8,22 @@ import { Logo } from '@components/shared/Logo';
 import { Tappable } from '@components/shared/Tappable';
 import { Text } from '@components/shared/Text';
 import { useIsWide } from '@hooks/useIsWide';
+import { useOrdersToAnswer } from '@screens/Orders/hooks/useOrdersToAnswer';
 import { colors, radii, sizes, spacing, tones } from '@theme/tokens';
 import { routes, tabs } from './routes';
 import type { TabSpec } from './routes/types';
 
-const useNoCount = () => 0;
-
-function TabItem({
-  tab,
-  isActive,
-  onPress,
-}: {
+interface ItemProps {
   tab: TabSpec;
+  /** How much awaits the user there. */
+  count: number;
   isActive: boolean;
   onPress: () => void;
-}) {
+}
+
+function TabItem({ tab: { name, icon }, count, isActive, onPress }: ItemProps) {
   const { t } = useTranslation();
   const isWide = useIsWide();
-  const { name, icon, useCount = useNoCount } = tab;
-  const count = useCount();
   const ink = isActive ? 'accent' : 'secondary';
   return (
     <Tappable
@@ -58,6 +55,7 @@ function TabItem({
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
   const isWide = useIsWide();
+  const toAnswer = useOrdersToAnswer();
   const active = state.routes[state.index];
   const isInForm = active && routes[getFocusedRouteNameFromRoute(active) ?? '']?.isForm;
   if (isInForm && !isWide) return <View style={{ height: insets.bottom }} />;
@@ -69,7 +67,17 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
       navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
       if (route !== active) navigation.navigate(route.name);
     }
-    return tab && <TabItem key={route.key} tab={tab} isActive={route === active} onPress={open} />;
+    return (
+      tab && (
+        <TabItem
+          key={route.key}
+          tab={tab}
+          count={tab.name === 'Orders' ? toAnswer : 0}
+          isActive={route === active}
+          onPress={open}
+        />
+      )
+    );
   });
 
   return (

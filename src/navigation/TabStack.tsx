@@ -1,11 +1,13 @@
+import type { Route } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { createElement, Suspense, useMemo } from 'react';
+import { createElement, Suspense, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ErrorBoundary } from '@components/shared/ErrorBoundary';
 import { GoneScreen } from '@components/shared/Screen';
 import { useIsWide } from '@hooks/useIsWide';
-import { PaneContext } from '@hooks/usePane';
+import { usePageTitle } from '@hooks/usePageTitle';
+import { PaneContext, usePane } from '@hooks/usePane';
 import { useActor } from '@hooks/useRecords';
 import { SelectionContext } from '@hooks/useSelection';
 import { TAB_ROOT } from '@services/navigator';
@@ -17,22 +19,53 @@ import type { TabSpec } from './routes/types';
 
 const Stack = createNativeStackNavigator();
 
-export function TabStack({ tab }: { tab: TabSpec }) {
-  const { t } = useTranslation();
+function useRestingPane(tab: TabSpec) {
   const actor = useActor();
-  const restingPane = useIsWide() && tab.restingPane?.(actor);
-  const isSplit = Boolean(restingPane);
-  const root = useMemo(() => <tab.root />, [tab]);
+  return useIsWide() ? tab.restingPane?.(actor) : undefined;
+}
+
+function FirstScreen({ tab }: { tab: TabSpec }) {
+  const { t } = useTranslation();
+  const restingPane = useRestingPane(tab);
+  usePageTitle(t(`tab.${tab.name}`));
+  return restingPane ? (
+    <PaneContext value="resting">{createElement(restingPane)}</PaneContext>
+  ) : (
+    <tab.root />
+  );
+}
+
+function OpenedScreen({ route: { name, params } }: { route: Route<string> }) {
+  const actor = useActor();
+  const pane = usePane();
+  const spec = routes[name];
+  if (!spec || spec.isFor?.(actor) === false) return <GoneScreen />;
+  return (
+    <PaneContext value={spec.isForm ? 'whole' : pane}>
+      <spec.component key={JSON.stringify(params)} {...params} />
+    </PaneContext>
+  );
+}
+
+const otherScreens = Object.keys(routes).map((name) => (
+  <Stack.Screen key={name} name={name} component={OpenedScreen} />
+));
+
+const screenLayout = ({ children }: { children: ReactNode }) => (
+  <ScreenFrame>
+    <ErrorBoundary>
+      <Suspense>{children}</Suspense>
+    </ErrorBoundary>
+  </ScreenFrame>
+);
+
+export function TabStack({ tab }: { tab: TabSpec }) {
+  const isSplit = useRestingPane(tab) !== undefined;
+  const root = <tab.root />;
   return (
     <Stack.Navigator
       screenOptions={stackOptions}
-      screenLayout={({ children }) => (
-        <ScreenFrame>
-          <ErrorBoundary>
-            <Suspense>{children}</Suspense>
-          </ErrorBoundary>
-        </ScreenFrame>
-      )}
+      screenLayout={screenLayout}
       layout={({ state, children }) => {
         const isInForm = routes[state.routes[state.index]?.name ?? '']?.isForm;
         return (
@@ -42,33 +75,15 @@ export function TabStack({ tab }: { tab: TabSpec }) {
                 <SelectionContext value={state.routes[1]?.params}>{root}</SelectionContext>
               </Coverable>
             )}
-            <View style={styles.fill}>{children}</View>
+            <View style={styles.fill}>
+              <PaneContext value={isSplit ? 'detail' : 'whole'}>{children}</PaneContext>
+            </View>
           </View>
         );
       }}
     >
-      <Stack.Screen name={TAB_ROOT} options={{ title: t(`tab.${tab.name}`) }}>
-        {() =>
-          restingPane ? (
-            <PaneContext value="resting">{createElement(restingPane)}</PaneContext>
-          ) : (
-            root
-          )
-        }
-      </Stack.Screen>
-      {Object.entries(routes).map(([name, { component: Component, isFor, isForm }]) => (
-        <Stack.Screen key={name} name={name}>
-          {({ route }) =>
-            isFor?.(actor) === false ? (
-              <GoneScreen />
-            ) : (
-              <PaneContext value={isSplit && !isForm ? 'detail' : 'whole'}>
-                <Component key={JSON.stringify(route.params)} {...route.params} />
-              </PaneContext>
-            )
-          }
-        </Stack.Screen>
-      ))}
+      <Stack.Screen name={TAB_ROOT}>{() => <FirstScreen tab={tab} />}</Stack.Screen>
+      {otherScreens}
     </Stack.Navigator>
   );
 }

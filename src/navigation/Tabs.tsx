@@ -6,6 +6,7 @@ import { useActor } from '@hooks/useRecords';
 import { Container } from './Container';
 import { ScreenFrame } from './Coverable';
 import { linking } from './linking';
+import { MountedAhead } from './MountedAhead';
 import { reopeningForms } from './reopeningForms';
 import { tabs } from './routes';
 import { TabBar } from './TabBar';
@@ -18,7 +19,7 @@ export function Tabs() {
   const actor = useActor();
   const isWide = useIsWide();
   const [reopening] = useState(reopeningForms);
-  usePreloadedScreens();
+  const hasScreens = usePreloadedScreens();
   return (
     <Container linking={linking} {...reopening}>
       <Notices />
@@ -26,13 +27,21 @@ export function Tabs() {
         backBehavior="history"
         screenLayout={({ children }) => <ScreenFrame>{children}</ScreenFrame>}
         tabBar={(props) => <TabBar {...props} />}
-        screenOptions={{ headerShown: false, tabBarPosition: isWide ? 'left' : 'bottom' }}
+        screenOptions={{
+          headerShown: false,
+          lazy: false,
+          tabBarPosition: isWide ? 'left' : 'bottom',
+        }}
       >
         {tabs
           .filter(({ isFor }) => isFor(actor))
-          .map((tab) => (
+          .map((tab, index) => (
             <Tab.Screen key={tab.name} name={tab.name}>
-              {() => <TabStack tab={tab} />}
+              {() => (
+                <MountedAhead turn={hasScreens ? index : undefined}>
+                  <TabStack tab={tab} />
+                </MountedAhead>
+              )}
             </Tab.Screen>
           ))}
       </Tab.Navigator>

@@ -1,15 +1,13 @@
-import { createElement, lazy, useState, type ComponentType } from 'react';
+import { createElement, lazy, memo, useState, type ComponentType } from 'react';
 
 const loaders: (() => Promise<unknown>)[] = [];
 
-/**
- * A screen that stays out of the first bundle:
- * `lazyScreen(async () => (await import('@screens/Sync/SyncScreen')).SyncScreen)`.
- */
+/** A screen, or a large part of one, that stays out of the first bundle. */
 export function lazyScreen<Props extends object>(load: () => Promise<ComponentType<Props>>) {
   // React remembers a failed load, so the next opening gets a fresh start.
   const fresh = (): ComponentType<Props> => lazy(async () => ({ default: await fetchScreen() }));
   let screen = fresh();
+  const latest = () => screen;
 
   async function fetchScreen() {
     try {
@@ -22,10 +20,11 @@ export function lazyScreen<Props extends object>(load: () => Promise<ComponentTy
   }
 
   loaders.push(fetchScreen);
-  return function LazyScreen(props: Props) {
-    const [opened] = useState(() => screen);
+  // A navigator renders its screens again whenever one of them opens, closes or gets its title.
+  return memo(function LazyScreen(props: Props) {
+    const [opened] = useState(latest);
     return createElement(opened, props);
-  };
+  });
 }
 
 /** Fetches every screen, one at a time, so that each opens at once and without a signal. */

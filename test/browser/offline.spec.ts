@@ -105,10 +105,10 @@ test('an update waits for other tabs to close, and keeps the queue', async ({
   await other.goto(site.url);
   await other.waitForFunction(() => window.askedToPersist);
 
-  // The next release has another page and another Sync chunk. The API is down meanwhile.
+  // The next release has another page and another chunk of screens. The API is down meanwhile.
   const edited = async (path, edit) => edit(await (await fetch(baseURL + path)).text());
   const worker = await edited('/service-worker.js', (text) =>
-    text.replace(/(?<="index.html",revision:")/, 'next').replace(/SyncScreen-\w+\.js/, '$&?next'),
+    text.replace(/(?<="index.html",revision:")/, 'next').replace(/later-\w+\.js/, '$&?next'),
   );
   const html = await edited('/index.html', (text) =>
     text.replace('<body', '<body data-release="next"'),
@@ -129,7 +129,7 @@ test('an update waits for other tabs to close, and keeps the queue', async ({
     )
     .toBe('installed');
 
-  const [oldChunk] = /_expo[^"]*SyncScreen-\w+\.js/.exec(worker);
+  const [oldChunk] = /_expo[^"]*later-\w+\.js/.exec(worker);
   const hasOldChunk = (tab) =>
     tab.evaluate(async (url) => Boolean(await caches.match(url)), `/${oldChunk}`);
   await page.goto(`${site.url}/more/sync`);
@@ -158,11 +158,11 @@ test('without a service worker, screens are fetched ahead and open offline', asy
 }) => {
   site.answer = ({ url }) => url === '/offline.js' && [200, 'text/javascript', ''];
   const page = await device(undefined, { path: site.url });
-  const lastScreen = page.waitForEvent('requestfinished', (request) =>
-    request.url().includes('SyncScreen'),
+  const screens = page.waitForEvent('requestfinished', (request) =>
+    request.url().includes('/later-'),
   );
   await signInAs(page, team.planner);
-  await lastScreen;
+  await screens;
   await page.context().setOffline(true);
   await button(page, 'Offline').click();
   await expect(shown(page, 'Nothing is waiting')).toBeVisible();

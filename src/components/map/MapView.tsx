@@ -5,6 +5,7 @@ import { writeCoordinates, type LatLng } from '@standmark/domain';
 import { Banner } from '@components/shared/Banner';
 import { Text } from '@components/shared/Text';
 import { usePosition } from '@hooks/usePosition';
+import { useSize } from '@hooks/useSize';
 import { colors, radii, shadows, sizes, spacing } from '@theme/tokens';
 import { Layers } from './Layers';
 import { markAt, shapeAt } from './scene/hits';
@@ -18,7 +19,7 @@ import {
   zoomed,
   type Viewport,
 } from './scene/viewport';
-import type { MapHandle, MapLine } from './types';
+import type { MapHandle, MapLine, MapPin, MapShape } from './types';
 import { useLocate } from './useLocate';
 import { useViewport } from './useViewport';
 
@@ -48,6 +49,27 @@ export interface MapViewProps extends Content {
 
 const NONE: never[] = [];
 
+/** The box around `fitTo`, with a text that changes when it does; or else around all on the map. */
+function useExtent(
+  fitTo: readonly LatLng[],
+  shapes: readonly MapShape[],
+  pins: readonly MapPin[],
+  lines: readonly MapLine[],
+) {
+  return useMemo(() => {
+    const wanted = boxAround([fitTo]);
+    if (wanted) return { box: wanted, subject: JSON.stringify(wanted) };
+    const extents = [...[...shapes, ...pins].map(extentOf), ...lines.map(({ points }) => points)];
+    return { box: boxAround(extents), subject: '' };
+  }, [fitTo, shapes, pins, lines]);
+}
+
+const useScene = (view: Viewport | undefined, { shapes, pins, pinsOf, outlinesOnly }: Content) =>
+  useMemo(
+    () => view && sceneOf(view, { shapes, pins, pinsOf, outlinesOnly }),
+    [view, shapes, pins, pinsOf, outlinesOnly],
+  );
+
 export function MapView({ ref, ...props }: MapViewProps) {
   const { label, shapes, pins = NONE, pinsOf, lines = NONE, fitTo = NONE, height } = props;
   const { showOwnPosition = false, handlesIn, outlinesOnly } = props;
@@ -55,21 +77,14 @@ export function MapView({ ref, ...props }: MapViewProps) {
   const { t } = useTranslation('map');
 
   const own = usePosition({ enabled: showOwnPosition, ask: false });
-  const wanted = useMemo(() => boxAround([fitTo]), [fitTo]);
-  const box = useMemo(
-    () =>
-      wanted ??
-      boxAround([...[...shapes, ...pins].map(extentOf), ...lines.map(({ points }) => points)]),
-    [wanted, shapes, lines, pins],
-  );
-  const { view, moveTo, fit, onLayout } = useViewport(
+  const { size, ref: frame, onLayout } = useSize();
+  const { box, subject } = useExtent(fitTo, shapes, pins, lines);
+  const { view, moveTo, fit } = useViewport(
+    size?.height ? size : undefined,
     box ?? (own.fix && boxAround([[own.fix]])),
-    wanted && !handlesIn ? JSON.stringify(wanted) : '',
+    handlesIn ? '' : subject,
   );
-  const scene = useMemo(
-    () => view && sceneOf(view, { shapes, pins, pinsOf, outlinesOnly }),
-    [view, shapes, pins, pinsOf, outlinesOnly],
-  );
+  const scene = useScene(view, { shapes, pins, pinsOf, outlinesOnly });
   const goTo = (place: LatLng) => moveTo(closeOn(toWorld(place)));
   /** What a finger adds or moves must not refit the map from under it. */
   const holdStill = () => view && moveTo(view);
@@ -108,6 +123,7 @@ export function MapView({ ref, ...props }: MapViewProps) {
       role="group"
       aria-label={label}
       testID="map"
+      ref={frame}
       onLayout={onLayout}
       style={[styles.frame, height === undefined ? styles.fill : { height }]}
     >

@@ -1,11 +1,12 @@
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { suggestedPlots, unmeasuredPoints, type BlockEvidence } from '@standmark/domain';
 import { useActor } from '@hooks/useRecords';
 
 /** The company's suggested points, for as long as a plot can change the result. */
 export function useSuggestedPoints({ block, plots, takesPlots, assessment }: BlockEvidence) {
   const { companyId } = useActor();
-  const isOpen = takesPlots && !assessment;
+  // A screen opens without waiting for the points to be laid out.
+  const isOpen = useDeferredValue(takesPlots && !assessment, false);
   const all = useMemo(
     () => (isOpen ? suggestedPlots(block, companyId) : []),
     [block, companyId, isOpen],

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import type { IconName } from '@theme/looks';
-import { radii, spacing, tones, type Tone } from '@theme/tokens';
-import { Icon } from './Icon';
+import { radii, spacing, type Tone } from '@theme/tokens';
+import { Icon, tintStyles } from './Icon';
 import { Row } from './Layout';
 import { Text } from './Text';
 
@@ -15,7 +15,7 @@ export function Badge({
   tone?: Tone;
 }) {
   return (
-    <Row gap="xs" style={[styles.badge, { backgroundColor: tones[tone].tint }]}>
+    <Row gap="xs" style={[styles.badge, tintStyles[tone]]}>
       {icon && <Icon name={icon} size={13} ink={tone} />}
       <Text variant="label" ink={tone}>
         {label}

@@ -4,6 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '@theme/tokens';
 import { Column } from './Layout';
 
+/** How far past its edges a list mounts rows, in px. Each of them renders when a filter changes. */
+export const DRAW_DISTANCE = 150;
+
 interface Props<Item> extends Pick<FlashListProps<Item>, 'getItemType'> {
   items: readonly Item[];
   renderItem: (item: Item) => ReactElement;
@@ -25,6 +28,7 @@ export function CardList<Item extends { id: string }>({
       data={items}
       keyExtractor={({ id }) => id}
       getItemType={getItemType}
+      drawDistance={DRAW_DISTANCE}
       renderItem={({ item }) => <View style={styles.item}>{renderItem(item)}</View>}
       ListHeaderComponent={header ? <Column style={styles.item}>{header}</Column> : null}
       ListEmptyComponent={<Column style={styles.item}>{empty}</Column>}

@@ -1,10 +1,15 @@
 import Feather from '@expo/vector-icons/Feather';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 import type { IconName } from '@theme/looks';
+import { styleForEach } from '@theme/styleForEach';
 import { radii, tones, type Tone } from '@theme/tokens';
-import { inkColor, type Ink } from './Text';
+import { unlayered } from '@theme/unlayered';
+import { inkStyles, type Ink } from './Text';
 
-/** Decorative: the text or label beside it carries the meaning. */
+/**
+ * Decorative: the text or label beside it carries the meaning. The app loads Feather's font at its
+ * start, so an icon is one glyph of text.
+ */
 export function Icon({
   name,
   size = 20,
@@ -14,7 +19,16 @@ export function Icon({
   size?: number;
   ink?: Ink;
 }) {
-  return <Feather name={name} size={size} color={inkColor(ink)} aria-hidden />;
+  return (
+    <Text
+      aria-hidden
+      selectable={false}
+      allowFontScaling={false}
+      style={[styles.glyph, inkStyles[ink], { fontSize: size }]}
+    >
+      {String.fromCodePoint(Number(Feather.glyphMap[name]))}
+    </Text>
+  );
 }
 
 export function IconDisc({
@@ -27,12 +41,15 @@ export function IconDisc({
   size?: number;
 }) {
   return (
-    <View style={[styles.disc, { width: size, height: size, backgroundColor: tones[tone].tint }]}>
+    <View style={[styles.disc, tintStyles[tone], { width: size, height: size }]}>
       <Icon name={icon} size={size / 2} ink={tone} />
     </View>
   );
 }
 
+export const tintStyles = styleForEach(tones, ({ tint }) => ({ backgroundColor: tint }));
+
 const styles = StyleSheet.create({
-  disc: { borderRadius: radii.pill, alignItems: 'center', justifyContent: 'center' },
+  glyph: { ...unlayered, fontFamily: Feather.getFontFamily() },
+  disc: { ...unlayered, borderRadius: radii.pill, alignItems: 'center', justifyContent: 'center' },
 });

@@ -1,6 +1,7 @@
 import type { Ref } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { styleForEach } from '@theme/styleForEach';
+import { unlayered } from '@theme/unlayered';
 import { spacing, type Space } from '@theme/tokens';
 
 interface Props extends ViewProps {
@@ -10,7 +11,7 @@ interface Props extends ViewProps {
   grow?: boolean;
 }
 
-const gaps = styleForEach({ ...spacing, none: 0 }, (gap) => ({ gap }));
+const gaps = styleForEach({ ...spacing, none: 0 }, (gap) => ({ ...unlayered, gap }));
 
 export function Column({ gap = 'md', grow, style, ...props }: Props) {
   return <View {...props} style={[gaps[gap], grow && styles.grow, style]} />;

@@ -24,7 +24,7 @@ export function SearchBar({
   const { t } = useTranslation();
   return (
     <Row>
-      <Row grow>
+      <View style={styles.box}>
         <TextInput
           role="searchbox"
           aria-label={label}
@@ -48,7 +48,7 @@ export function SearchBar({
             style={styles.clear}
           />
         )}
-      </Row>
+      </View>
       {onFilters && <IconButton icon="sliders" label={t('action.filters')} onPress={onFilters} />}
     </Row>
   );
@@ -137,6 +137,7 @@ export function matchesSearch(search: string, ...texts: (string | undefined)[]) 
 }
 
 const styles = StyleSheet.create({
+  box: { flex: 1, flexDirection: 'row', alignItems: 'center' },
   search: {
     flex: 1,
     minWidth: 0,

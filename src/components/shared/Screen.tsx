@@ -1,10 +1,10 @@
-import { NavigationContext } from '@react-navigation/native';
-import { useContext, useEffect, type ReactNode, type Ref } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBackKey } from '@hooks/useBackKey';
 import { useFocusOnOpening } from '@hooks/useFocusOnOpening';
+import { usePageTitle } from '@hooks/usePageTitle';
 import { usePane } from '@hooks/usePane';
 import { go } from '@services/navigator';
 import { sizes, spacing } from '@theme/tokens';
@@ -73,14 +73,11 @@ function Header({ title, subtitle, isRoot, onBack = go.back, actions }: ScreenPr
 
 export function Screen({ scrollRef, ...props }: ScreenProps) {
   const { title, footer, scroll = true, fullWidth, children } = props;
-  const navigation = useContext(NavigationContext);
   const { top } = useSafeAreaInsets();
   const width = !fullWidth && styles.readable;
   useBackKey(props.onBack);
   const isResting = usePane() === 'resting';
-  useEffect(() => {
-    if (!isResting) navigation?.setOptions({ title });
-  }, [navigation, title, isResting]);
+  usePageTitle(props.isRoot || isResting ? undefined : title);
   return (
     <AboveKeyboard style={[styles.fill, { paddingTop: top }]}>
       <View style={width}>

@@ -1,6 +1,7 @@
 import { Text as NativeText, type TextProps } from 'react-native';
 import { styleForEach } from '@theme/styleForEach';
 import { colors, textStyles, tones } from '@theme/tokens';
+import { unlayered } from '@theme/unlayered';
 
 const inks = {
   ...tones,
@@ -17,20 +18,20 @@ interface Props extends TextProps {
   ink?: Ink;
 }
 
-export function Text({
-  variant = 'body',
-  ink = variant === 'caption' ? 'secondary' : 'primary',
-  style,
-  ...props
-}: Props) {
+export function Text({ variant = 'body', ink, style, ...props }: Props) {
+  const inkStyle = inkStyles[ink ?? (variant === 'caption' ? 'secondary' : 'primary')];
   return (
     <NativeText
       maxFontSizeMultiplier={1.6}
       {...props}
-      style={[variantStyles[variant], inkStyles[ink], style]}
+      style={[variantStyles[variant], inkStyle, style]}
     />
   );
 }
 
-const variantStyles = styleForEach(textStyles, (textStyle) => ({ ...textStyle, flexShrink: 1 }));
-const inkStyles = styleForEach(inks, ({ ink }) => ({ color: ink }));
+const variantStyles = styleForEach(textStyles, (textStyle) => ({
+  ...textStyle,
+  ...unlayered,
+  flexShrink: 1,
+}));
+export const inkStyles = styleForEach(inks, ({ ink }) => ({ color: ink }));

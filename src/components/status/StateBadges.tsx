@@ -19,10 +19,12 @@ export function VerdictBadge({ verdict }: { verdict: Verdict }) {
   return <Badge label={t(`verdict.${verdict}`)} {...verdictLooks[verdict]} />;
 }
 
+function Pending() {
+  const { t } = useTranslation();
+  return <Badge label={t('pending')} icon="upload-cloud" tone="warning" />;
+}
+
 /** Shows for as long as the record holds something that the server lacks. */
 export function PendingBadge({ entity, id }: { entity: Entity; id: string }) {
-  const { t } = useTranslation();
-  return useIsPending(entity, id) ? (
-    <Badge label={t('pending')} icon="upload-cloud" tone="warning" />
-  ) : null;
+  return useIsPending(entity, id) && <Pending />;
 }

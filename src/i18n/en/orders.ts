@@ -55,7 +55,6 @@ export const orders = {
     blocks: 'Blocks',
     expected: '{{quantity}} expected',
     findBlock: 'Search blocks',
-    allBlocks: 'Show all {{count}} blocks',
     rejected: 'Rejected: {{reason}}',
     onItsWay: 'The contractor gets this order as soon as this device has a connection.',
     awaitsAnswer: 'Waiting for the contractor’s answer.',

@@ -1,26 +1,23 @@
-import { lazyScreen } from '@services/lazyScreen';
+import { later } from './later';
 import type { Routes } from './types';
-
-// One bundle for all four, so that what they share stays out of the first one too.
-const screens = () => import('@screens/Block');
 
 export const blockRoutes: Routes = {
   Block: {
-    component: lazyScreen(async () => (await screens()).BlockScreen),
+    component: later('BlockScreen'),
     path: 'block/:blockId',
   },
   WorkLog: {
-    component: lazyScreen(async () => (await screens()).WorkLogScreen),
+    component: later('WorkLogScreen'),
     path: 'block/:blockId/log',
     isForm: true,
   },
   Plot: {
-    component: lazyScreen(async () => (await screens()).PlotScreen),
+    component: later('PlotScreen'),
     path: 'block/:blockId/plot',
     isForm: true,
   },
   Note: {
-    component: lazyScreen(async () => (await screens()).NoteScreen),
+    component: later('NoteScreen'),
     path: 'block/:blockId/note',
     isForm: true,
   },

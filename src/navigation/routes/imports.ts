@@ -1,12 +1,10 @@
 import { isContractor } from '@standmark/domain';
-import { lazyScreen } from '@services/lazyScreen';
+import { later } from './later';
 import type { Routes } from './types';
 
 export const importsRoutes: Routes = {
   MachineFile: {
-    component: lazyScreen(
-      async () => (await import('@screens/Imports/MachineFileScreen')).MachineFileScreen,
-    ),
+    component: later('MachineFileScreen'),
     path: 'machine-file/:blockId',
     isForm: true,
     isFor: isContractor,

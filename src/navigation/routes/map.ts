@@ -1,5 +1,10 @@
 import { hasWork } from '@standmark/domain';
-import { MapScreen } from '@screens/Map/MapScreen';
+import { later } from './later';
 import type { TabSpec } from './types';
 
-export const mapTab: TabSpec = { name: 'Map', icon: 'map', root: MapScreen, isFor: hasWork };
+export const mapTab: TabSpec = {
+  name: 'Map',
+  icon: 'map',
+  root: later('MapScreen'),
+  isFor: hasWork,
+};

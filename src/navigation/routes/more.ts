@@ -1,18 +1,12 @@
 import { isAdmin, isPlanner, mayLinkCustomers } from '@standmark/domain';
-import { lazyScreen } from '@services/lazyScreen';
+import { later } from './later';
 import type { Routes, TabSpec } from './types';
 
-const More = lazyScreen(async () => (await import('@screens/More/MoreScreen')).MoreScreen);
-const Company = lazyScreen(async () => (await import('@screens/More/CompanyScreen')).CompanyScreen);
-const Customers = lazyScreen(
-  async () => (await import('@screens/More/CustomersScreen')).CustomersScreen,
-);
-const Resources = lazyScreen(
-  async () => (await import('@screens/More/ResourcesScreen')).ResourcesScreen,
-);
-const Resource = lazyScreen(
-  async () => (await import('@screens/More/ResourceScreen')).ResourceScreen,
-);
+const More = later('MoreScreen');
+const Company = later('CompanyScreen');
+const Customers = later('CustomersScreen');
+const Resources = later('ResourcesScreen');
+const Resource = later('ResourceScreen');
 
 export const moreTab: TabSpec = {
   name: 'More',

@@ -1,11 +1,8 @@
 import { mayWriteOrders } from '@standmark/domain';
-import { useOrdersToAnswer } from '@screens/Orders/hooks/useOrdersToAnswer';
 import { OrdersRestingPane } from '@screens/Orders/OrdersRestingPane';
 import { OrdersScreen } from '@screens/Orders/OrdersScreen';
-import { lazyScreen } from '@services/lazyScreen';
+import { later } from './later';
 import type { Routes, TabSpec } from './types';
-
-const screens = () => import('@screens/Orders');
 
 export const ordersTab: TabSpec = {
   name: 'Orders',
@@ -13,22 +10,21 @@ export const ordersTab: TabSpec = {
   root: OrdersScreen,
   isFor: mayWriteOrders,
   restingPane: () => OrdersRestingPane,
-  useCount: useOrdersToAnswer,
 };
 
 export const ordersRoutes: Routes = {
   Order: {
-    component: lazyScreen(async () => (await screens()).OrderScreen),
+    component: later('OrderScreen'),
     path: 'order/:orderId',
   },
   OrderEditor: {
-    component: lazyScreen(async () => (await screens()).OrderEditorScreen),
+    component: later('OrderEditorScreen'),
     path: 'draft',
     isForm: true,
     isFor: mayWriteOrders,
   },
   DraftBlock: {
-    component: lazyScreen(async () => (await screens()).DraftBlockScreen),
+    component: later('DraftBlockScreen'),
     path: 'draft/:orderId/block',
     isForm: true,
     isFor: mayWriteOrders,

@@ -1,26 +1,24 @@
 import { hasWork } from '@standmark/domain';
-import { QualityScreen } from '@screens/Quality/QualityScreen';
-import { lazyScreen } from '@services/lazyScreen';
+import { later } from './later';
 import type { Routes, TabSpec } from './types';
 
-const screens = () => import('@screens/Quality/detailScreens');
-const Overview = lazyScreen(async () => (await screens()).OverviewScreen);
+const Overview = later('OverviewScreen');
 
 export const qualityTab: TabSpec = {
   name: 'Quality',
   icon: 'check-circle',
-  root: QualityScreen,
+  root: later('QualityScreen'),
   isFor: hasWork,
   restingPane: () => Overview,
 };
 
 export const qualityRoutes: Routes = {
   BlockQuality: {
-    component: lazyScreen(async () => (await screens()).BlockQualityScreen),
+    component: later('BlockQualityScreen'),
     path: 'block/:blockId/quality',
   },
   Assessment: {
-    component: lazyScreen(async () => (await screens()).AssessmentScreen),
+    component: later('AssessmentScreen'),
     path: 'block/:blockId/assessment',
     isForm: true,
   },

@@ -1,12 +1,10 @@
 import { hasWork } from '@standmark/domain';
-import { lazyScreen } from '@services/lazyScreen';
+import { later } from './later';
 import type { Routes } from './types';
 
 export const reportsRoutes: Routes = {
   Exports: {
-    component: lazyScreen(
-      async () => (await import('@screens/Quality/detailScreens')).ExportsScreen,
-    ),
+    component: later('ExportsScreen'),
     path: 'exports',
     isFor: hasWork,
   },

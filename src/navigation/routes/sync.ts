@@ -1,9 +1,9 @@
-import { lazyScreen } from '@services/lazyScreen';
+import { later } from './later';
 import type { Routes } from './types';
 
 export const syncRoutes: Routes = {
   Sync: {
-    component: lazyScreen(async () => (await import('@screens/Sync/SyncScreen')).SyncScreen),
+    component: later('SyncScreen'),
     path: 'sync',
   },
 };

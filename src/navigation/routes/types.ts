@@ -24,6 +24,4 @@ export interface TabSpec {
    */
   restingPane?: (actor: Actor) => ComponentType | undefined;
   isFor: (actor: Actor) => boolean;
-  /** A hook that counts what awaits the user on this tab. */
-  useCount?: () => number;
 }

@@ -61,17 +61,19 @@ export function BlockScreen({ blockId }: ScreenParams['Block']) {
         <BelowTheFold>
           {isAtWork && <WorkLogs {...site} />}
           {isLiveOrder(order) && <BlockPlots block={block} />}
-          {!isAtWork && <WorkLogs {...site} />}
-          <Notes {...site} />
-          <BlockInfo {...site} />
-          {isLiveOrder(order) && (
-            <Card>
-              <Divided>
-                <ReportRow blockId={blockId} />
-              </Divided>
-            </Card>
-          )}
-          <History orderId={order.id} blockId={blockId} />
+          <BelowTheFold>
+            {!isAtWork && <WorkLogs {...site} />}
+            <Notes {...site} />
+            <BlockInfo {...site} />
+            {isLiveOrder(order) && (
+              <Card>
+                <Divided>
+                  <ReportRow blockId={blockId} />
+                </Divided>
+              </Card>
+            )}
+            <History orderId={order.id} blockId={blockId} />
+          </BelowTheFold>
         </BelowTheFold>
       </Screen>
     </MapBeside>

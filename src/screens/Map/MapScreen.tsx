@@ -51,7 +51,8 @@ export function MapScreen() {
     <SearchBar label={t('tab.search')} value={typed} onChange={setTyped} />
   );
   const legend = hasBlocks && <Legend entries={found} chosen={state} onChoose={setState} />;
-  const mapProps = { entries, filterKey: `${state} ${search}` };
+  // The list answers first, and the map follows.
+  const mapProps = useDeferredValue({ entries, filterKey: `${state} ${search}` });
 
   const list = (
     <AgendaList

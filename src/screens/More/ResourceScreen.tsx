@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import {
   changes,
@@ -92,7 +93,7 @@ export function ResourceScreen({ resourceId, fixChangeId }: ScreenParams['Resour
     icon: resourceIcons[value],
   }));
   const statuses = resourceStatuses.map((value) => ({ value, label: t(`status.${value}`) }));
-  const module = form.watch('module');
+  const module = useWatch({ control: form.control, name: 'module' });
   // An output in one module's unit would be misread in another's.
   function resetOutput(chosen: Module) {
     if (chosen === module) return;

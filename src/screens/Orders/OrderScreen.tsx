@@ -19,7 +19,7 @@ import { GoneScreen, Screen } from '@components/shared/Screen';
 import { useActor, useRecords } from '@hooks/useRecords';
 import { useToday } from '@hooks/useToday';
 import { go } from '@services/navigator';
-import { BlockList } from './components/BlockList';
+import { FoldedBlockList } from './components/BlockList';
 import { AnswerBar } from './components/detail/AnswerBar';
 import { OrderMenu } from './components/detail/OrderMenu';
 import { OrderProgress } from './components/detail/OrderProgress';
@@ -58,34 +58,24 @@ export function OrderScreen({ orderId, fixChangeId }: ScreenParams['Order']) {
       title={partyName(records, actor, order)}
       subtitle={dotted(orderNumber(order), t(`module.${order.workType}`))}
       actions={mayWriteOrders(actor) && <OrderMenu order={order} />}
-      scroll={false}
       footer={footer}
     >
-      <BlockList
-        orderId={orderId}
-        onPressBlock={openBlock}
-        above={
-          <>
-            <PlanNotice orderId={orderId} />
-            <OrderMap orderId={orderId} onPressBlock={openBlock} />
-            <OrderPrompts summary={summary} />
-            {isAccepted(order) && <OrderProgress summary={summary} />}
-            <OrderFacts summary={summary} />
-          </>
-        }
-        below={
-          <BelowTheFold>
-            {isAccepted(order) && (
-              <Card>
-                <Divided>
-                  <ReportRow orderId={orderId} />
-                </Divided>
-              </Card>
-            )}
-            <History orderId={orderId} />
-          </BelowTheFold>
-        }
-      />
+      <PlanNotice orderId={orderId} />
+      <OrderMap orderId={orderId} onPressBlock={openBlock} />
+      <OrderPrompts summary={summary} />
+      {isAccepted(order) && <OrderProgress summary={summary} />}
+      <OrderFacts summary={summary} />
+      <BelowTheFold>
+        <FoldedBlockList orderId={orderId} onPressBlock={openBlock} />
+        {isAccepted(order) && (
+          <Card>
+            <Divided>
+              <ReportRow orderId={orderId} />
+            </Divided>
+          </Card>
+        )}
+        <History orderId={orderId} />
+      </BelowTheFold>
     </Screen>
   );
 }

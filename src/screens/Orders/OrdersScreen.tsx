@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { everyOrder, isCustomer, listOrders, passesOrderFilter } from '@standmark/domain';
 import { NextSteps } from '@components/company/NextSteps';
 import { WhatsNew } from '@components/news/WhatsNew';
-import { orderNumber, partyName } from '@components/orders/orderTitle';
+import { partyName } from '@components/orders/orderTitle';
 import { Button, IconButton } from '@components/shared/Button';
 import { CardList } from '@components/shared/CardList';
 import { EmptyState } from '@components/shared/EmptyState';
@@ -29,17 +29,18 @@ export function OrdersScreen() {
   const orders = useMemo(() => listOrders(records, today), [records, today]);
   const found = useMemo(() => {
     if (search.trim() === '') return orders;
+    const beforeNumber = t('number', { number: '' });
     return orders.filter(({ order }) => {
       const party = partyName(records, actor, order);
       // Block by block, so that "Ridge 4" does not find an order with Ridge 1 and Bog 4.
       return (
-        matchesSearch(search, party, orderNumber(order)) ||
+        matchesSearch(search, party, order.number ? beforeNumber + order.number : '') ||
         records
           .where('block', 'orderId', order.id)
           .some(({ name }) => matchesSearch(search, party, name))
       );
     });
-  }, [orders, search, records, actor]);
+  }, [orders, search, records, actor, t]);
   const shown = found.filter((summary) => passesOrderFilter(actor, summary, filter));
   const filtering = { filter, onChange: setFilter };
 

@@ -61,7 +61,8 @@ export function AssignScreen(params: ScreenParams['Assign']) {
   const { t } = useTranslation(['plan', 'resources']);
   const records = useRecords();
   const removal = useAction();
-  const { form, record, blocks, resource, offered, placements, choose } = useAssignForm(params);
+  const { form, record, blocks, resource, offered, placements, choose, blocksError, isPinned } =
+    useAssignForm(params);
   const { control } = form;
   const [block, secondBlock] = blocks;
   const lastDay = secondBlock && placements.at(-1)?.end;
@@ -101,7 +102,7 @@ export function AssignScreen(params: ScreenParams['Assign']) {
       <ChosenBlocks
         blocks={blocks}
         placements={placements}
-        error={form.formState.errors.blockIds?.message}
+        error={blocksError}
         onChange={isEditing ? undefined : (blockIds) => choose({ blockIds })}
       />
       {workTypes.size > 1 && <Banner tone="warning" message={t('assign.mixed')} />}
@@ -145,7 +146,7 @@ export function AssignScreen(params: ScreenParams['Assign']) {
         <TickRow
           label={t('assign.pin')}
           hint={t('assign.pinHint')}
-          checked={form.watch('pinned') ?? false}
+          checked={isPinned}
           onChange={(pinned) => form.setValue('pinned', pinned)}
         />
       </Card>

@@ -26,7 +26,7 @@ export function SyncScreen() {
   const { t } = useTranslation('sync');
   const pending = useWorkspace((state) => state.pending);
   const notSent = useWorkspace((state) => state.notSent);
-  const held = heldChanges(replica().outbox.entries);
+  const held = heldChanges(useWorkspace(() => replica().outbox.entries));
 
   function renderItem({ id, entry }: Item) {
     if (!entry) return <SectionHeading title={id} />;

@@ -1,6 +1,7 @@
 import { useCallback, useEffect, useState } from 'react';
 import { Platform } from 'react-native';
 import { settings } from '@config/settings';
+import { useIsShowing } from '@hooks/useIsShowing';
 import { useKept } from '@hooks/useKept';
 import { services } from '@store/services';
 
@@ -11,6 +12,10 @@ export function useGoogle() {
   const apiKey = Platform.select(settings.googleMapsKeys);
   const [stage, setStage] = useState<Stage>('loading');
   const [prefersSatellite = false, setSatellite] = useKept<boolean>('map.satellite');
+  // Google charges for each map that it loads, and a tab is mounted before it is opened.
+  const isOpen = useIsShowing();
+  const [wasOpened, setOpened] = useState(isOpen);
+  if (isOpen && !wasOpened) setOpened(true);
 
   useEffect(() => {
     if (!apiKey) return;
@@ -25,7 +30,7 @@ export function useGoogle() {
   return {
     /** Android's map crashes when it is mounted without a key. */
     props:
-      apiKey && (isShowing || stage === 'loading')
+      apiKey && wasOpened && (isShowing || stage === 'loading')
         ? { apiKey, isSatellite: prefersSatellite, onTiles, onFailure }
         : undefined,
     isShowing,

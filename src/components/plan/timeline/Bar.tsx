@@ -1,4 +1,4 @@
-import { memo, useCallback } from 'react';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   flagsOf,
@@ -7,7 +7,7 @@ import {
   type BlockState,
   type Records,
 } from '@standmark/domain';
-import { Icon } from '@components/shared/Icon';
+import { Icon, tintStyles } from '@components/shared/Icon';
 import { dotted } from '@components/shared/ListRow';
 import { Tappable } from '@components/shared/Tappable';
 import { Text } from '@components/shared/Text';
@@ -18,18 +18,10 @@ import { blockStateLooks, type IconName } from '@theme/looks';
 import { colors, radii, spacing, tones } from '@theme/tokens';
 import { arrowKeys, type Arrow } from '../arrowKeys';
 import { flagText } from '../planText';
-import { Draggable, type Load } from './Drag';
+import type { Box } from './layout';
 
-const GRIP = 14;
 const NARROW = 56;
 const TEXT_FROM = 22;
-
-interface Box {
-  left: number;
-  top: number;
-  width: number;
-  height: number;
-}
 
 interface Props extends Box {
   work: Assignment;
@@ -66,7 +58,7 @@ const initials = (name: string) =>
 
 const Face = memo(function Face(props: Props & Facts) {
   const { work, left, top, width, height, isSelected, isLocked, state } = props;
-  const { id, blockId } = work;
+  const { id } = work;
   const isFlagged = props.flags !== '';
   const tone = isLocked ? 'neutral' : blockStateLooks[state].tone;
   const icon = iconOf(props);
@@ -78,57 +70,41 @@ const Face = memo(function Face(props: Props & Facts) {
     i18n.t(`blockState.${state}`),
     props.isPending && i18n.t('pending'),
   );
-  const loadAt = useCallback(
-    (x: number): Load => {
-      const grip = Math.min(isSelected ? 2 * GRIP : GRIP, width / 4);
-      return { id, blockId, edge: x < grip ? 'start' : x > width - grip ? 'end' : undefined };
-    },
-    [id, blockId, width, isSelected],
-  );
   const ink = isFlagged ? 'danger' : tone;
   const room = width - props.hiddenWidth;
   const isNarrow = room < NARROW;
   const hasText = Math.min(room, height) >= TEXT_FROM;
-  const place = [barStyles.place, { left, top, width, height }];
   return (
-    <>
-      <Draggable loadAt={loadAt} style={place}>
-        <Tappable
-          testID="bar"
-          aria-label={description}
-          onPress={() => props.onSelect(id)}
-          {...arrowKeys((arrow) => props.onArrow(id, arrow))}
-          style={[
-            barStyles.bar,
-            isNarrow && styles.narrow,
-            { backgroundColor: tones[tone].tint },
-            props.hiddenWidth > 0 && hasText && { paddingLeft: props.hiddenWidth + spacing.xs },
-            isFlagged && styles.flagged,
-            isSelected && styles.selected,
-          ]}
-        >
-          {hasText && icon && <Icon name={icon} size={13} ink={ink} />}
-          {hasText && !(isNarrow && icon) && (
-            <Text variant="label" ink={ink} numberOfLines={isNarrow || height < 40 ? 1 : 2}>
-              {isNarrow ? initials(props.name) : text}
-            </Text>
-          )}
-          {props.share > 0 && (
-            <View
-              style={[
-                styles.progress,
-                { width: width * props.share, backgroundColor: tones[tone].ink },
-              ]}
-            />
-          )}
-        </Tappable>
-      </Draggable>
-      {isSelected && !isLocked && (
-        <Draggable eager loadAt={loadAt} style={place}>
-          {!isNarrow && <View style={styles.grip} />}
-        </Draggable>
+    <Tappable
+      testID="bar"
+      aria-label={description}
+      onPress={() => props.onSelect(id)}
+      {...arrowKeys((arrow) => props.onArrow(id, arrow))}
+      style={[
+        barStyles.bar,
+        isNarrow && styles.narrow,
+        tintStyles[tone],
+        { left, top, width, height },
+        props.hiddenWidth > 0 && hasText && { paddingLeft: props.hiddenWidth + spacing.xs },
+        isFlagged && styles.flagged,
+        isSelected && styles.selected,
+      ]}
+    >
+      {hasText && icon && <Icon name={icon} size={13} ink={ink} />}
+      {hasText && !(isNarrow && icon) && (
+        <Text variant="label" ink={ink} numberOfLines={isNarrow || height < 40 ? 1 : 2}>
+          {isNarrow ? initials(props.name) : text}
+        </Text>
       )}
-    </>
+      {props.share > 0 && (
+        <View
+          style={[
+            styles.progress,
+            { width: width * props.share, backgroundColor: tones[tone].ink },
+          ]}
+        />
+      )}
+    </Tappable>
   );
 });
 
@@ -158,9 +134,8 @@ export const Bar = memo(function Bar({
 });
 
 export const barStyles = StyleSheet.create({
-  place: { position: 'absolute' },
   bar: {
-    flex: 1,
+    position: 'absolute',
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
@@ -177,13 +152,4 @@ const styles = StyleSheet.create({
   flagged: { borderColor: colors.danger },
   selected: { borderColor: colors.text },
   progress: { position: 'absolute', left: 0, bottom: 0, height: 3, borderRadius: radii.pill },
-  grip: {
-    position: 'absolute',
-    right: spacing.xs + 1,
-    top: '30%',
-    width: 3,
-    height: '40%',
-    borderRadius: radii.pill,
-    backgroundColor: colors.textSecondary,
-  },
 });

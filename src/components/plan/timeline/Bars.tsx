@@ -9,6 +9,7 @@ import { Text } from '@components/shared/Text';
 import { tones } from '@theme/tokens';
 import { flagText } from '../planText';
 import { Bar, barStyles } from './Bar';
+import { BarDragging } from './BarDragging';
 import { barsIn, laneBox, type TimelineRow } from './layout';
 
 interface Props extends Pick<
@@ -43,7 +44,7 @@ function SharedBar({
       testID="bar"
       aria-label={dotted(t('blocks', { count }), flag && flagText(records, flag))}
       onPress={onPress}
-      style={[barStyles.place, barStyles.bar, styles.group, style]}
+      style={[barStyles.bar, styles.group, style]}
     >
       {flag && <Icon name="alert-triangle" size={13} ink="danger" />}
       <Text variant="label" ink={flag ? 'danger' : 'neutral'} numberOfLines={1}>
@@ -63,39 +64,46 @@ export function Bars({
   onZoom,
   ...shared
 }: Props) {
-  return barsIn(rows, period).map(({ row, slots }) => {
+  const bars = barsIn(rows, period).map(({ row, slots }) => {
     const { work } = slots[0];
-    if (slots.length === 1) {
-      const span = spanOf(work);
-      const hidden = viewLeft - span.left;
-      return (
-        <Bar
-          key={work.id}
-          {...shared}
-          {...laneBox(row, slots[0])}
-          {...span}
-          hiddenWidth={hidden > 0 && hidden < span.width ? hidden : 0}
-          work={work}
-          isSelected={work.id === selectedId}
-          isLocked={isLocked(work.id)}
-        />
-      );
-    }
     const end = latestDay(work.end, ...slots.map((slot) => slot.work.end));
-    return (
-      <SharedBar
-        key={work.id}
-        records={shared.records}
-        today={shared.today}
-        ids={slots.map((slot) => slot.work.id).join()}
-        style={[laneBox(row), spanOf({ start: work.start, end })]}
-        onPress={() => {
-          shared.onSelect(work.id);
-          onZoom(work.start);
-        }}
-      />
-    );
+    const sharedBy = slots.length > 1 ? slots.map((slot) => slot.work.id).join() : undefined;
+    const lane = laneBox(row, sharedBy ? undefined : slots[0]);
+    return { work, sharedBy, box: { ...lane, ...spanOf({ start: work.start, end }) } };
   });
+  return (
+    <BarDragging
+      bars={bars.filter(({ sharedBy }) => !sharedBy)}
+      selectedId={selectedId && !isLocked(selectedId) ? selectedId : undefined}
+    >
+      {bars.map(({ work, sharedBy, box }) => {
+        const hidden = viewLeft - box.left;
+        return sharedBy ? (
+          <SharedBar
+            key={work.id}
+            records={shared.records}
+            today={shared.today}
+            ids={sharedBy}
+            style={box}
+            onPress={() => {
+              shared.onSelect(work.id);
+              onZoom(work.start);
+            }}
+          />
+        ) : (
+          <Bar
+            key={work.id}
+            {...shared}
+            {...box}
+            hiddenWidth={hidden > 0 && hidden < box.width ? hidden : 0}
+            work={work}
+            isSelected={work.id === selectedId}
+            isLocked={isLocked(work.id)}
+          />
+        );
+      })}
+    </BarDragging>
+  );
 }
 
 const styles = StyleSheet.create({

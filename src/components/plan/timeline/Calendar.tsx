@@ -26,6 +26,28 @@ interface Span {
 const indexesIn = ({ first, last }: Span) =>
   Array.from({ length: last - first + 1 }, (_, offset) => first + offset);
 
+interface DayProps {
+  day: string;
+  left: number;
+  isToday: boolean;
+  isDaily: boolean;
+}
+
+const Day = memo(function Day({ day, left, isToday, isDaily }: DayProps) {
+  const date = parseISO(day);
+  const ink = isToday ? 'inverse' : undefined;
+  return (
+    <View style={[styles.day, { left }, isToday && styles.today]}>
+      <Text variant="caption" ink={ink} numberOfLines={1}>
+        {(isDaily && date.getDate() > 1 ? weekday : shortMonth).format(date)}
+      </Text>
+      <Text variant="label" ink={ink}>
+        {date.getDate()}
+      </Text>
+    </View>
+  );
+});
+
 /** Every day when there is room for it, and otherwise every Monday. */
 export const DateHeading = memo(function DateHeading({ today, ...span }: Span & { today: string }) {
   const isDaily = span.dayWidth === dayWidths.weeks;
@@ -33,19 +55,8 @@ export const DateHeading = memo(function DateHeading({ today, ...span }: Span & 
     .filter((index) => isDaily || index % 7 === 0)
     .map((index) => {
       const day = addDays(span.origin, index);
-      const date = parseISO(day);
-      const ink = day === today ? 'inverse' : undefined;
       const left = (index + 0.5) * span.dayWidth - dayWidths.weeks / 2;
-      return (
-        <View key={day} style={[styles.day, { left }, day === today && styles.today]}>
-          <Text variant="caption" ink={ink} numberOfLines={1}>
-            {(isDaily && date.getDate() > 1 ? weekday : shortMonth).format(date)}
-          </Text>
-          <Text variant="label" ink={ink}>
-            {date.getDate()}
-          </Text>
-        </View>
-      );
+      return <Day key={day} day={day} left={left} isToday={day === today} isDaily={isDaily} />;
     });
 });
 
@@ -74,25 +85,21 @@ export const RowGround = memo(function RowGround({
   resource,
   top,
   height,
-  ...span
-}: Span & { resource: Resource; top: number; height: number }) {
+  origin,
+  dayWidth,
+}: Pick<Span, 'origin' | 'dayWidth'> & { resource: Resource; top: number; height: number }) {
   const { t } = useTranslation('resources');
-  const { origin, first, last, dayWidth } = span;
-  const width = (last - first + 1) * dayWidth;
-  const outages = (resource.outages ?? [])
-    .map(({ start, end }) => ({
-      from: Math.max(first, daysBetween(origin, start)),
-      to: Math.min(last, daysBetween(origin, end)),
-    }))
-    .filter(({ from, to }) => from <= to);
   return (
-    <View style={[styles.row, { top, height, width, left: first * dayWidth }]}>
-      {outages.map(({ from, to }, index) => (
+    <View style={[styles.row, { top, height }]}>
+      {resource.outages?.map(({ start, end }, index) => (
         <View
           key={index}
           style={[
             styles.outage,
-            { left: (from - first) * dayWidth, width: (to - from + 1) * dayWidth },
+            {
+              left: daysBetween(origin, start) * dayWidth,
+              width: (daysBetween(start, end) + 1) * dayWidth,
+            },
           ]}
         >
           <Text variant="caption" ink="danger" numberOfLines={1}>
@@ -115,7 +122,13 @@ const styles = StyleSheet.create({
   },
   today: { backgroundColor: colors.accent },
   shading: { position: 'absolute', pointerEvents: 'none' },
-  row: { position: 'absolute', borderTopWidth: 1, borderColor: colors.line, pointerEvents: 'none' },
+  row: {
+    position: 'absolute',
+    width: '100%',
+    borderTopWidth: 1,
+    borderColor: colors.line,
+    pointerEvents: 'none',
+  },
   outage: {
     position: 'absolute',
     height: '100%',

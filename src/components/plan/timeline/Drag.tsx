@@ -3,7 +3,7 @@ import { createContext, useContext, useMemo, useState, type ReactNode } from 're
 import { Platform, View, type ViewProps } from 'react-native';
 import { Gesture, GestureDetector, PointerType } from 'react-native-gesture-handler';
 import { createStore } from 'zustand';
-import type { Period } from '@standmark/domain';
+import type { Period, XY } from '@standmark/domain';
 
 export interface Point {
   absoluteX: number;
@@ -37,8 +37,8 @@ const LONG_PRESS_MS = 300;
 const SLACK = 6;
 
 interface Props extends Pick<ViewProps, 'style' | 'children'> {
-  /** What is picked up this far from the left side. */
-  loadAt: (x: number) => Load;
+  /** What is picked up at this point of the view. */
+  loadAt: (point: XY) => Load | undefined;
   /** Whether a finger drags it at once, instead of scrolling. A browser is told only on mounting. */
   eager?: boolean;
 }
@@ -50,7 +50,8 @@ function panFor(store: ReturnType<typeof newStore>, loadAt: Props['loadAt'], eag
   pan
     .onBegin((from) => {
       const scrolls = isWeb && !eager && from.pointerType === PointerType.TOUCH;
-      store.setState({ held: scrolls ? undefined : { ...loadAt(from.x), from } });
+      const load = scrolls ? undefined : loadAt(from);
+      store.setState({ held: load && { ...load, from } });
     })
     .onUpdate((at) => store.setState(({ held }) => ({ drag: held && { ...held, at } })))
     .onEnd((at, isDropped) =>

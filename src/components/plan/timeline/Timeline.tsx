@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useRef, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { Animated, ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
 import {
   addDays,
@@ -45,10 +45,9 @@ export function Timeline(props: Props) {
   const today = useToday();
   const [origin] = useState(() => addDays(today, 1 - isoWeekday(today) - 7 * WEEKS_BEFORE_TODAY));
   const indexOf = (day: string) => daysBetween(origin, day);
-  const { scroller, position, reveal, ...view } = useViewport(
+  const { frame, scroller, position, reveal, ...view } = useViewport(
     indexOf(opensAt ?? today) - LEAD_DAYS,
   );
-  const frame = useRef<View>(null);
   const [selectedId, select] = useState<string>();
   const selected = records.get('assignment', selectedId);
 
@@ -115,7 +114,7 @@ export function Timeline(props: Props) {
           >
             <View style={[styles.canvas, { width: DAYS * dayWidth, height }]}>
               {shown.map(({ slots, ...row }) => (
-                <RowGround key={row.resource.id} {...row} {...span} />
+                <RowGround key={row.resource.id} {...row} origin={origin} dayWidth={dayWidth} />
               ))}
               <View style={[styles.today, { left: (indexOf(today) + 0.5) * dayWidth - 1 }]} />
               <Bars

@@ -23,6 +23,13 @@ const BAR_GAP = spacing.xs;
 const MOST_LANES = 3;
 export const MOST_BARS = 300;
 
+export interface Box {
+  left: number;
+  top: number;
+  width: number;
+  height: number;
+}
+
 /** Overlapping work lies in `lanes` lanes, one above the other. */
 export interface Slot {
   work: Assignment;

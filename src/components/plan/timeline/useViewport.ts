@@ -1,13 +1,13 @@
-import { useCallback, useLayoutEffect, useRef, useState } from 'react';
+import { startTransition, useCallback, useLayoutEffect, useRef, useState } from 'react';
 import {
   Animated,
   Platform,
-  type LayoutChangeEvent,
   type NativeScrollEvent,
   type NativeSyntheticEvent,
   type ScrollView,
 } from 'react-native';
 import { useIsWide } from '@hooks/useIsWide';
+import { useSize } from '@hooks/useSize';
 import { DAYS, dayWidths, NAMES_WIDTH, type Scale } from './layout';
 
 /** What is mounted changes in steps of this many px, with some to spare on each side. */
@@ -24,8 +24,11 @@ export function useViewport(firstDay: number) {
   const position = useRef({ day: firstDay, y: 0 });
   const [scrollX] = useState(() => new Animated.Value(firstDay * dayWidth));
   const [headingShift] = useState(() => Animated.multiply(scrollX, -1));
-  const [width, setWidth] = useState(0);
+  const { size, ref: frame, onLayout } = useSize();
+  const width = size ? size.width - NAMES_WIDTH : 0;
+  // Rows stay mounted while banners and details come and go below them.
   const [height, setHeight] = useState(0);
+  if (size && size.height > height) setHeight(size.height);
   const [day, setDay] = useState(firstDay);
   const [restingDay, setRestingDay] = useState(firstDay);
   const [y, setY] = useState(0);
@@ -40,7 +43,7 @@ export function useViewport(firstDay: number) {
     let rest: ReturnType<typeof setTimeout> | undefined;
     const listener = scrollX.addListener(({ value }) => {
       position.current.day = value / dayWidth;
-      setDay(Math.round(position.current.day / stepDays) * stepDays);
+      startTransition(() => setDay(Math.round(position.current.day / stepDays) * stepDays));
       clearTimeout(rest);
       rest = setTimeout(() => setRestingDay(position.current.day), AT_REST_MS);
     });
@@ -79,25 +82,20 @@ export function useViewport(firstDay: number) {
       bottom: isLaidOut ? y + height + STEP : 0,
     },
     page: (direction: number) => showDay(position.current.day + direction * (daysInView - 1)),
-    zoom(next: Scale, index = position.current.day) {
+    zoom(next: Scale, index?: number) {
       if (next === scale) return;
-      position.current.day = index;
-      setDay(Math.round(index));
+      position.current.day = index ?? position.current.day;
+      setDay(Math.round(position.current.day));
       setScale(next);
     },
-    onLayout({ nativeEvent: { layout } }: LayoutChangeEvent) {
-      // A screen that is covered by another has no size.
-      if (layout.width === 0) return;
-      setWidth(layout.width - NAMES_WIDTH);
-      // Rows stay mounted while banners and details come and go below them.
-      setHeight(Math.max(height, layout.height));
-    },
+    frame,
+    onLayout,
     onScrollAcross: Animated.event([{ nativeEvent: { contentOffset: { x: scrollX } } }], {
       useNativeDriver: Platform.OS !== 'web',
     }),
     onScrollDown({ nativeEvent }: ScrollEvent) {
       position.current.y = nativeEvent.contentOffset.y;
-      setY(Math.round(position.current.y / STEP) * STEP);
+      startTransition(() => setY(Math.round(position.current.y / STEP) * STEP));
     },
   };
 }

@@ -12,12 +12,10 @@ const LEAST_HEIGHT = 220;
 /** A landing or a hazard this close to the block is brought into view with it. */
 const NEARBY_M = 300;
 
-export function BlockMap({ block, fills }: { block: Block; fills?: boolean }) {
-  const { t } = useTranslation('block');
-  const { height } = useWindowDimensions();
+/** It reads by itself, so that a new plot or note does not start the search for neighbours again. */
+function useBlockAmongNeighbours(block: Block) {
   const records = useRecords();
-  const plotPins = usePlotPins(block);
-  const shapes = useMemo(
+  return useMemo(
     () => [
       ...neighboursOf(records, block).map((other) => ({
         ...blockShape(other),
@@ -27,15 +25,27 @@ export function BlockMap({ block, fills }: { block: Block; fills?: boolean }) {
     ],
     [records, block],
   );
+}
+
+export function BlockMap({ block, fills }: { block: Block; fills?: boolean }) {
+  const { t } = useTranslation('block');
+  const { height } = useWindowDimensions();
+  const records = useRecords();
+  const plotPins = usePlotPins(block);
+  const shapes = useBlockAmongNeighbours(block);
   const blockId = block.id;
   const noted = useMemo(
     () => notePins(records.where('note', 'blockId', blockId)),
     [records, blockId],
   );
   const pins = useMemo(() => [...plotPins, ...noted], [plotPins, noted]);
-  const nearby = noted
-    .map(({ position }) => position)
-    .filter((position) => metresOutside(block, position) <= NEARBY_M);
+  const fitTo = useMemo(() => {
+    const places = noted.map(({ position }) => position);
+    return [
+      ...block.boundary,
+      ...places.filter((place) => metresOutside(block, place) <= NEARBY_M),
+    ];
+  }, [block, noted]);
   function openPin(id: string) {
     if (records.get('note', id)) go.to('Note', { blockId, noteId: id });
     else if (records.get('qualityPlot', id)) go.to('Plot', { blockId, plotId: id });
@@ -46,7 +56,7 @@ export function BlockMap({ block, fills }: { block: Block; fills?: boolean }) {
       height={fills ? undefined : Math.max(LEAST_HEIGHT, Math.round(height * 0.3))}
       shapes={shapes}
       pins={pins}
-      fitTo={[...block.boundary, ...nearby]}
+      fitTo={fitTo}
       onPressPin={openPin}
       showOwnPosition
     />

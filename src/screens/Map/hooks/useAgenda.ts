@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import {
   agendaGroups,
   agendaOf,
@@ -13,7 +13,8 @@ import { byName } from '@i18n/format';
 
 /** The Map tab's blocks in the order of its list. A field worker gets no shelved ones. */
 export function useAgenda() {
-  const records = useRecords();
+  // The tab shows first, and then puts its thousands of blocks in order again.
+  const records = useDeferredValue(useRecords());
   const { role } = useActor();
   const today = useToday();
   return useMemo(() => {

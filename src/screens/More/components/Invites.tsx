@@ -11,15 +11,15 @@ import { Text } from '@components/shared/Text';
 import { useAction } from '@hooks/useAction';
 import { useEntryForm } from '@hooks/useEntryForm';
 import { useMember, useRecords } from '@hooks/useRecords';
+import { useThisMinute } from '@hooks/useToday';
 import { formatDay, formatInstant } from '@i18n/format';
-import { services } from '@store/services';
 import { changeOnline } from '@store/session';
 import { save } from '@store/workspace';
 import { AccessFields, accessFields, accessText, accessToStore } from './AccessFields';
 import { Code } from './Code';
 
 export function useOpenInvites(companyId: string) {
-  const now = services().clock().toISOString();
+  const now = useThisMinute();
   return useRecords()
     .where('invite', 'companyId', companyId)
     .filter((invite) => isOpenInvite(invite, now))

@@ -4,7 +4,6 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Card } from '@components/shared/Card';
 import { Column } from '@components/shared/Layout';
-import { dotted } from '@components/shared/ListRow';
 import { Logo } from '@components/shared/Logo';
 import { Text } from '@components/shared/Text';
 import { usePageTitle } from '@hooks/usePageTitle';
@@ -14,7 +13,7 @@ import { spacing } from '@theme/tokens';
 export function Entrance({ title, children }: { title: string; children: ReactNode }) {
   const { t } = useTranslation(['onboarding', 'common']);
   const { top, bottom } = useSafeAreaInsets();
-  usePageTitle(dotted(title, t('common:appName')));
+  usePageTitle(title);
   return (
     <ScrollView
       contentContainerStyle={[

@@ -7,6 +7,7 @@ import { Draggable, useDragStore } from '@components/plan/timeline/Drag';
 import { Fact } from '@components/shared/Badge';
 import { Button } from '@components/shared/Button';
 import { Card } from '@components/shared/Card';
+import { DRAW_DISTANCE } from '@components/shared/CardList';
 import { toggled } from '@components/shared/Choices';
 import { EmptyState } from '@components/shared/EmptyState';
 import { Icon } from '@components/shared/Icon';
@@ -88,6 +89,7 @@ export function UnplannedList({ blocks, isDraggable, style }: Props) {
       <View style={styles.fill}>
         <FlashList
           data={found}
+          drawDistance={DRAW_DISTANCE}
           keyExtractor={({ id }) => id}
           renderItem={({ item }) => (
             <BlockLine

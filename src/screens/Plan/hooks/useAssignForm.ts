@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import { useWatch } from 'react-hook-form';
+import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 import {
@@ -138,6 +138,7 @@ export function useAssignForm(params: Params) {
   });
   const id: string = knownId ?? form.draftId;
   const entered = useWatch({ control: form.control });
+  const { errors, isSubmitted } = useFormState({ control: form.control });
   const [chosen, setChosen] = useState({
     start: knownId !== undefined || form.isRestored,
     end: false,
@@ -152,7 +153,7 @@ export function useAssignForm(params: Params) {
     if (next.end && !isOvertaken && !values.blockIds?.[1]) filled.end = values.end;
     setChosen(next);
     for (const name of ['blockIds', 'resourceId', 'start', 'end'] as const)
-      form.setValue(name, filled[name] ?? '', { shouldValidate: form.formState.isSubmitted });
+      form.setValue(name, filled[name] ?? '', { shouldValidate: isSubmitted });
   }
 
   // The daily output and working days can be changed from this form, and the dates then follow.
@@ -170,6 +171,8 @@ export function useAssignForm(params: Params) {
     form,
     record,
     choose,
+    blocksError: errors.blockIds?.message,
+    isPinned: entered.pinned ?? false,
     blocks: blockIds.flatMap((blockId) => records.get('block', blockId) ?? []),
     resource,
     offered: resourcesFor(blockIds),

@@ -50,7 +50,7 @@ export function groupsOf(records: Records, entries: readonly QualityEntry[], fac
 
 /** The blocks of the Quality tab, narrowed by at most one choice per facet. */
 export function useFilteredEntries() {
-  // The tab stays mounted behind the plot form, whose saving must not wait for this list.
+  // The tab shows first, and then goes through its thousands of plots again.
   const records = useDeferredValue(useRecords());
   const [choices, setChoices] = useState<FacetChoice[]>([]);
   const all = useMemo(() => qualityEntries(records), [records]);

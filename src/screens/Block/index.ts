@@ -1,4 +1,0 @@
-export { BlockScreen } from './BlockScreen';
-export { NoteScreen } from './NoteScreen';
-export { PlotScreen } from './PlotScreen';
-export { WorkLogScreen } from './WorkLogScreen';

@@ -1,3 +1,0 @@
-export { DraftBlockScreen } from './DraftBlockScreen';
-export { OrderEditorScreen } from './OrderEditorScreen';
-export { OrderScreen } from './OrderScreen';

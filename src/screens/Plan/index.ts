@@ -1,3 +1,0 @@
-export { AssignScreen } from './AssignScreen';
-export { PlanScreen } from './PlanScreen';
-export { ProposePlanScreen } from './ProposePlanScreen';
