@@ -1,26 +1,30 @@
 import { useRef, useState } from 'react';
 
 /** Runs one task at a time, so a double tap does it once, and holds its error for a banner. */
-export function useAction() {
+export function useAction(busyAfterMs = 0) {
   const isRunning = useRef(false);
-  const [state, setState] = useState<{ isBusy: boolean; error?: unknown }>({ isBusy: false });
+  const [isBusy, setBusy] = useState(false);
+  const [error, setError] = useState<unknown>();
 
   /** True when the task succeeded. */
   async function run(task: () => Promise<unknown>) {
     if (isRunning.current) return false;
     isRunning.current = true;
-    setState({ isBusy: true });
+    setError(undefined);
+    setBusy(busyAfterMs === 0);
+    const timer = setTimeout(() => setBusy(true), busyAfterMs);
+    let hasSucceeded = true;
     try {
       await task();
-      setState({ isBusy: false });
-      return true;
-    } catch (error) {
-      setState({ isBusy: false, error });
-      return false;
-    } finally {
-      isRunning.current = false;
+    } catch (thrown) {
+      setError(thrown);
+      hasSucceeded = false;
     }
+    clearTimeout(timer);
+    setBusy(false);
+    isRunning.current = false;
+    return hasSucceeded;
   }
 
-  return { ...state, run };
+  return { isBusy, error, run };
 }

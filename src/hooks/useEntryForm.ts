@@ -16,8 +16,10 @@ interface Options<Schema extends z.ZodObject, Seen> {
   seen?: Seen;
   /** With a key, what is typed survives leaving, a reload or a kill, until it is saved. */
   draftKey?: string;
+  /** How long a save may take before `isSaving` tells of it. */
+  busyAfterMs?: number;
   onSubmit(values: z.output<Schema>, seen?: Seen): Promise<unknown>;
-  /** Runs when `onSubmit` has succeeded and the draft is gone: the place to navigate. */
+  /** Runs when `onSubmit` has succeeded: the place to navigate. */
   onDone?(values: z.output<Schema>): void;
 }
 
@@ -32,7 +34,7 @@ export function useEntryForm<Schema extends z.ZodObject, Seen = never>(
     () => (draftKey && kept<Draft>(draftKey)) || { id: newId(), seen: options.seen },
   );
   const { id, seen } = draft;
-  const action = useAction();
+  const action = useAction(options.busyAfterMs);
 
   const form = useForm<Fields, unknown, z.output<Schema>>({
     defaultValues: (draft.typed ?? toTyped(schema, initial)) as DefaultValues<Fields>,

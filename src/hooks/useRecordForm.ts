@@ -5,6 +5,9 @@ import { refusedChange, save } from '@store/workspace';
 import { useEntryForm } from './useEntryForm';
 import { useRecords } from './useRecords';
 
+/** A save on the device is nearly always quicker, and a spinner would only hold it up. */
+const SPINNER_AFTER_MS = 200;
+
 interface Options<E extends Entity, Schema extends z.ZodObject> {
   entity: E;
   schema: Schema;
@@ -37,6 +40,7 @@ export function useRecordForm<E extends Entity, Schema extends z.ZodObject>({
     initial: { ...(record ?? defaults), ...refused?.payload },
     seen: record,
     draftKey: ['draft', entity, fixChangeId ?? recordId ?? Object.values(parent)].join(':'),
+    busyAfterMs: SPINNER_AFTER_MS,
     async onSubmit(values, seen) {
       await save(
         seen

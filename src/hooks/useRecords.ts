@@ -1,30 +1,16 @@
-import { NavigationContext } from '@react-navigation/native';
-import { useCallback, useContext, useMemo, useState, useSyncExternalStore } from 'react';
+import { useMemo, useState } from 'react';
 import { actorOf, keyOf, type Entity, type Records } from '@standmark/domain';
-import { replica, useWorkspace } from '@store/workspace';
+import { replica } from '@store/workspace';
 import { trackReads } from '@sync/trackReads';
+import { useWhileShowing } from './useWhileShowing';
 
 /**
  * The user's records, unsent changes included. The component renders again, with a new value, only
- * when a record or list that it has read changes; so the value suits a `useMemo` dependency. A
- * covered screen waits until it shows, so that a save costs only what is in view.
+ * when a record or list that it has read changes; so the value suits a `useMemo` dependency.
  */
 export function useRecords() {
   const [currentReader] = useState(() => trackReads(replica().view));
-  const screen = useContext(NavigationContext);
-  const subscribe = useCallback(
-    (check: () => void) => {
-      const stops = [
-        useWorkspace.subscribe((now, before) => {
-          if (now.revisions !== before.revisions && screen?.isFocused() !== false) check();
-        }),
-        screen?.addListener('focus', check),
-      ];
-      return () => stops.forEach((stop) => stop?.());
-    },
-    [screen],
-  );
-  return useSyncExternalStore(subscribe, currentReader);
+  return useWhileShowing(currentReader);
 }
 
 /** A value worked out from the records once. Later changes to them render nothing again. */
@@ -45,4 +31,4 @@ export function useMember() {
 export const useActor = () => useMember().actor;
 
 export const useIsPending = (entity: Entity, id: string) =>
-  useWorkspace(() => replica().view.pendingKeys.has(keyOf({ entity, id })));
+  useWhileShowing(() => replica().view.pendingKeys.has(keyOf({ entity, id })));

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { startTransition, useEffect, useRef, useState } from 'react';
 import type { LayoutChangeEvent, View } from 'react-native';
 
 type Size = { width: number; height: number } | undefined;
@@ -13,7 +13,9 @@ export function useSize() {
   const [size, setSize] = useState<Size>();
   // A browser reports no layout under a covered screen, but answers when it is asked.
   useEffect(() => {
-    ref.current?.measure((_x, _y, width, height) => setSize(resizedTo(width, height)));
+    ref.current?.measure((_x, _y, width, height) =>
+      startTransition(() => setSize(resizedTo(width, height))),
+    );
   }, []);
   const onLayout = ({ nativeEvent: { layout } }: LayoutChangeEvent) =>
     setSize(resizedTo(layout.width, layout.height));

@@ -58,7 +58,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const toAnswer = useOrdersToAnswer();
   const active = state.routes[state.index];
   const isInForm = active && routes[getFocusedRouteNameFromRoute(active) ?? '']?.isForm;
-  if (isInForm && !isWide) return <View style={{ height: insets.bottom }} />;
+  const isAway = isInForm && !isWide;
 
   const items = state.routes.map((route) => {
     const tab = tabs.find(({ name }) => name === route.name);
@@ -83,11 +83,12 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   return (
     <View
       role="navigation"
+      aria-hidden={isAway}
       aria-label={t('mainNavigation')}
       style={
         isWide
           ? [styles.sideBar, { paddingTop: insets.top }]
-          : [styles.bottomBar, { paddingBottom: insets.bottom }]
+          : [!isAway && styles.bottomBar, { paddingBottom: insets.bottom }]
       }
     >
       {isWide && (
@@ -98,7 +99,10 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
           </Text>
         </Row>
       )}
-      <View role="tablist" style={isWide ? styles.sideItems : styles.bottomItems}>
+      <View
+        role="tablist"
+        style={[isWide ? styles.sideItems : styles.bottomItems, isAway && styles.away]}
+      >
         {items}
       </View>
     </View>
@@ -107,6 +111,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 
 const styles = StyleSheet.create({
   bottomBar: { backgroundColor: colors.surface, borderTopWidth: 1, borderTopColor: colors.line },
+  away: { display: 'none' },
   bottomItems: { flexDirection: 'row' },
   bottomItem: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: spacing.sm },
   sideBar: { width: sizes.sideBar, paddingHorizontal: spacing.md, backgroundColor: colors.frosted },

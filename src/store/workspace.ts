@@ -10,7 +10,7 @@ import { SyncOwner, type SyncStatus } from '@sync/syncOwner';
 import { addNotice, useNotices } from './notices';
 import { services } from './services';
 
-interface WorkspaceState extends SyncStatus {
+export interface WorkspaceState extends SyncStatus {
   /** True once the first sync has reached its end. */
   isReady: boolean;
   /** How far the current pull has come, from 0 to 1. */

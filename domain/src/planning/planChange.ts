@@ -24,6 +24,17 @@ export const workEndingFrom = (records: Records, resourceId: string, day: string
 export const plannedWork = (records: Records, resourceId: string) =>
   inPlan(records, records.where('assignment', 'resourceId', resourceId));
 
+/** The planned work that has not ended before `today`, and any earlier work that it overlaps. */
+export function currentWork(records: Records, resourceId: string, today: string) {
+  const all = records.where('assignment', 'resourceId', resourceId);
+  let from = today;
+  for (const { start, end } of all) if (end >= today && start < from) from = start;
+  return inPlan(
+    records,
+    all.filter(({ end }) => end >= from),
+  );
+}
+
 /** Other work on the same resource that shares a day. It warns, and never stops a save. */
 export const overlapsOf = (
   records: Records,

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Block } from '@standmark/domain';
 import { plotPin } from '@components/map/features';
@@ -13,7 +13,8 @@ export function usePlotPins(block: Block): MapPin[] {
   const { t } = useTranslation('quality');
   const { kind } = useActor();
   const evidence = useEvidence(block);
-  const { left } = useSuggestedPoints(evidence);
+  // A map is blank in its first frame, which need not wait for the points to be laid out.
+  const { left } = useSuggestedPoints(evidence, useDeferredValue(true, false));
   return useMemo(
     () => [
       ...left.map((position): MapPin => ({

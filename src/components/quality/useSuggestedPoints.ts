@@ -1,12 +1,14 @@
-import { useDeferredValue, useMemo } from 'react';
+import { useMemo } from 'react';
 import { suggestedPlots, unmeasuredPoints, type BlockEvidence } from '@standmark/domain';
 import { useActor } from '@hooks/useRecords';
 
 /** The company's suggested points, for as long as a plot can change the result. */
-export function useSuggestedPoints({ block, plots, takesPlots, assessment }: BlockEvidence) {
+export function useSuggestedPoints(
+  { block, plots, takesPlots, assessment }: BlockEvidence,
+  isWanted = true,
+) {
   const { companyId } = useActor();
-  // A screen opens without waiting for the points to be laid out.
-  const isOpen = useDeferredValue(takesPlots && !assessment, false);
+  const isOpen = isWanted && takesPlots && !assessment;
   const all = useMemo(
     () => (isOpen ? suggestedPlots(block, companyId) : []),
     [block, companyId, isOpen],

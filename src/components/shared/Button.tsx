@@ -1,6 +1,7 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import type { IconName } from '@theme/looks';
 import { colors, radii, shadows, sizes, spacing } from '@theme/tokens';
+import { unlayered } from '@theme/unlayered';
 import { Icon } from './Icon';
 import { Tappable, type TappableProps } from './Tappable';
 import { inkColor, Text } from './Text';
@@ -68,6 +69,7 @@ export function IconButton({
 
 const styles = StyleSheet.create({
   pill: {
+    ...unlayered,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

@@ -1,6 +1,7 @@
 import { Children, Fragment, isValidElement, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { colors, radii, shadows, spacing } from '@theme/tokens';
+import { unlayered } from '@theme/unlayered';
 import { Row } from './Layout';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
@@ -61,6 +62,7 @@ const BORDER = 2;
 
 const styles = StyleSheet.create({
   card: {
+    ...unlayered,
     backgroundColor: colors.surface,
     borderRadius: radii.card,
     borderWidth: BORDER,
@@ -70,6 +72,6 @@ const styles = StyleSheet.create({
     ...shadows.card,
   },
   selected: { borderColor: colors.accent },
-  divider: { height: 1, backgroundColor: colors.line },
-  divided: { marginVertical: -spacing.sm },
+  divider: { ...unlayered, height: 1, backgroundColor: colors.line },
+  divided: { ...unlayered, marginVertical: -spacing.sm },
 });

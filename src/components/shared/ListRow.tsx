@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { IconName } from '@theme/looks';
 import { sizes, spacing, type Tone } from '@theme/tokens';
+import { unlayered } from '@theme/unlayered';
 import { Icon, IconDisc } from './Icon';
 import { Column, Row } from './Layout';
 import { Tappable } from './Tappable';
@@ -52,6 +53,7 @@ export const dotted = (...parts: (string | false | undefined)[]) =>
 const styles = StyleSheet.create({
   title: { flexGrow: 1 },
   row: {
+    ...unlayered,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,

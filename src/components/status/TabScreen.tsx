@@ -4,15 +4,17 @@ import { Fact } from '@components/shared/Badge';
 import { Screen, type ScreenProps } from '@components/shared/Screen';
 import { Tappable } from '@components/shared/Tappable';
 import { useMember } from '@hooks/useRecords';
+import { useWhileShowing } from '@hooks/useWhileShowing';
 import { go } from '@services/navigator';
-import { useWorkspace } from '@store/workspace';
 import { colors, radii, sizes, spacing } from '@theme/tokens';
 
 function useSyncFact() {
   const { t } = useTranslation();
-  const pending = useWorkspace((state) => state.pending.length);
-  const notSent = useWorkspace((state) => state.notSent.length);
-  const isCutOff = useWorkspace(({ obstacle }) => obstacle === 'offline' || obstacle === 'server');
+  const pending = useWhileShowing((state) => state.pending.length);
+  const notSent = useWhileShowing((state) => state.notSent.length);
+  const isCutOff = useWhileShowing(
+    ({ obstacle }) => obstacle === 'offline' || obstacle === 'server',
+  );
   if (notSent > 0)
     return {
       label: t('notSentCount', { count: notSent }),

@@ -2,14 +2,14 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmDialog } from '@components/shared/ConfirmDialog';
 import { ListRow } from '@components/shared/ListRow';
+import { useWhileShowing } from '@hooks/useWhileShowing';
 import { addNotice } from '@store/notices';
 import { signOut } from '@store/session';
-import { useWorkspace } from '@store/workspace';
 
 /** Signs out at once, or after a warning when something is unsent. Render `warning` nearby. */
 export function useSignOut() {
   const { t } = useTranslation('sync');
-  const count = useWorkspace(({ pending, notSent }) => pending.length + notSent.length);
+  const count = useWhileShowing(({ pending, notSent }) => pending.length + notSent.length);
   const [isAsking, setAsking] = useState(false);
   return {
     request: () => (count > 0 ? setAsking(true) : signOut().catch(addNotice)),

@@ -4,19 +4,20 @@ import { Button } from '@components/shared/Button';
 import { Card, Divided } from '@components/shared/Card';
 import { ListRow } from '@components/shared/ListRow';
 import { useAction } from '@hooks/useAction';
+import { useWhileShowing } from '@hooks/useWhileShowing';
 import { formatInstant } from '@i18n/format';
 import { go } from '@services/navigator';
-import { syncNow, useWorkspace } from '@store/workspace';
+import { syncNow } from '@store/workspace';
 
 const obstacleIcons = { offline: 'wifi-off', server: 'server', storage: 'hard-drive' } as const;
 
 /** How sync stands. With `onOpen`, its rows lead to the details. */
 export function SyncSummary({ onOpen }: { onOpen?: () => void }) {
   const { t } = useTranslation(['sync', 'common']);
-  const pending = useWorkspace((state) => state.pending.length);
-  const notSent = useWorkspace((state) => state.notSent.length);
-  const lastSyncAt = useWorkspace((state) => state.lastSyncAt);
-  const obstacle = useWorkspace((state) => state.obstacle);
+  const pending = useWhileShowing((state) => state.pending.length);
+  const notSent = useWhileShowing((state) => state.notSent.length);
+  const lastSyncAt = useWhileShowing((state) => state.lastSyncAt);
+  const obstacle = useWhileShowing((state) => state.obstacle);
   const syncing = useAction();
   const isAllSent = pending + notSent === 0;
   return (

@@ -13,6 +13,7 @@ import { useIsWide } from '@hooks/useIsWide';
 import { useKept } from '@hooks/useKept';
 import { useRecords } from '@hooks/useRecords';
 import { useToday } from '@hooks/useToday';
+import { useUnchanged } from '@hooks/useUnchanged';
 import { go } from '@services/navigator';
 import { NoResources } from './components/NoResources';
 import { PlanDesk } from './components/PlanDesk';
@@ -40,7 +41,9 @@ export function PlanScreen() {
       ),
     [all, records],
   );
-  const unplanned = useMemo(() => unplannedBlocks(records).sort(byUrgency), [records]);
+  const unplanned = useUnchanged(
+    useMemo(() => unplannedBlocks(records).sort(byUrgency), [records]),
+  );
 
   if (resources.length === 0) {
     return (

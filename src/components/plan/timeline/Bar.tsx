@@ -42,7 +42,9 @@ interface Facts {
   isPending: boolean;
 }
 
-function iconOf({ flags, isPending, work, state }: Props & Facts): IconName | undefined {
+type FaceProps = Omit<Props, 'left' | 'top'> & Facts;
+
+function iconOf({ flags, isPending, work, state }: FaceProps): IconName | undefined {
   if (flags) return 'alert-triangle';
   if (isPending) return 'upload-cloud';
   if (state !== 'assigned') return blockStateLooks[state].icon;
@@ -56,8 +58,8 @@ const initials = (name: string) =>
     .map((word) => (/\d/.test(word) ? word : [...word][0]))
     .join('');
 
-const Face = memo(function Face(props: Props & Facts) {
-  const { work, left, top, width, height, isSelected, isLocked, state } = props;
+const Face = memo(function Face(props: FaceProps) {
+  const { work, width, height, isSelected, isLocked, state } = props;
   const { id } = work;
   const isFlagged = props.flags !== '';
   const tone = isLocked ? 'neutral' : blockStateLooks[state].tone;
@@ -84,7 +86,7 @@ const Face = memo(function Face(props: Props & Facts) {
         barStyles.bar,
         isNarrow && styles.narrow,
         tintStyles[tone],
-        { left, top, width, height },
+        { width, height },
         props.hiddenWidth > 0 && hasText && { paddingLeft: props.hiddenWidth + spacing.xs },
         isFlagged && styles.flagged,
         isSelected && styles.selected,
@@ -108,10 +110,12 @@ const Face = memo(function Face(props: Props & Facts) {
   );
 });
 
-/** Any edit renders this again, but only a bar whose looks have changed draws itself anew. */
+/** Any edit renders this again, but only a bar whose looks have changed, and not just its place, draws itself anew. */
 export const Bar = memo(function Bar({
   records,
   today,
+  left,
+  top,
   ...props
 }: Props & { records: Records; today: string }) {
   const { work, isLocked } = props;
@@ -122,20 +126,22 @@ export const Bar = memo(function Bar({
   const state = block.state === 'open' ? 'assigned' : block.state;
   const flags = isLocked ? [] : flagsOf(records, work, today);
   return (
-    <Face
-      {...props}
-      name={block.name}
-      state={state}
-      flags={dotted(...flags.map((flag) => flagText(records, flag)))}
-      share={state === 'in_progress' ? shareDoneBy(records, block, resource) : 0}
-      isPending={isPending}
-    />
+    <View style={[barStyles.place, { left, top }]}>
+      <Face
+        {...props}
+        name={block.name}
+        state={state}
+        flags={dotted(...flags.map((flag) => flagText(records, flag)))}
+        share={state === 'in_progress' ? shareDoneBy(records, block, resource) : 0}
+        isPending={isPending}
+      />
+    </View>
   );
 });
 
 export const barStyles = StyleSheet.create({
+  place: { position: 'absolute' },
   bar: {
-    position: 'absolute',
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,

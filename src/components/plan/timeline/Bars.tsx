@@ -44,7 +44,7 @@ function SharedBar({
       testID="bar"
       aria-label={dotted(t('blocks', { count }), flag && flagText(records, flag))}
       onPress={onPress}
-      style={[barStyles.bar, styles.group, style]}
+      style={[barStyles.place, barStyles.bar, styles.group, style]}
     >
       {flag && <Icon name="alert-triangle" size={13} ink="danger" />}
       <Text variant="label" ink={flag ? 'danger' : 'neutral'} numberOfLines={1}>
@@ -64,7 +64,7 @@ export function Bars({
   onZoom,
   ...shared
 }: Props) {
-  const bars = barsIn(rows, period).map(({ row, slots }) => {
+  const bars = barsIn(shared.records, rows, period).map(({ row, slots }) => {
     const { work } = slots[0];
     const end = latestDay(work.end, ...slots.map((slot) => slot.work.end));
     const sharedBy = slots.length > 1 ? slots.map((slot) => slot.work.id).join() : undefined;

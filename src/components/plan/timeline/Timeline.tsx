@@ -100,7 +100,7 @@ export function Timeline(props: Props) {
           contentContainerStyle={styles.rows}
         >
           <View style={{ width: NAMES_WIDTH, height }}>
-            {shown.map(({ slots, ...row }) => (
+            {shown.map((row) => (
               <ResourceName key={row.resource.id} {...row} />
             ))}
           </View>
@@ -113,7 +113,7 @@ export function Timeline(props: Props) {
             onScroll={view.onScrollAcross}
           >
             <View style={[styles.canvas, { width: DAYS * dayWidth, height }]}>
-              {shown.map(({ slots, ...row }) => (
+              {shown.map((row) => (
                 <RowGround key={row.resource.id} {...row} origin={origin} dayWidth={dayWidth} />
               ))}
               <View style={[styles.today, { left: (indexOf(today) + 0.5) * dayWidth - 1 }]} />

@@ -1,5 +1,6 @@
 // Where things are on the timeline. Days count from its first day; sizes are in px.
 import {
+  currentWork,
   groupBy,
   periodsOverlap,
   plannedWork,
@@ -42,7 +43,6 @@ export interface TimelineRow {
   resource: Resource;
   top: number;
   height: number;
-  slots: Slot[];
 }
 
 function slotsOf(byDate: Assignment[]): Slot[] {
@@ -62,14 +62,14 @@ function slotsOf(byDate: Assignment[]): Slot[] {
 export function rowsOf(records: Records, resources: Resource[], today: string) {
   let top = 0;
   return resources.map((resource): TimelineRow => {
-    const slots = slotsOf(plannedWork(records, resource.id));
+    const slots = slotsOf(currentWork(records, resource.id, today));
     const lanes = slots.reduce(
       (most, slot) => (slot.work.end >= today ? Math.max(most, slot.lanes) : most),
       1,
     );
     const height = Math.min(lanes, MOST_LANES) * (BAR_HEIGHT + BAR_GAP) + 2 * BAR_GAP;
     top += height;
-    return { resource, slots, height, top: top - height };
+    return { resource, height, top: top - height };
   });
 }
 
@@ -82,10 +82,12 @@ export function laneBox(row: TimelineRow, { lane, lanes } = { lane: 0, lanes: 1 
 }
 
 /** The bars to mount. Where there would be more than MOST_BARS, neighbours share one. */
-export function barsIn(rows: TimelineRow[], shown: Period) {
+export function barsIn(records: Records, rows: TimelineRow[], shown: Period) {
   const inView = rows.map((row) => ({
     row,
-    slots: row.slots.filter(({ work }) => periodsOverlap(work, shown)),
+    slots: slotsOf(plannedWork(records, row.resource.id)).filter(({ work }) =>
+      periodsOverlap(work, shown),
+    ),
   }));
   const isCrowded = inView.reduce((count, { slots }) => count + slots.length, 0) > MOST_BARS;
   const perRow = Math.max(1, Math.floor(MOST_BARS / rows.length) - 1);

@@ -4,6 +4,7 @@ import { changes, type PhotoOwner } from '@standmark/domain';
 import { FormScreen } from '@components/form/FormScreen';
 import { PhotoField } from '@components/photos/PhotoField';
 import { Banner } from '@components/shared/Banner';
+import { BelowTheFold } from '@components/shared/BelowTheFold';
 import { Card } from '@components/shared/Card';
 import { DeleteButton } from '@components/shared/DeleteButton';
 import { GoneScreen } from '@components/shared/Screen';
@@ -57,9 +58,11 @@ export function EntryScreen(props: Props) {
   if (hasContent && !isShown) setShown(true);
 
   const photosAdded = useRef<Promise<boolean>>(undefined);
-  const saving = useAction();
-  const submit = () =>
-    saving.run(async () => (await photosAdded.current) !== false && form.submit());
+  const waiting = useAction();
+  function submit() {
+    const added = photosAdded.current;
+    return added ? waiting.run(async () => (await added) && form.submit()) : form.submit();
+  }
   function onAdding(added: Promise<boolean>) {
     photosAdded.current = added.finally(() => (photosAdded.current = undefined));
   }
@@ -70,20 +73,22 @@ export function EntryScreen(props: Props) {
       title={title}
       subtitle={subtitle}
       actions={recordId !== undefined && form.record && <DeleteEntry entity={entity} form={form} />}
-      form={{ ...form, submit, isSaving: saving.isBusy }}
+      form={{ ...form, submit, isSaving: waiting.isBusy || form.isSaving }}
       submitLabel={t(`form.${entity}.save`)}
     >
       {isMissing && (
         <Banner tone="warning" message={t(isGone ? 'entry.blockGone' : 'entry.gone')} />
       )}
       {props.children}
-      <Card>
-        {props.besidePhotos}
-        <PhotoField
-          formKey={`${entity}:${fixChangeId ?? recordId ?? blockId}`}
-          onAdding={onAdding}
-        />
-      </Card>
+      <BelowTheFold>
+        <Card>
+          {props.besidePhotos}
+          <PhotoField
+            formKey={`${entity}:${fixChangeId ?? recordId ?? blockId}`}
+            onAdding={onAdding}
+          />
+        </Card>
+      </BelowTheFold>
     </FormScreen>
   );
 }

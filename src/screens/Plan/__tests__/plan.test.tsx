@@ -51,7 +51,7 @@ it('shares bars on a crowded timeline, and leaves no work out', () => {
     }
   }
   const rows = rowsOf(records, resources, inDays(0)).slice(0, 20);
-  const bars = barsIn(rows, { start: inDays(13), end: inDays(112) });
+  const bars = barsIn(records, rows, { start: inDays(13), end: inDays(112) });
   expect(bars.length).toBeLessThanOrEqual(MOST_BARS);
   expect(bars.flatMap(({ slots }) => slots)).toHaveLength(20 * 100);
 });
