@@ -26,5 +26,5 @@ export function useAction(busyAfterMs = 0) {
     return hasSucceeded;
   }
 
-  return { isBusy, error, run };
+  return { isBusy, error, run, forgetError: () => setError(undefined) };
 }

@@ -57,6 +57,16 @@ export function useEntryForm<Schema extends z.ZodObject, Seen = never>(
     });
   }, [draftKey, id, seen, subscribe]);
 
+  // The banner that points to the marked fields goes with the last of the marks.
+  const { error: problem, forgetError } = action;
+  useEffect(() => {
+    if (!(problem instanceof Refusal) || problem.body.code !== 'invalid') return undefined;
+    return subscribe({
+      formState: { errors: true },
+      callback: ({ errors }) => errors && Object.keys(errors).length === 0 && forgetError(),
+    });
+  }, [problem, forgetError, subscribe]);
+
   async function submitValid(values: z.output<Schema>) {
     try {
       await onSubmit(values, seen);
@@ -67,7 +77,7 @@ export function useEntryForm<Schema extends z.ZodObject, Seen = never>(
         ? refusal('invalid')
         : error;
     }
-    // Not awaited: a draft that outlives a kill has the saved record's id, and makes no second one.
+    // Not awaited: a draft that outlives a kill adds nothing when it is saved again as it is.
     if (draftKey) void keep(draftKey, undefined);
     onDone?.(values);
   }
@@ -85,10 +95,11 @@ export function useEntryForm<Schema extends z.ZodObject, Seen = never>(
     submit: () => action.run(submit),
     isSaving: action.isBusy,
     /** For a banner: what went wrong with the last submit. */
-    error: action.error,
+    error: problem,
     isRestored: draft.typed !== undefined,
     startOver() {
       setDraft({ id: newId(), seen: options.seen });
+      forgetError();
       form.reset(toTyped(schema, initial) as Fields);
       if (draftKey) void keep(draftKey, undefined);
     },
@@ -98,5 +109,5 @@ export function useEntryForm<Schema extends z.ZodObject, Seen = never>(
 /** The part of a form that `FormScreen` shows. */
 export type FormStatus = Pick<
   ReturnType<typeof useEntryForm>,
-  'submit' | 'isSaving' | 'error' | 'isRestored' | 'startOver'
+  'draftId' | 'submit' | 'isSaving' | 'error' | 'isRestored' | 'startOver'
 >;

@@ -147,3 +147,24 @@ test('a customer reads the contractor’s plots and locked ones, and deletes a l
   await button(page, 'Delete').click();
   await onServer(team.admin, 'qualityPlot').toHaveLength(4);
 });
+
+test('"Start over" empties every field, so that what shows is what is saved', async ({
+  team,
+  device,
+}) => {
+  const { page } = await openBlock(team, device, withGps);
+  const abandoned = { ...measurements, 'Strip road': '4.5', Notes: 'Wrong spot' };
+  await button(page, 'Measure plot').click();
+  await fillIn(page, abandoned);
+  await button(page, 'Back').click();
+  await button(page, 'Measure plot').click();
+  await button(page, 'Start over').click();
+  for (const name of Object.keys(abandoned)) await expect(textbox(page, name)).toHaveValue('');
+
+  await button(page, 'Save plot').click();
+  await expect(shown(page, 'Check the marked fields')).toBeVisible();
+  await fillIn(page, measurements);
+  await expect(shown(page, 'Check the marked fields')).toBeHidden();
+  await button(page, 'Save plot').click();
+  await onServer(team.planner, 'qualityPlot').toMatchObject([{ stemCount: 12, notes: '' }]);
+});

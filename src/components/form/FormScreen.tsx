@@ -53,7 +53,10 @@ export function FormScreen({
       )}
       <SubmitContext value={form.submit}>
         <RevealContext value={reveal}>
-          <Column ref={fields}>{children}</Column>
+          {/* After "Start over", a field that is still mounted would show the value that it began with. */}
+          <Column key={form.draftId} ref={fields}>
+            {children}
+          </Column>
         </RevealContext>
       </SubmitContext>
     </Screen>
