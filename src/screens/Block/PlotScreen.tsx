@@ -1,6 +1,6 @@
-import { memo } from 'react';
 import { FormProvider, useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 import {
   blockEvidence,
@@ -16,7 +16,7 @@ import type { ScreenParams } from '@app-types/navigation';
 import { NumberField, TextField } from '@components/form/TextField';
 import { Banner } from '@components/shared/Banner';
 import { Card, Divided, Divider } from '@components/shared/Card';
-import { Row } from '@components/shared/Layout';
+import { Column, Row } from '@components/shared/Layout';
 import { dotted } from '@components/shared/ListRow';
 import { Screen } from '@components/shared/Screen';
 import { fromTyped } from '@hooks/typedValues';
@@ -57,8 +57,7 @@ interface MeasurementsProps {
   isNew: boolean;
 }
 
-/** The form renders again as it starts to save, and the write would wait for these fields. */
-const Measurements = memo(function Measurements({ block, targets, isNew }: MeasurementsProps) {
+function Measurements({ block, targets, isNew }: MeasurementsProps) {
   const { t } = useTranslation(['plot', 'common']);
   const { control } = useFormContext<Partial<Record<(typeof lengths)[number], string>>>();
   return (
@@ -72,23 +71,23 @@ const Measurements = memo(function Measurements({ block, targets, isNew }: Measu
         </Card>
       </PlotPosition>
       <Card>
-        <Row top>
+        <Row top wrap>
           {lengths.map((name) => (
-            <NumberField
-              key={name}
-              grow
-              control={control}
-              name={name}
-              label={t(name)}
-              unit={t('common:unit.m')}
-              hint={name === 'stripRoadWidthM' ? t('common:optional') : undefined}
-            />
+            <Column key={name} grow style={styles.length}>
+              <NumberField
+                control={control}
+                name={name}
+                label={t(name)}
+                unit={t('common:unit.m')}
+                hint={name === 'stripRoadWidthM' ? t('common:optional') : undefined}
+              />
+            </Column>
           ))}
         </Row>
       </Card>
     </>
   );
-});
+}
 
 function PlotForm({
   blockId,
@@ -179,3 +178,5 @@ export function PlotScreen(params: ScreenParams['Plot']) {
     <PlotForm {...params} {...heading} />
   );
 }
+
+const styles = StyleSheet.create({ length: { minWidth: 90 } });

@@ -28,37 +28,38 @@ export function Counter({ name, isMain }: { name: Count; isMain?: boolean }) {
 
   return (
     <Column gap="xs">
-      <Row>
-        <Column grow>
+      <Row wrap>
+        <Column grow style={styles.label}>
           <Text variant="control">{label}</Text>
         </Column>
-        <IconButton
-          kind="inset"
-          icon="minus"
-          size={sizes.countingTarget}
-          label={t('fewer', { label })}
-          onPress={() => step(-1)}
-        />
-        <TextInput
-          ref={ref}
-          aria-label={label}
-          aria-invalid={error !== undefined}
-          inputMode="numeric"
-          selectTextOnFocus
-          maxFontSizeMultiplier={1.2}
-
-          value={value ?? ''}
-          onChangeText={onChange}
-          onBlur={onBlur}
-          style={[styles.count, error && styles.invalid]}
-        />
-        <IconButton
-          kind={isMain ? 'primary' : 'inset'}
-          icon="plus"
-          size={sizes.countingTarget}
-          label={t('more', { label })}
-          onPress={() => step(1)}
-        />
+        <Row>
+          <IconButton
+            kind="inset"
+            icon="minus"
+            size={sizes.countingTarget}
+            label={t('fewer', { label })}
+            onPress={() => step(-1)}
+          />
+          <TextInput
+            ref={ref}
+            aria-label={label}
+            aria-invalid={error !== undefined}
+            inputMode="numeric"
+            selectTextOnFocus
+            maxFontSizeMultiplier={1.2}
+            value={value ?? ''}
+            onChangeText={onChange}
+            onBlur={onBlur}
+            style={[styles.count, error && styles.invalid]}
+          />
+          <IconButton
+            kind={isMain ? 'primary' : 'inset'}
+            icon="plus"
+            size={sizes.countingTarget}
+            label={t('more', { label })}
+            onPress={() => step(1)}
+          />
+        </Row>
       </Row>
       {error?.message !== undefined && (
         <Text role="alert" variant="label" ink="danger">
@@ -70,6 +71,8 @@ export function Counter({ name, isMain }: { name: Count; isMain?: boolean }) {
 }
 
 const styles = StyleSheet.create({
+  // On the narrowest phones the buttons go under the label, which would otherwise break mid-word.
+  label: { minWidth: 80 },
   count: {
     width: sizes.countingTarget + spacing.lg,
     height: sizes.countingTarget,

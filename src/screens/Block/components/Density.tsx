@@ -1,9 +1,12 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import type { Targets } from '@standmark/domain';
 import { Badge } from '@components/shared/Badge';
 import { Row } from '@components/shared/Layout';
 import { Text } from '@components/shared/Text';
 import { formatStems } from '@i18n/format';
+
+const ONE_LINE_FROM = 360;
 
 interface Props {
   /** Missing until the count and the radius can be read. */
@@ -30,8 +33,9 @@ function TargetBadge({ perHa, targets: { stemsPerHaMin, stemsPerHaMax } = {} }: 
 /** A plot's stems per hectare against the order's target. It keeps its height as the figure grows. */
 export function Density({ perHa, targets }: Props) {
   const { t } = useTranslation();
+  const isNarrow = useWindowDimensions().width < ONE_LINE_FROM;
   return (
-    <Row spread gap="xs" role="status" testID="density">
+    <Row spread gap="xs" role="status" testID="density" style={isNarrow && styles.twoLines}>
       <Text variant="title" numberOfLines={1}>
         {perHa === undefined ? '–' : formatStems(perHa)}
         <Text variant="caption"> {t('unit.stemsPerHa')}</Text>
@@ -40,3 +44,7 @@ export function Density({ perHa, targets }: Props) {
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  twoLines: { flexDirection: 'column', alignItems: 'flex-start' },
+});
