@@ -1,9 +1,11 @@
+import { dequal } from 'dequal';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   areSamePlots,
   assessmentChange,
   assessmentFields,
+  revisionsOf,
   verdicts,
   type BlockEvidence,
   type Change,
@@ -34,6 +36,12 @@ export function AssessmentForm({ blockId, evidence, refused, ...heading }: Props
   const { t } = useTranslation(['quality', 'common']);
   const [id] = useState(newId);
   const [seen, setSeen] = useState(evidence.plots);
+  const [hasChecked, setChecked] = useState(false);
+  const wasOvertaken = refused && !dequal(refused.base?.plotRevisions, revisionsOf(seen));
+  function markChecked() {
+    setSeen(evidence.plots);
+    setChecked(true);
+  }
   const form = useEntryForm({
     schema: assessmentFields,
     initial: refused?.payload ?? {},
@@ -52,11 +60,11 @@ export function AssessmentForm({ blockId, evidence, refused, ...heading }: Props
   return (
     <FormScreen {...heading} form={form} submitLabel={t('assessment.submit')}>
       <Results evidence={evidence} />
-      {!areSamePlots(seen, evidence.plots) && (
+      {((wasOvertaken && !hasChecked) || !areSamePlots(seen, evidence.plots)) && (
         <Banner
           tone="warning"
           message={t('assessment.plotsChanged')}
-          action={{ label: t('assessment.checked'), onPress: () => setSeen(evidence.plots) }}
+          action={{ label: t('assessment.checked'), onPress: markChecked }}
         />
       )}
       <Card>
