@@ -154,7 +154,16 @@ test('bars on the timeline are moved, stretched, handed over and dragged in', as
   await expectPlan(team, 'Ridge 1: Harvester 1 0–2');
   await expect(page.getByRole('checkbox', { name: 'Ridge 2' })).not.toBeChecked();
 
-  await bar.click();
+  const { x, y } = await middleOf(bar);
+  await page.mouse.move(x, y);
+  await page.mouse.down();
+  await page.mouse.move(x + 3 * DAY_PX, y, { steps: 5 });
+  await page.keyboard.press('Escape');
+  await page.mouse.up();
+  await page.mouse.click(x, y, { clickCount: 2 });
+  await page.keyboard.press('ArrowRight');
+  await expectPlan(team, 'Ridge 1: Harvester 1 1–3');
+
   await button(page, 'Edit').click();
   await button(page, 'Back').click();
   await expect(bar).toBeInViewport();

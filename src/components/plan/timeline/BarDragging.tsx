@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Assignment, XY } from '@standmark/domain';
 import { colors, radii, spacing } from '@theme/tokens';
+import { arrowKeys, type Arrow } from '../arrowKeys';
 import { Draggable, type Load } from './Drag';
 import type { Box } from './layout';
 
@@ -26,11 +27,12 @@ interface Props {
   bars: PlacedBar[];
   /** This bar also follows a finger at once, and has wider ends. */
   selectedId?: string;
+  onArrow: (id: string, arrow: Arrow) => void;
   children: ReactNode;
 }
 
 /** One gesture for all the bars, since one for each would make them slow to mount. */
-export function BarDragging({ bars, selectedId, children }: Props) {
+export function BarDragging({ bars, selectedId, onArrow, children }: Props) {
   const selected = bars.find(({ work }) => work.id === selectedId);
   function loadAt(point: XY) {
     const bar = bars.find(({ box }) => holds(box, point));
@@ -47,7 +49,14 @@ export function BarDragging({ bars, selectedId, children }: Props) {
           loadAt={({ x }) => loadOf(selected, x, 2 * GRIP)}
           style={[styles.selected, selected.box]}
         >
-          {selected.box.width >= 4 * GRIP && <View style={styles.grip} />}
+          {/* A click here cannot focus the bar beneath, so this takes the arrow keys for it. */}
+          <View
+            tabIndex={-1}
+            style={styles.cover}
+            {...arrowKeys((arrow) => onArrow(selected.work.id, arrow))}
+          >
+            {selected.box.width >= 4 * GRIP && <View style={styles.grip} />}
+          </View>
         </Draggable>
       )}
     </>
@@ -57,6 +66,7 @@ export function BarDragging({ bars, selectedId, children }: Props) {
 const styles = StyleSheet.create({
   bars: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
   selected: { position: 'absolute' },
+  cover: { flex: 1, borderRadius: radii.md, cursor: 'pointer' },
   grip: {
     position: 'absolute',
     right: spacing.xs + 1,

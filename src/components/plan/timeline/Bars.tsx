@@ -73,6 +73,7 @@ export function Bars({
   });
   return (
     <BarDragging
+      onArrow={shared.onArrow}
       bars={bars.filter(({ sharedBy }) => !sharedBy)}
       selectedId={selectedId && !isLocked(selectedId) ? selectedId : undefined}
     >

@@ -65,9 +65,12 @@ function panFor(store: ReturnType<typeof newStore>, loadAt: Props['loadAt'], eag
 export function Draggable({ loadAt, eager, ...view }: Props) {
   const store = useDragStore();
   const pan = useMemo(() => panFor(store, loadAt, eager), [store, loadAt, eager]);
+  const escapeKey: object = {
+    onKeyDown: ({ key }: { key: string }) => key === 'Escape' && store.setState({}, true),
+  };
   return (
     <GestureDetector gesture={pan} touchAction={eager ? 'none' : 'manipulation'}>
-      <View collapsable={false} {...view} />
+      <View collapsable={false} {...escapeKey} {...view} />
     </GestureDetector>
   );
 }

@@ -11,7 +11,7 @@ import {
 } from '@standmark/domain';
 import { Text } from '@components/shared/Text';
 import { formatPeriod } from '@i18n/format';
-import { colors, radii, spacing } from '@theme/tokens';
+import { colors, radii, sizes, spacing } from '@theme/tokens';
 import { useDragStore, type Drag, type Point } from './Drag';
 import { laneBox, NAMES_WIDTH, type TimelineRow } from './layout';
 
@@ -54,7 +54,9 @@ export function DropTarget(props: Props) {
     const row = drag.edge
       ? rows.find(({ resource }) => resource.id === before?.resourceId)
       : rows.find((each) => y + position.current.y < each.top + each.height);
-    if (!row || x < 0 || x > width || y < 0 || y > height) return undefined;
+    // A bar that is held by its far end can still be in view when the pointer no longer is.
+    const slack = before ? sizes.target : 0;
+    if (!row || x < -slack || x > width + slack || y < 0 || y > height) return undefined;
     if (isLocked(drag.id)) return { row, day };
     const work =
       before && drag.edge
