@@ -21,12 +21,14 @@ export function ScreenFrame({ children }: { children: ReactNode }) {
   );
 }
 
+/** `visibility` is inherited, so a browser restyles all that is inside. Older ones have no other way. */
+const hiddenInBrowser = (): object =>
+  CSS.supports('content-visibility', 'hidden')
+    ? { contentVisibility: 'hidden' }
+    : { visibility: 'hidden' };
+
 const styles = StyleSheet.create({
   // The tab navigator toggles `pointerEvents`, which would be inherited too.
   fill: { flex: 1, pointerEvents: 'auto' },
-  covered: Platform.select<object>({
-    // Unlike `visibility`, these are not inherited, so a browser restyles nothing inside.
-    web: { opacity: 0, contentVisibility: 'hidden' },
-    default: { opacity: 0, pointerEvents: 'none' },
-  }),
+  covered: { opacity: 0, ...(isWeb ? hiddenInBrowser() : { pointerEvents: 'none' }) },
 });

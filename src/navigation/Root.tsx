@@ -22,6 +22,7 @@ import { useWorkspace } from '@store/workspace';
 import { Joining } from './Joining';
 import { SafeEdges } from './SafeEdges';
 import { Tabs } from './Tabs';
+import { usePreloadedScreens } from './usePreloadedScreens';
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -35,9 +36,10 @@ interface Props {
 function Stage({ identity }: Pick<Props, 'identity'>) {
   const session = useSession((state) => state.session);
   const isReady = useWorkspace((state) => state.isReady);
+  const hasScreens = usePreloadedScreens(Boolean(session));
   if (!session) return <SignInScreen identity={identity} />;
   if (!companyOf(session)) return <Joining user={session.user} />;
-  return isReady ? <Tabs key={session.token} /> : <FirstSyncScreen />;
+  return isReady ? <Tabs key={session.token} hasScreens={hasScreens} /> : <FirstSyncScreen />;
 }
 
 /** The whole app, on the services and the way of signing in that an entry point hands it. */

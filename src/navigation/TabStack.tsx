@@ -1,6 +1,6 @@
 import type { Route } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { createElement, Suspense, type ReactNode } from 'react';
+import { createElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ErrorBoundary } from '@components/shared/ErrorBoundary';
@@ -53,15 +53,17 @@ const otherScreens = Object.keys(routes).map((name) => (
 
 const screenLayout = ({ children }: { children: ReactNode }) => (
   <ScreenFrame>
-    <ErrorBoundary>
-      <Suspense>{children}</Suspense>
-    </ErrorBoundary>
+    <ErrorBoundary>{children}</ErrorBoundary>
   </ScreenFrame>
 );
 
 export function TabStack({ tab }: { tab: TabSpec }) {
   const isSplit = useRestingPane(tab) !== undefined;
-  const root = <tab.root />;
+  const root = (
+    <ErrorBoundary>
+      <tab.root />
+    </ErrorBoundary>
+  );
   return (
     <Stack.Navigator
       screenOptions={stackOptions}

@@ -11,20 +11,19 @@ import { reopeningForms } from './reopeningForms';
 import { tabs } from './routes';
 import { TabBar } from './TabBar';
 import { TabStack } from './TabStack';
-import { usePreloadedScreens } from './usePreloadedScreens';
 
 const Tab = createBottomTabNavigator();
 
-export function Tabs() {
+/** Once it `hasScreens`, the tabs that are not open mount in the background. */
+export function Tabs({ hasScreens }: { hasScreens: boolean }) {
   const actor = useActor();
   const isWide = useIsWide();
   const [reopening] = useState(reopeningForms);
-  const hasScreens = usePreloadedScreens();
   return (
     <Container linking={linking} {...reopening}>
       <Notices />
       <Tab.Navigator
-        backBehavior="history"
+        backBehavior="fullHistory"
         screenLayout={({ children }) => <ScreenFrame>{children}</ScreenFrame>}
         tabBar={(props) => <TabBar {...props} />}
         screenOptions={{

@@ -35,6 +35,30 @@ test('the timeline keeps its place when a tablet is turned', async ({ device }) 
   await expect(bar).toBeInViewport();
 });
 
+test('a scrolled list still has rows when a tablet is turned', async ({ device }) => {
+  const { width, height } = viewports.tablet;
+  const page = await device('Planner', { path: '/map', viewport: viewports.tablet });
+  const block = button(page, /^Crane Hill 4/);
+  await block.hover();
+  await page.mouse.wheel(0, 3500);
+  await expect(block).toBeHidden();
+  await page.setViewportSize({ width: height, height: width });
+  await expect(block).toBeInViewport();
+});
+
+test('the browser’s Back returns to an order from a tab that was visited before', async ({
+  device,
+}) => {
+  const page = await device('Planner', { path: '/orders', viewport: viewports.pc });
+  await openTab(page, 'Plan');
+  await openTab(page, 'Orders');
+  await button(page, /^Lakeside Estates.*Long Mire 1/).click();
+  await openTab(page, 'Plan');
+  await expect(page).toHaveURL('/plan');
+  await page.goBack();
+  await expect(page).toHaveTitle('Lakeside Estates · Standmark');
+});
+
 test('a refused form scrolls to a choice that is missing', async ({ device }) => {
   const page = await device('Planner', { path: '/quality', viewport: { width: 360, height: 640 } });
   await button(page, /Ready to assess/)

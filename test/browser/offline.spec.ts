@@ -170,3 +170,18 @@ test('without a service worker, screens are fetched ahead and open offline', asy
   await button(page, /Resources/).click();
   await expect(button(page, /Harvester 1/)).toBeVisible();
 });
+
+test('screens that cannot be fetched say so, and come after the next sync', async ({
+  team,
+  site,
+  device,
+}) => {
+  const withoutWorker = ({ url }) => url === '/offline.js' && [200, 'text/javascript', ''];
+  site.answer = (request) =>
+    withoutWorker(request) || (request.url.includes('/later-') && [502, 'text/javascript', '']);
+  const page = await device(team.field, { path: site.url });
+  await expect(shown(page, 'This needs a connection')).toBeVisible();
+  site.answer = withoutWorker;
+  await setUpJob(team, 'planned');
+  await expect(button(page, /^Ridge 1/)).toBeVisible();
+});

@@ -19,7 +19,7 @@ const scrollToPage = (page, number) =>
   page.evaluate((index) => {
     const scroller = [
       ...(document.querySelector('[role=dialog]') ?? document).querySelectorAll('div'),
-    ].findLast((one) => one.clientHeight > 0 && getComputedStyle(one).overflowY === 'auto');
+    ].findLast((one) => one.checkVisibility() && getComputedStyle(one).overflowY === 'auto');
     if (!scroller) return false;
     const before = scroller.scrollTop;
     scroller.scrollTop = index * 0.95 * scroller.clientHeight;

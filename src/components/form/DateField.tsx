@@ -1,21 +1,22 @@
-import { Suspense, useState, type Ref } from 'react';
+import { useState, type Ref } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@components/shared/Button';
 import { Icon } from '@components/shared/Icon';
+import { Loaded } from '@components/shared/Loaded';
 import { Sheet } from '@components/shared/Sheet';
 import { Tappable } from '@components/shared/Tappable';
 import { Text } from '@components/shared/Text';
 import { formatDay } from '@i18n/format';
-import { lazyScreen } from '@services/lazyScreen';
+import { lazyPart } from '@services/lazyPart';
 import { spacing } from '@theme/tokens';
 import { Field, type Bound, type FieldLook } from './Field';
 import { useRevealingRef } from './formContext';
 import { boxStyles } from './TextField';
 
 // The calendar is large, and few screens need it.
-const MonthCalendar = lazyScreen(async () => (await import('./MonthCalendar')).MonthCalendar);
+const calendar = lazyPart(() => import('./MonthCalendar'));
 
 interface Props extends FieldLook {
   value: string | null | undefined;
@@ -60,9 +61,11 @@ export function DateInput({ value, onChange, ...frame }: Props) {
           }
         >
           <View style={styles.calendar}>
-            <Suspense>
-              <MonthCalendar chosen={value ?? undefined} onChoose={choose} />
-            </Suspense>
+            <Loaded part={calendar}>
+              {({ MonthCalendar }) => (
+                <MonthCalendar chosen={value ?? undefined} onChoose={choose} />
+              )}
+            </Loaded>
           </View>
         </Sheet>
       )}

@@ -1,8 +1,9 @@
-import { useDeferredValue, useMemo } from 'react';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Block } from '@standmark/domain';
 import { plotPin } from '@components/map/features';
 import type { MapPin } from '@components/map/types';
+import { useAfterFirstFrame } from '@hooks/useAfterFirstFrame';
 import { useActor } from '@hooks/useRecords';
 import { sideTones } from './looks';
 import { useEvidence } from './useEvidence';
@@ -14,7 +15,7 @@ export function usePlotPins(block: Block): MapPin[] {
   const { kind } = useActor();
   const evidence = useEvidence(block);
   // A map is blank in its first frame, which need not wait for the points to be laid out.
-  const { left } = useSuggestedPoints(evidence, useDeferredValue(true, false));
+  const { left } = useSuggestedPoints(evidence, useAfterFirstFrame());
   return useMemo(
     () => [
       ...left.map((position): MapPin => ({

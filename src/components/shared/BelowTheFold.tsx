@@ -1,14 +1,9 @@
-import { startTransition, useEffect, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
+import { useAfterFirstFrame } from '@hooks/useAfterFirstFrame';
 
 /**
  * Draws its children just after the rest, so that a long screen opens without waiting for its end.
  * One inside another comes later still.
  */
-export function BelowTheFold({ children }: { children: ReactNode }) {
-  const [isDue, setDue] = useState(false);
-  useEffect(() => {
-    const frame = requestAnimationFrame(() => startTransition(() => setDue(true)));
-    return () => cancelAnimationFrame(frame);
-  }, []);
-  return isDue && children;
-}
+export const BelowTheFold = ({ children }: { children: ReactNode }) =>
+  useAfterFirstFrame() && children;

@@ -1,6 +1,7 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsWide } from '@hooks/useIsWide';
 import { spacing } from '@theme/tokens';
 import { Column } from './Layout';
 
@@ -25,6 +26,8 @@ export function CardList<Item extends { id: string }>({
 }: Props<Item>) {
   return (
     <FlashList
+      // When the tab bar changes sides, a browser scrolls a list to its start without telling it.
+      key={String(useIsWide())}
       data={items}
       keyExtractor={({ id }) => id}
       getItemType={getItemType}

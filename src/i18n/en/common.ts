@@ -82,6 +82,7 @@ export const common = {
   nextMonth: 'Next month',
   noMatches: { title: 'Nothing matches', hint: 'Try another search, or remove a filter.' },
   gone: { title: 'Not available', hint: 'It has been removed, or it is no longer yours to see.' },
+  loading: 'Loading',
   problem: {
     unreachable:
       'This needs a connection, and the server cannot be reached. Try again when you have a signal.',

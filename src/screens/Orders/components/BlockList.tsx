@@ -23,8 +23,9 @@ function BlockCard({ block, onPress }: { block: Block; onPress: (blockId: string
   const today = useToday();
   const { expectedQuantity, expectedUnit, workableUntil = today } = block;
   const assignments = useRecords().where('assignment', 'blockId', block.id).sort(byStart);
+  const repeatsArea = expectedUnit === 'ha' && expectedQuantity === block.areaHa;
   const expected =
-    expectedQuantity && expectedUnit
+    expectedQuantity && expectedUnit && !repeatsArea
       ? t('detail.expected', { quantity: quantityText(expectedQuantity, expectedUnit) })
       : undefined;
   return (
