@@ -133,7 +133,7 @@ it('locks a guesser out of both kinds of code for 15 minutes, but not the crew b
   assert.equal((await admin.api.linkCustomer(linkCode)).customerId, buyer.companyId);
 });
 
-it('counts calls by person and by the address that the proxy gives', async (t) => {
+it('counts calls by person, and those with no valid token by the address that the proxy gives', async (t) => {
   const usual = { ...limits };
   t.after(() => Object.assign(limits, usual));
   Object.assign(limits, {
@@ -153,6 +153,10 @@ it('counts calls by person and by the address that the proxy gives', async (t) =
     ['192.0.2.1', undefined, post('/auth/google', { idToken: '' }), '401 sign_in_failed'],
     ['192.0.2.9, 192.0.2.1', undefined, get('/health'), '429 too_many_requests'],
     ['192.0.2.2', undefined, get('/health'), '200'],
+    ['192.0.2.1', undefined, get('/sync'), '401 signed_out'],
+    ['192.0.2.1', { token: 'one' }, get('/auth/me'), '401 signed_out'],
+    ['192.0.2.1', { token: 'another' }, get('/sync'), '429 too_many_requests'],
+    ['192.0.2.2', { token: 'another' }, get('/sync'), '401 signed_out'],
     ...times(3, () => ['192.0.2.1', team.field, get('/auth/me'), '200']),
     ['192.0.2.2', team.field, get('/sync'), '429 too_many_requests'],
     ['2001:db8::1', team.planner, guess, '404 invite_not_valid'],

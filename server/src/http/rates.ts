@@ -13,8 +13,12 @@ export const countCalls = (server: FastifyInstance) =>
     errorResponseBuilder: () => refusal('too_many_requests'),
   });
 
+/** Counts a call without a session, and refuses one too many. Each counter has its own allowance. */
+export const addressCounter = (api: FastifyInstance) =>
+  api.rateLimit({ max: limits.openCallsPerAddressMinute }).bind(api);
+
 export const limitByAddress = (api: FastifyInstance) =>
-  api.addHook('onRequest', api.rateLimit({ max: limits.openCallsPerAddressMinute }));
+  api.addHook('onRequest', addressCounter(api));
 
 export const limitByPerson = (api: FastifyInstance) =>
   api.addHook(
