@@ -2,6 +2,7 @@ import compress from '@fastify/compress';
 import cors from '@fastify/cors';
 import { COMMIT_TAGS_HEADER, limits } from '@standmark/domain';
 import Fastify, { type FastifyInstance } from 'fastify';
+import { runDaily } from './daily';
 import { createPool, runMigrations } from './db/connection';
 import { LiveUpdates } from './db/liveUpdates';
 import { drainOnClose } from './http/draining';
@@ -11,6 +12,7 @@ import { addSecurityHeaders, requireTls } from './http/security';
 import { serveWebApp } from './http/webApp';
 import { addApi } from './routes';
 import type { IdentityProvider } from './services/identity';
+import { sweepPhotoFiles } from './services/photoFiles';
 
 export interface ServerOptions {
   databaseUrl: string;
@@ -57,6 +59,7 @@ export async function createServer(options: ServerOptions) {
   server.addHook('preClose', () => live.close());
   server.addHook('onClose', () => db.$client.end());
   drainOnClose(server);
+  runDaily(server, (signal) => sweepPhotoFiles({ db, photoDir, clock }, signal));
 
   addSecurityHeaders(server);
   if (options.tls) requireTls(server);

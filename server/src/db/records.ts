@@ -110,6 +110,12 @@ export function storeWrites(db: Database, spaceId: string, writes: readonly Writ
   return pipelined([...saving, ...deleting]);
 }
 
+export async function photoKeysIn(db: Database, spaceIds: string[]) {
+  const { remoteKey, spaceId } = work.photos;
+  const rows = await db.select({ remoteKey }).from(work.photos).where(isAnyOf(spaceId, spaceIds));
+  return new Set(rows.map((row) => row.remoteKey));
+}
+
 export async function spaceWithInvite(db: Database, code: string) {
   const [row] = await db
     .select({ id: invites.spaceId })

@@ -9,6 +9,9 @@ export type Space = typeof spaces.$inferSelect;
 
 export const createSpace = (db: Database, id: string) => db.insert(spaces).values({ id });
 
+export const allSpaceIds = async (db: Database) =>
+  (await db.select({ id: spaces.id }).from(spaces)).map(({ id }) => id);
+
 const lockedSpace = builtOnce((db) =>
   db
     .select()

@@ -1,36 +1,18 @@
-import { randomUUID } from 'node:crypto';
-import { mkdir, readFile } from 'node:fs/promises';
-import { dirname, join } from 'node:path';
+import { readFile } from 'node:fs/promises';
 import {
   ownPhoto,
   markPhotoUploaded,
   refusal,
   replyFor,
   viewOf,
-  photoSizes,
   type Actor,
   type PhotoSize,
 } from '@standmark/domain';
-import writeFileAtomic from 'write-file-atomic';
 import type { Runtime } from '../runtime';
 import { readAround, spaceOf } from '../sync/locate';
 import { actorNow, transact } from '../sync/transaction';
+import { newPhotoKey, photoPath, storePhotoFiles } from './photoFiles';
 import { renderPictures } from './pictures';
-
-export const photoPath = (
-  { photoDir }: Pick<Runtime, 'photoDir'>,
-  remoteKey: string,
-  size: PhotoSize,
-) => join(photoDir, `${remoteKey}.${size}.jpg`);
-
-async function storeFiles(runtime: Runtime, remoteKey: string, file: Buffer) {
-  const pictures = await renderPictures(file);
-  for (const size of photoSizes) {
-    const path = photoPath(runtime, remoteKey, size);
-    await mkdir(dirname(path), { recursive: true });
-    await writeFileAtomic(path, pictures[size]);
-  }
-}
 
 /** The files are whole on disk before the record says that they exist. */
 export async function uploadPhoto(runtime: Runtime, actor: Actor, id: string, file: Buffer) {
@@ -39,8 +21,8 @@ export async function uploadPhoto(runtime: Runtime, actor: Actor, id: string, fi
     ownPhoto({ records, actor }, id),
   );
   const spaceId = await spaceOf(runtime.db, actor, ref);
-  const remoteKey = `${spaceId}/${randomUUID()}`;
-  if (!photo.remoteKey) await storeFiles(runtime, remoteKey, file);
+  const remoteKey = newPhotoKey(spaceId);
+  if (!photo.remoteKey) await storePhotoFiles(runtime, remoteKey, await renderPictures(file));
   return transact(runtime, async (transaction) => {
     const writer = await transaction.open(spaceId);
     const uploader = await actorNow(transaction, actor);

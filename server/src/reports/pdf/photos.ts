@@ -1,6 +1,6 @@
 import type { Photo } from '@standmark/domain';
 import sharp from 'sharp';
-import { photoPath } from '../../services/photos';
+import { photoPath } from '../../services/photoFiles';
 import type { Source } from '../job';
 import { clockIn, countOf, listed } from '../wording';
 import { tones } from './colours';
