@@ -1,13 +1,7 @@
-import {
-  edgesOf,
-  planeAt,
-  ringsOf,
-  sum,
-  type LatLng,
-  type ListedPlot,
-  type Records,
-} from '@standmark/domain';
-import { sitesIn, type Site } from './sites';
+import { createWriteStream } from 'node:fs';
+import { pipeline } from 'node:stream/promises';
+import { edgesOf, planeAt, ringsOf, sum, type LatLng, type ListedPlot } from '@standmark/domain';
+import type { Site } from './sites';
 
 const positionOf = ({ lat, lng }: LatLng) => [lng, lat];
 
@@ -69,10 +63,19 @@ const plotFeature = (site: Site, plot: ListedPlot) => ({
   },
 });
 
-export const blocksAndPlots = (records: Records) => ({
-  type: 'FeatureCollection',
-  features: sitesIn(records).flatMap((site) => [
-    blockFeature(site),
-    ...site.plots.map((plot) => plotFeature(site, plot)),
-  ]),
-});
+async function* collectionOf(sites: AsyncIterable<Site>) {
+  yield '{"type":"FeatureCollection","features":[';
+  let separator = '';
+  for await (const site of sites) {
+    const features = [blockFeature(site), ...site.plots.map((plot) => plotFeature(site, plot))];
+    yield separator + features.map((feature) => JSON.stringify(feature)).join();
+    separator = ',';
+  }
+  yield ']}';
+}
+
+/** By default the writing would pause for the disk after every few blocks. */
+const BUFFERED = { highWaterMark: 1 << 20 };
+
+export const writeGeoJson = (path: string, sites: AsyncIterable<Site>) =>
+  pipeline(collectionOf(sites), createWriteStream(path, BUFFERED));

@@ -16,13 +16,14 @@ export interface Job extends Occasion {
   subject: Subject;
   databaseUrl: string;
   photoDir: string;
+  /** Where to write the file. */
+  path: string;
 }
 
 /** A Refusal loses its class between threads, so it travels as data. */
-export type JobResult = { file: Uint8Array } | { status: number; body: ErrorBody };
+export type JobResult = { status: number; body: ErrorBody } | undefined;
 
 /** What a file is made from. `records` holds only what the actor may see. */
-export interface Source extends Occasion {
+export interface Source extends Job {
   records: Records;
-  photoDir: string;
 }

@@ -43,12 +43,13 @@ export function reportRoutes(api: Api, { db, photoDir, clock }: Runtime) {
 
   async function send(reply: FastifyReply, subject: Subject, timeZone = 'UTC') {
     const occasion = { actor: actorIn(reply.request), now: clock().toISOString(), timeZone };
-    const file = await maker.make({ ...occasion, subject, databaseUrl, photoDir });
+    const { size, contents } = await maker.make({ ...occasion, subject, databaseUrl, photoDir });
     const { name, format } = files[subject.kind];
     return reply
       .type(mediaTypes[format])
       .header('content-disposition', `attachment; filename="${name}.${format}"`)
-      .send(file);
+      .header('content-length', size)
+      .send(contents);
   }
 
   for (const kind of ['block', 'order'] as const) {

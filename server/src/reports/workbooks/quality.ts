@@ -1,8 +1,8 @@
 import type { Assessment, ListedPlot, Period } from '@standmark/domain';
 import type { Source } from '../job';
-import { sitesIn, type Site } from '../sites';
+import type { Site } from '../sites';
 import { clockIn, verdictText, wordFor } from '../wording';
-import { createWorkbook, isWithin, siteColumns, type Column } from './workbook';
+import { createWorkbook, siteColumns, type Column } from './workbook';
 
 /** A record with its block, and its time on the reader's clock. */
 type Line<Fields> = Fields & { site: Site; time: string };
@@ -41,19 +41,23 @@ const assessmentColumns: Column<Line<Assessment>>[] = [
   { title: 'Comment', width: 60, format: 'text', value: ({ comment }) => comment },
 ];
 
-export function qualityWorkbook(source: Source, period: Period) {
+export async function writeQuality(source: Source, period: Period, sites: AsyncIterable<Site>) {
   const book = createWorkbook(source, period);
-  const sites = sitesIn(source.records);
+  const place = siteColumns(source.actor);
+  const plots = book.startSheet('Plots', [...place, ...plotColumns]);
+  const assessments = book.startSheet('Assessments', [...place, ...assessmentColumns]);
   const clock = clockIn(source.timeZone);
-  const linesOf = <Fields extends { createdAt: string }>(pick: (site: Site) => Fields[]) =>
-    sites
-      .flatMap((site) => pick(site).map((each) => ({ ...each, site, time: clock(each.createdAt) })))
-      .filter(({ time }) => isWithin(period, time));
-  const plots = linesOf((site) => site.plots);
-  const assessments = linesOf(({ assessment }) => (assessment ? [assessment] : []));
-  book.addSheet('Plots', plots, [...siteColumns(source.actor), ...plotColumns]);
-  book.addSheet('Assessments', assessments, [...siteColumns(source.actor), ...assessmentColumns]);
-  return book.finish(
+  const linesOf = <Fields extends { createdAt: string }>(site: Site, records: Fields[]) =>
+    records
+      .map((record) => ({ ...record, site, time: clock(record.createdAt) }))
+      .filter(({ time }) => period.start <= time && time.slice(0, 10) <= period.end);
+  for await (const site of sites) {
+    linesOf(site, site.plots).forEach(plots.add);
+    linesOf(site, site.assessment ? [site.assessment] : []).forEach(assessments.add);
+  }
+  plots.end();
+  assessments.end();
+  await book.finish(
     'An assessment rests on all the plots before it, also those of earlier periods.',
   );
 }

@@ -1,17 +1,15 @@
 import {
-  groupBy,
   isContractor,
   partyField,
-  sum,
   type Period,
   type Stage,
   type Unit,
   type WorkLog,
 } from '@standmark/domain';
 import type { Source } from '../job';
-import { sitesIn, type Site } from '../sites';
+import type { Site } from '../sites';
 import { inNameOrder, rounded } from '../wording';
-import { createWorkbook, isWithin, partyColumn, siteColumns, type Column } from './workbook';
+import { createWorkbook, partyColumn, siteColumns, type Column } from './workbook';
 
 interface Line {
   site: Site;
@@ -20,7 +18,8 @@ interface Line {
 
 interface Group {
   names: (string | number | undefined)[];
-  lines: Line[];
+  /** One for each column of amounts. */
+  sums: number[];
 }
 
 const quantity = (title: string, unit: Unit, stage?: Stage): Column<Line> => ({
@@ -45,52 +44,69 @@ const resource: Column<Line> = {
 };
 const person: Column<Line> = { ...name, title: 'Person', value: ({ log }) => log.userName };
 
-/** Rounding drops the binary noise of sums such as 0.1 + 0.2. */
-const summed = (column: Column<Line>): Column<Group> => ({
-  ...column,
-  value: ({ lines }) => rounded(sum(lines.map((line) => Number(column.value(line) ?? 0))), 6),
-});
-
-export function workLogWorkbook(source: Source, period: Period) {
-  const { records, actor } = source;
-  const book = createWorkbook(source, period);
-  const amounts = isContractor(actor) ? [hours, ...quantities] : quantities;
-  const all = sitesIn(records)
-    .flatMap((site) =>
-      records.where('workLog', 'blockId', site.block.id).map((log) => ({ site, log })),
-    )
-    .filter(({ log }) => isWithin(period, log.date))
-    .sort((a, b) => a.log.date.localeCompare(b.log.date));
-
-  /** Groups go by id, so namesakes stay apart, and carry the name on their latest log. */
-  function addTotals(subject: string, columns: Column<Line>[], idOf: (line: Line) => unknown) {
-    const groups = [...groupBy(all, idOf).values()]
-      .map((lines): Group => ({
-        names: lines.slice(-1).flatMap((latest) => columns.map(({ value }) => value(latest))),
-        lines,
-      }))
-      .sort((a, b) => inNameOrder(a.names.join(), b.names.join()));
-    const naming = columns.map((column, index): Column<Group> => ({
+/** The sheet of totals by one subject. Groups go by id, so namesakes stay apart. */
+function totalsBy(
+  subject: string,
+  naming: Column<Line>[],
+  amounts: Column<Line>[],
+  idOf: (line: Line) => unknown,
+) {
+  const groups = new Map<unknown, Group>();
+  const total: Group = { names: ['Total'], sums: [] };
+  const plus = (line: Line, group?: Group) =>
+    amounts.map(({ value }, index) => (group?.sums[index] ?? 0) + Number(value(line) ?? 0));
+  const columns = [
+    ...naming.map((column, index): Column<Group> => ({
       ...column,
       value: ({ names }) => names[index],
-    }));
-    const total = { names: ['Total'], lines: all };
-    book.addSheet(`By ${subject}`, groups, [...naming, ...amounts.map(summed)], total);
-  }
+    })),
+    // Rounding drops the binary noise of sums such as 0.1 + 0.2.
+    ...amounts.map((column, index): Column<Group> => ({
+      ...column,
+      value: ({ sums }) => rounded(sums[index] ?? 0, 6),
+    })),
+  ];
+  return {
+    /** Lines come by date, so a group carries the name on its latest log. */
+    add(line: Line) {
+      const names = naming.map(({ value }) => value(line));
+      groups.set(idOf(line), { names, sums: plus(line, groups.get(idOf(line))) });
+      total.sums = plus(line, total);
+    },
+    writeTo(book: ReturnType<typeof createWorkbook>) {
+      const rows = [...groups.values()].sort((a, b) => inNameOrder(a.names.join(), b.names.join()));
+      book.addSheet(`By ${subject}`, rows, columns, total);
+    },
+  };
+}
 
-  book.addSheet<Line>('Work logs', all, [
+export async function writeWorkLogs(source: Source, period: Period, lines: AsyncIterable<Line>) {
+  const { actor } = source;
+  const book = createWorkbook(source, period);
+  const amounts = isContractor(actor) ? [hours, ...quantities] : quantities;
+  const party = partyColumn(actor);
+  const logs = book.startSheet<Line>('Work logs', [
     { title: 'Date', format: 'day', value: ({ log }) => log.date },
     ...siteColumns(actor),
     resource,
     person,
     ...amounts,
   ]);
-  const party = partyColumn(actor);
-  addTotals(party.title.toLowerCase(), [party], ({ site }) => site.order[partyField(actor)]);
-  addTotals('block', siteColumns(actor), ({ log }) => log.blockId);
-  addTotals('resource', [resource], ({ log }) => log.resourceId);
-  addTotals('person', [person], ({ log }) => log.userId);
-  return book.finish(
+  const totals = [
+    totalsBy(
+      party.title.toLowerCase(),
+      [party],
+      amounts,
+      ({ site }) => site.order[partyField(actor)],
+    ),
+    totalsBy('block', siteColumns(actor), amounts, ({ log }) => log.blockId),
+    totalsBy('resource', [resource], amounts, ({ log }) => log.resourceId),
+    totalsBy('person', [person], amounts, ({ log }) => log.userId),
+  ];
+  for await (const line of lines) for (const sheet of [logs, ...totals]) sheet.add(line);
+  logs.end();
+  for (const sheet of totals) sheet.writeTo(book);
+  await book.finish(
     'Cut and at roadside are the same wood at two stages. Never add them together.',
   );
 }

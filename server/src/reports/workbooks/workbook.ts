@@ -1,5 +1,3 @@
-import { PassThrough } from 'node:stream';
-import { buffer } from 'node:stream/consumers';
 import { isContractor, type Actor, type Period } from '@standmark/domain';
 import ExcelJS from 'exceljs';
 import type { Source } from '../job';
@@ -37,9 +35,6 @@ export const siteColumns = (actor: Actor): Column<{ site: Site }>[] => [
   { title: 'Work type', format: 'text', value: ({ site }) => wordFor(site.order.workType) },
 ];
 
-export const isWithin = ({ start, end }: Period, dayOrTime: string) =>
-  start <= dayOrTime && dayOrTime.slice(0, 10) <= end;
-
 function cellOf<Row>({ format, value }: Column<Row>, row: Row) {
   const content = value(row);
   if (typeof content !== 'string') return content ?? null;
@@ -49,17 +44,16 @@ function cellOf<Row>({ format, value }: Column<Row>, row: Row) {
   return content.replace(/[\uFFFE\uFFFF]/g, '') || null;
 }
 
-export function createWorkbook({ records, actor, now, timeZone }: Source, period: Period) {
-  const stream = new PassThrough();
-  const bytes = buffer(stream);
+/** Rows are written out as they are added. */
+export function createWorkbook({ records, actor, now, timeZone, path }: Source, period: Period) {
   const book = new ExcelJS.stream.xlsx.WorkbookWriter({
-    stream,
+    filename: path,
     useStyles: true,
     useSharedStrings: true,
   });
   book.creator = book.lastModifiedBy = 'Standmark';
 
-  function addSheet<Row>(name: string, rows: readonly Row[], columns: Column<Row>[], total?: Row) {
+  function startSheet<Row>(name: string, columns: Column<Row>[]) {
     const sheet = book.addWorksheet(name, { views: [{ state: 'frozen', ySplit: 1 }] });
     sheet.columns = columns.map(({ title, width, format }) => ({
       width: width ?? Math.max(12, title.length + 5),
@@ -67,13 +61,27 @@ export function createWorkbook({ records, actor, now, timeZone }: Source, period
     }));
     const cellsOf = (row: Row) => columns.map((column) => cellOf(column, row));
     sheet.addRow(columns.map(({ title }) => title)).font = { bold: true };
-    for (const row of rows) sheet.addRow(cellsOf(row)).commit();
-    if (total) sheet.addRow(cellsOf(total)).font = { bold: true };
-    else sheet.autoFilter = { from: 'A1', to: { row: rows.length + 1, column: columns.length } };
-    sheet.commit();
+    let lastRow = 1;
+    return {
+      add(row: Row) {
+        sheet.addRow(cellsOf(row)).commit();
+        lastRow++;
+      },
+      end(total?: Row) {
+        if (total) sheet.addRow(cellsOf(total)).font = { bold: true };
+        else sheet.autoFilter = { from: 'A1', to: { row: lastRow, column: columns.length } };
+        sheet.commit();
+      },
+    };
   }
 
-  async function finish(remark: string) {
+  function addSheet<Row>(name: string, rows: readonly Row[], columns: Column<Row>[], total?: Row) {
+    const sheet = startSheet(name, columns);
+    for (const row of rows) sheet.add(row);
+    sheet.end(total);
+  }
+
+  function finish(remark: string) {
     const facts = Object.entries({
       Company: records.get('company', actor.companyId)?.name,
       Period: `${period.start} – ${period.end}`,
@@ -85,9 +93,8 @@ export function createWorkbook({ records, actor, now, timeZone }: Source, period
       { title: 'Fact', format: 'text', value: ([fact]) => fact },
       { title: 'Value', width: 100, format: 'text', value: ([, value]) => value },
     ]);
-    await book.commit();
-    return bytes;
+    return book.commit();
   }
 
-  return { addSheet, finish };
+  return { startSheet, addSheet, finish };
 }

@@ -1,0 +1,120 @@
+import assert from 'node:assert/strict';
+import { mkdtemp, readdir, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { after, before, describe, it } from 'node:test';
+import { Client } from 'pg';
+import { atOnce } from '../../server/src/imports/admission';
+import { fileCaps } from '../../server/src/reports/fileMaker';
+import { BLOCKS_AT_ONCE } from '../../server/src/reports/walk';
+import { call, get, outcome } from '../production/support/calls';
+import { aLog, aPlot, setUpCompanies, setUpJob } from '../support/builders';
+import { startTestServer } from '../support/testServer';
+import { readWorkbook } from './files';
+
+const DAYS = ['2026-03-01', '2026-03-02'];
+const ALWAYS = 'start=2000-01-01&end=2199-12-31';
+const blockNames = Array.from({ length: BLOCKS_AT_ONCE + 30 }, (_, at) => `Ridge ${at + 1}`);
+
+describe('Large and many files', { timeout: 120_000 }, () => {
+  let server, team, scratch;
+  before(async () => {
+    server = await startTestServer();
+    team = await setUpCompanies(server.signIn);
+    const blocks = blockNames.toReversed().map((name) => ({ name }));
+    const { blockIds } = await setUpJob(team, 'received', { blocks });
+    await team.planner.save(
+      ...blockIds.flatMap((blockId) => [
+        aPlot({ blockId }),
+        ...DAYS.map((date) => aLog({ blockId, date, hours: 2 })),
+      ]),
+    );
+    scratch = process.env.TMPDIR = await mkdtemp(join(tmpdir(), 'standmark-test-'));
+  });
+  after(() => Promise.all([server.stop(), rm(scratch, { recursive: true, force: true })]));
+
+  const geoJson = (on = server, who = team.planner) => call(on, who, get('/reports/geojson'));
+
+  async function workbook(name) {
+    const headers = { authorization: `Bearer ${team.planner.token}` };
+    const response = await fetch(`${server.url}/reports/${name}?${ALWAYS}`, { headers });
+    return readWorkbook(Buffer.from(await response.arrayBuffer()));
+  }
+
+  /** Makes every file wait for its records. Gives the way to let them go on. */
+  async function holdFiles() {
+    const client = new Client(server.databaseUrl);
+    await client.connect();
+    await client.query('begin; lock table blocks');
+    return () => client.end();
+  }
+
+  function withCaps(t, caps) {
+    const usual = { ...fileCaps };
+    Object.assign(fileCaps, caps);
+    const restore = () => Object.assign(fileCaps, usual);
+    t.after(restore);
+    return restore;
+  }
+
+  it('have every row once and in order, though their blocks are read a few at a time', async () => {
+    const { features } = JSON.parse((await geoJson()).body);
+    assert.deepEqual(
+      features.map(({ properties }) => [properties.block, properties.kind]),
+      blockNames.flatMap((name) => ['block', 'plot'].map((kind) => [name, kind])),
+    );
+    const { Plots } = await workbook('quality');
+    assert.deepEqual(
+      Plots.map((row) => row.Block),
+      blockNames,
+    );
+    const logs = await workbook('work-logs');
+    assert.deepEqual(
+      logs['Work logs'].map((row) => [row.Date, row.Block]),
+      DAYS.flatMap((day) => blockNames.map((name) => [new Date(day), name])),
+    );
+    assert.deepEqual(
+      logs['By block'].map((row) => [row.Block, row.Hours]),
+      [...blockNames.map((name) => [name, 4]), [undefined, 4 * blockNames.length]],
+    );
+  });
+
+  it('get 429 past a company’s share, while those in hand and another company’s are made', async () => {
+    const other = await setUpCompanies(server.signIn);
+    const release = await holdFiles();
+    const asked = Array.from({ length: atOnce.filesPerCompany + 1 }, () => geoJson());
+    assert.equal(outcome(await Promise.race(asked)), '429 too_many_requests');
+    asked.push(geoJson(server, other.admin));
+    await release();
+    const made = (await Promise.all(asked)).filter(({ status }) => status === 200);
+    assert.equal(made.length, atOnce.filesPerCompany + 1);
+  });
+
+  it('get 413 when they take too long, and the next one is made', async (t) => {
+    const restoreCaps = withCaps(t, { seconds: 1 });
+    const release = await holdFiles();
+    const refused = await geoJson().finally(release);
+    assert.equal(outcome(refused), '413 too_large');
+    assert.match(refused.body.message, /Try a shorter period/);
+    restoreCaps();
+    assert.equal(outcome(await geoJson()), '200');
+  });
+
+  it('get 413 when they take too much memory, and the server lives on', async (t) => {
+    withCaps(t, { heapMb: 24 });
+    const small = await startTestServer({ databaseUrl: server.databaseUrl });
+    t.after(() => small.stop());
+    const ask = async (url) => outcome(await call(small, team.planner, get(url)));
+    assert.equal(await ask(`/reports/quality?${ALWAYS}`), '413 too_large');
+    assert.equal(await ask('/sync'), '200');
+  });
+
+  it('leave nothing on disk', async () => {
+    assert.equal(outcome(await geoJson()), '200');
+    const names = await readdir(scratch);
+    assert.deepEqual(
+      names.filter((name) => name.startsWith('standmark-report-')),
+      [],
+    );
+  });
+});
