@@ -57,7 +57,7 @@ export async function createServer(options: ServerOptions) {
   const live = new LiveUpdates(databaseUrl, db, warn);
   await live.listen();
   server.addHook('preClose', () => live.close());
-  server.addHook('onClose', () => db.$client.end());
+  server.addHook('onClose', () => live.allAnnounced().then(() => db.$client.end()));
   drainOnClose(server);
   runDaily(server, (signal) => sweepPhotoFiles({ db, photoDir, clock }, signal));
 
@@ -70,7 +70,7 @@ export async function createServer(options: ServerOptions) {
     maxAge: 7200,
   });
   await server.register(compress, { encodings: ['gzip'], globalDecompression: false });
-  await addApi(server, { db, live, identity, photoDir, clock });
+  await addApi(server, { db, live, identity, photoDir, clock, log: server.log });
   await serveWebApp(server, options.webRoot);
   return server;
 }

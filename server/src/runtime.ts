@@ -1,3 +1,4 @@
+import type { FastifyBaseLogger } from 'fastify';
 import type { Pool } from './db/connection';
 import type { LiveUpdates } from './db/liveUpdates';
 import type { IdentityProvider } from './services/identity';
@@ -9,4 +10,5 @@ export interface Runtime {
   identity: IdentityProvider;
   photoDir: string;
   clock: () => Date;
+  log: FastifyBaseLogger;
 }

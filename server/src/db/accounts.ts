@@ -9,9 +9,9 @@ import {
   type Write,
 } from '@standmark/domain';
 import { and, eq, isNotNull, lt } from 'drizzle-orm';
-import { plainQuery, type Database } from './connection';
-import { readTogether } from './reuse';
+import { plainQuery, statementOf, type Database } from './connection';
 import { accounts, sessions, usedNonces } from './systemTables';
+import { readTogether } from './together';
 
 /** A signed-in person. Only an active member of a company is also an actor. */
 export interface Person {
@@ -29,39 +29,39 @@ const people = `
   accounts a
   left join users u on u.space_id = a.company_id and u.id = a.id
   left join companies c on c.space_id = a.company_id and c.id = a.company_id`;
-const personJson = `json_strip_nulls(json_build_object(
-  'account', json_build_object('id', a.id, 'authSubject', a.auth_subject, 'name', a.name),
-  'user', case when u.id is not null then json_build_object(
-    'name', u.name, 'companyId', u.company_id, 'role', u.role, 'status', u.status, 'modules', u.modules
-  ) end,
-  'company', case when c.id is not null then json_build_object('kind', c.kind, 'modules', c.modules) end
-))`;
+const personJson = `case when u.id is null or c.id is null
+  then json_build_object('account', json_build_object(
+    'id', a.id, 'authSubject', a.auth_subject, 'name', a.name,
+    'companyId', null, 'role', null, 'status', 'active'
+  ))
+  else json_strip_nulls(json_build_object(
+    'account', json_build_object(
+      'id', a.id, 'authSubject', a.auth_subject, 'name', u.name,
+      'companyId', u.company_id, 'role', u.role, 'status', u.status, 'modules', u.modules
+    ),
+    'company', json_build_object('kind', c.kind, 'modules', c.modules)
+  ))
+end`;
 
-interface PersonJson {
-  account: Pick<Account, 'id' | 'authSubject' | 'name'>;
-  user?: Omit<User, 'id' | 'authSubject'>;
-  company?: Pick<Company, 'kind' | 'modules'>;
-}
+type PersonJson =
+  | { account: Account; company?: undefined }
+  | { account: User; company: Pick<Company, 'kind' | 'modules'> };
 
-function toPerson({ account, user, company }: PersonJson): Person {
-  if (!user || !company)
-    return { account: { ...account, companyId: null, role: null, status: 'active' } };
-  const member = { ...account, ...user };
-  return {
-    account: member,
-    actor: user.status === 'active' ? actorOf(member, company) : undefined,
-  };
-}
+const toPerson = ({ account, company }: PersonJson): Person => ({
+  account,
+  actor: company && account.status === 'active' ? actorOf(account, company) : undefined,
+});
 
-const personById = {
-  name: 'person',
-  text: `select ${personJson} person from ${people} where a.id = $1`,
-};
+const PERSON_BY_ID = `select ${personJson} from ${people} where a.id = $1`;
 
 export async function findPerson(db: Database, id: string) {
-  const [row] = await plainQuery<{ person: PersonJson }>(db, personById, [id]);
+  const [row] = await plainQuery<[PersonJson]>(db, {
+    name: 'person',
+    text: PERSON_BY_ID,
+    values: [id],
+  });
   if (!row) throw new Error(`Account ${id} does not exist`);
-  return toPerson(row.person);
+  return toPerson(row[0]);
 }
 
 /** Holds off the same person's other attempts to found, join or leave a company. */
@@ -80,12 +80,13 @@ export interface Claim {
   seen: CommitTags;
 }
 
-export interface Session<Holder = Person> {
+export interface Session {
   tokenHash: string;
-  expiresAt: string;
+  /** This and `lastSyncMs` count from 1970. */
+  expiresMs: number;
   endedByDeactivation: boolean;
-  lastSyncAt: string | null;
-  person: Holder;
+  lastSyncMs: number | null;
+  person: Person;
   /** The latest commit of each space that the person reads from, in the order of `spacesOf`. */
   latest: CommitTags;
   /** Whether all the commits claimed are in this database's history. */
@@ -94,51 +95,72 @@ export interface Session<Holder = Person> {
   readAt: number;
 }
 
-const sessionsOfClaims = {
-  name: 'sessions',
-  text: `
-    select (
-      select json_build_object(
-        'tokenHash', s.token_hash,
-        'expiresAt', s.expires_at,
-        'endedByDeactivation', s.ended_by_deactivation,
-        'lastSyncAt', a.last_sync_at,
-        'person', ${personJson},
-        'latest', (
-          select coalesce(json_object_agg(space, (
-            select json_build_object('version', version, 'tag', tag) from spaces where id = space
-          )), '{}')
-          from unnest(a.company_id || array(
-            select space_id from customer_links where customer_id = a.company_id order by space_id
-          )) space
-          where space is not null
-        ),
-        'knowsSeen', not exists (
-          select from json_each(claim.seen) where value->>'tag' is distinct from (
-            select tag from commits where space_id = key::uuid and version = (value->>'version')::bigint
-          )
+type SessionJson = [
+  expiresMs: number,
+  endedByDeactivation: boolean,
+  lastSyncMs: number | null,
+  person: PersonJson,
+  latest: CommitTags,
+  knowsSeen: boolean,
+];
+
+const SESSIONS_OF_CLAIMS = `
+  select (
+    select json_build_array(
+      round(1000 * date_part('epoch', s.expires_at)),
+      s.ended_by_deactivation,
+      round(1000 * date_part('epoch', a.last_sync_at)),
+      ${personJson},
+      (
+        select coalesce(json_object_agg(space, (
+          select json_build_object('version', version, 'tag', tag) from spaces where id = space
+        )), '{}')
+        from unnest(a.company_id || array(
+          select space_id from customer_links where customer_id = a.company_id order by space_id
+        )) space
+        where space is not null
+      ),
+      not exists (
+        select from json_each(claim.seen) where value->>'tag' is distinct from (
+          select tag from commits where space_id = key::uuid and version = (value->>'version')::bigint
         )
       )
-      from ${people} join sessions s on s.account_id = a.id
-      where s.token_hash = claim."tokenHash"
-    ) as session
-    from json_to_recordset($1) as claim("tokenHash" text, seen json)`,
-};
+    )
+    from ${people} join sessions s on s.account_id = a.id
+    where s.token_hash = claim."tokenHash"
+  )
+  from json_to_recordset($1) as claim("tokenHash" text, seen json)`;
 
 /** In the order of `claims`. */
-export async function findSessions(db: Database, claims: readonly Claim[]) {
+async function findSessions(db: Database, claims: readonly Claim[]) {
   const readAt = performance.now();
-  const rows = await plainQuery<{ session: Omit<Session<PersonJson>, 'readAt'> | null }>(
-    db,
-    sessionsOfClaims,
-    [JSON.stringify(claims)],
-  );
-  return rows.map(({ session }): Session | undefined =>
-    session ? { ...session, person: toPerson(session.person), readAt } : undefined,
-  );
+  const rows = await plainQuery<[SessionJson | null]>(db, {
+    name: 'sessions',
+    text: SESSIONS_OF_CLAIMS,
+    values: [JSON.stringify(claims)],
+  });
+  return claims.map(({ tokenHash }, index): Session | undefined => {
+    const found = rows[index]?.[0];
+    if (!found) return undefined;
+    const [expiresMs, endedByDeactivation, lastSyncMs, holder, latest, knowsSeen] = found;
+    const person = toPerson(holder);
+    return {
+      tokenHash,
+      expiresMs,
+      endedByDeactivation,
+      lastSyncMs,
+      person,
+      latest,
+      knowsSeen,
+      readAt,
+    };
+  });
 }
 
-export const findSession = readTogether(findSessions);
+/** What a call to a busy server waits, so that a few dozen share its look-up. */
+const GATHER_MS = 8;
+
+export const findSession = readTogether(findSessions, GATHER_MS);
 
 export const saveAccount = (db: Database, account: Pick<Account, 'id' | 'authSubject' | 'name'>) =>
   db.insert(accounts).values(account).onConflictDoNothing();
@@ -146,10 +168,12 @@ export const saveAccount = (db: Database, account: Pick<Account, 'id' | 'authSub
 export const setCompany = (db: Database, id: string, companyId: string | null) =>
   db.update(accounts).set({ companyId }).where(eq(accounts.id, id));
 
-const lastSync = { name: 'last_sync', text: 'update accounts set last_sync_at = $2 where id = $1' };
-
 export const setLastSync = (db: Database, id: string, at: string) =>
-  plainQuery(db, lastSync, [id, at]);
+  plainQuery(db, {
+    name: 'last_sync',
+    text: 'update accounts set last_sync_at = $2 where id = $1',
+    values: [id, at],
+  });
 
 export async function lastSyncsIn(db: Database, companyId: string) {
   const rows = await db
@@ -168,15 +192,12 @@ export const extendSession = (db: Database, tokenHash: string, expiresAt: string
 export const deleteSession = (db: Database, tokenHash: string) =>
   db.delete(sessions).where(eq(sessions.tokenHash, tokenHash));
 
-export async function endSessionsOfDeactivated(db: Database, writes: readonly Write[]) {
-  for (const { entity, record } of writes) {
-    if (entity !== 'user' || record?.status !== 'deactivated') continue;
-    await db
-      .update(sessions)
-      .set({ endedByDeactivation: true })
-      .where(eq(sessions.accountId, record.id));
-  }
-}
+export const endingSessionsOfDeactivated = (db: Database, writes: readonly Write[]) =>
+  writes.flatMap(({ entity, id, record }) => {
+    if (entity !== 'user' || record?.status !== 'deactivated') return [];
+    const theirs = eq(sessions.accountId, id);
+    return statementOf(db.update(sessions).set({ endedByDeactivation: true }).where(theirs));
+  });
 
 /** False when the nonce has been used before. */
 export async function claimNonce(db: Database, nonceHash: string, expiresAt: string) {

@@ -1,7 +1,7 @@
 import { Socket } from 'node:net';
 import { userInfo } from 'node:os';
 import { fileURLToPath } from 'node:url';
-import { DrizzleQueryError, sql } from 'drizzle-orm';
+import { DrizzleQueryError, sql, type Query } from 'drizzle-orm';
 import { drizzle, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import type { PgDatabase } from 'drizzle-orm/pg-core';
@@ -74,16 +74,27 @@ export function createPool(databaseUrl: string, onError: (error: Error) => void)
   return drizzle(pool, naming);
 }
 
-/** A statement past drizzle, which fails as drizzle's queries do. */
-export const plainQuery = <Row extends object>(
+/** Only one with a name keeps its plan. */
+export interface Statement {
+  name?: string;
+  text: string;
+  values?: unknown[];
+}
+
+/** A statement past drizzle, which fails as drizzle's queries do. Each row is a list of values. */
+export const plainQuery = <Row extends unknown[]>(
   db: Database,
-  statement: { name: string; text: string },
-  values: unknown[] = [],
+  { name, text, values = [] }: Statement,
 ) =>
-  db.$client.query<Row>({ ...statement, values }).then(
+  db.$client.query<Row>({ name, text, rowMode: 'array' }, values).then(
     ({ rows }) => rows,
-    (cause: Error) => Promise.reject(new DrizzleQueryError(statement.text, values, cause)),
+    (cause: Error) => Promise.reject(new DrizzleQueryError(text, values, cause)),
   );
+
+export function statementOf(query: { toSQL(): Query }): Statement {
+  const { sql: text, params: values } = query.toSQL();
+  return { text, values };
+}
 
 /**
  * Awaits queries that were started together on one connection, and so share a round trip and run
@@ -100,10 +111,13 @@ class NoConnection extends Error {}
 
 const perClient = new WeakMap<pg.PoolClient, Database>();
 
-/** Not drizzle's transaction on the pool, which never returns a connection that dies at BEGIN. */
+/**
+ * Not drizzle's transaction on the pool, which never returns a connection that dies at BEGIN. What
+ * `work` adds to `lastWrites` shares a round trip with the commit, which undoes all if one fails.
+ */
 export async function inTransaction<Result>(
   pool: Pool,
-  work: (transaction: Database) => Promise<Result>,
+  work: (transaction: Database, lastWrites: Statement[]) => Promise<Result>,
   begin = 'begin',
 ) {
   const client = await pool.$client.connect().catch((cause: unknown) => {
@@ -112,9 +126,10 @@ export async function inTransaction<Result>(
   // `work` gets the connection's own lasting object, under which its prepared queries are kept.
   const db = memo(perClient, client, () => drizzle(client, naming));
   const run = (text: string) => plainQuery(db, { name: text, text });
+  const lastWrites: Statement[] = [];
   try {
-    const [, result] = await pipelined([run(begin), work(db)]);
-    await run('commit');
+    const [, result] = await pipelined([run(begin), work(db, lastWrites)]);
+    await pipelined([...lastWrites.map((write) => plainQuery(db, write)), run('commit')]);
     return result;
   } catch (error) {
     await run('rollback');
@@ -133,6 +148,9 @@ export const sqlStateOf = (error: unknown) =>
   error instanceof DrizzleQueryError && error.cause instanceof pg.DatabaseError
     ? error.cause.code
     : undefined;
+
+/** A value that PostgreSQL cannot hold, a broken constraint, or a row or key that is too large. */
+export const isRefusedData = (error: unknown) => /^(22|23|54)/.test(sqlStateOf(error) ?? '');
 
 /** A broken connection, a lack of resources, a shutdown, or a standby that takes no writes. */
 const OUTAGE_STATES = /^(08|53|57|25006|25P03)/;

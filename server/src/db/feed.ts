@@ -1,96 +1,84 @@
-import {
-  EVERY_CUSTOMER,
-  keyOf,
-  sum,
-  widestAudience,
-  type Audience,
-  type Ref,
-  type Stamp,
-} from '@standmark/domain';
-import { and, getTableColumns, sql } from 'drizzle-orm';
-import { isAnyOf } from './columns';
+// Plain SQL, since for a large page drizzle's mapping of rows takes longer than the query.
+import { EVERY_CUSTOMER, keyOf, type Audience, type Entity, type Ref } from '@standmark/domain';
 import { plainQuery, type Database } from './connection';
-import { builtOnce, UNNAMED } from './reuse';
-import { feed } from './systemTables';
-import { prepareUpsert } from './upsert';
+import { idsSql, type LookUp } from './records';
+import type { feed } from './systemTables';
 
 export type FeedRow = Omit<typeof feed.$inferSelect, 'spaceId'>;
 
 /** Few records are smaller, so this bounds the rows to look at for a page. */
 const SMALL_RECORD_BYTES = 250;
 
-export const pastAudience = (row: Omit<FeedRow, 'json'>): Audience => ({
+/** Everyone who has ever seen the record. */
+export const pastAudience = (row: FeedRow): Audience => ({
   staff: row.everStaff,
   customerId: row.everCustomerId,
   module: row.module,
 });
 
-const stampsById = builtOnce((db) => {
-  const { json: _json, ...columns } = getTableColumns(feed);
-  return db
-    .select(columns)
-    .from(feed)
-    .where(
-      and(
-        isAnyOf(feed.spaceId, sql.placeholder('spaceIds')),
-        isAnyOf(feed.id, sql.placeholder('ids')),
-      ),
-    )
-    .prepare(UNNAMED);
-});
-
-const findStamps = (db: Database, spaceIds: string[], refs: readonly Ref[]) =>
-  stampsById(db).execute({ spaceIds, ids: refs.map(({ id }) => id) });
-
-/** Everyone who has ever seen each of these records, by the record's key. */
-export async function pastAudiences(db: Database, spaceId: string, refs: readonly Ref[]) {
-  const rows = await findStamps(db, [spaceId], refs);
-  return new Map(rows.map((row) => [keyOf(row), pastAudience(row)]));
+/**
+ * All that these look-ups find, deleted records included, each with everyone who has ever seen it.
+ * It is planned each time: a plan kept from small companies could scan all the rows of a large one.
+ */
+export async function findRecords(db: Database, spaceId: string, lookUps: LookUp[]) {
+  if (lookUps.length === 0) return [];
+  const values: unknown[] = [spaceId];
+  const ids = lookUps.map((lookUp) => idsSql(lookUp, (value) => `$${values.push(value)}`));
+  const text = `
+    select entity, id, json, ever_staff, ever_customer_id, module
+    from feed where space_id = $1 and id = any(${ids.join(' || ')})`;
+  const rows = await plainQuery<
+    [Entity, string, string | null, Audience['staff'], Audience['customerId'], Audience['module']]
+  >(db, { text, values });
+  return rows.map(([entity, id, json, staff, customerId, module]) => ({
+    entity,
+    id,
+    json,
+    pastAudience: { staff, customerId, module },
+  }));
 }
 
-const upsertFeed = builtOnce((db) => prepareUpsert(db, feed, [feed.spaceId, feed.id, feed.entity]));
+type Values = [
+  entity: Entity,
+  id: string,
+  version: number,
+  json: string | null,
+  size: number,
+  staff: Audience['staff'],
+  customerId: string | null,
+  module: Audience['module'],
+  everStaff: Audience['staff'],
+  everCustomerId: string | null,
+  nextVersion: number | null,
+];
 
-export function storeStamps(
-  db: Database,
-  spaceId: string,
-  stamps: (Stamp & { version: number; json?: string })[],
-  past: Map<string, Audience>,
-) {
-  const rows = stamps.map(({ audience, ...stamp }): typeof feed.$inferInsert => {
-    const ever = widestAudience(past.get(keyOf(stamp)) ?? audience, audience);
-    return {
-      ...stamp,
-      ...audience,
-      spaceId,
-      size: (stamp.json ?? stamp.id).length,
-      module: ever.module,
-      everStaff: ever.staff,
-      everCustomerId: ever.customerId,
-    };
-  });
-  return upsertFeed(db)(rows);
+function toRow(values: Values): FeedRow {
+  const [entity, id, version, json, size, staff, customerId, module, everStaff, everCustomerId] =
+    values;
+  return { entity, id, version, json, size, staff, customerId, module, everStaff, everCustomerId };
 }
 
-/** Plain SQL, whose rows need no mapping: for a large page that took longer than the query. */
 function nextRowsSql(filters: string[]) {
   const scans = filters.map(
     (filter) =>
-      `(select * from feed where space_id = $1 and version > $2 and ${filter} order by version limit $3)`,
+      `(select * from feed where space_id = $1 and version > $2 and ${filter} order by version limit $3 + 1)`,
   );
   return `
-    select entity, id, version::float8, json, size, staff, customer_id "customerId", module,
-      ever_staff "everStaff", ever_customer_id "everCustomerId"
+    select entity, id, version::float8, json, size, staff, customer_id, module,
+      ever_staff, ever_customer_id, next_version::float8
     from (
-      select *, sum(size) over (order by version rows unbounded preceding) - size as starts_at
-      from (${scans.join(' union all ')}) next order by version limit $3
+      select *, sum(size) over so_far - size as starts_at, lead(version) over so_far as next_version
+      from (${scans.join(' union all ')}) next
+      window so_far as (order by version rows unbounded preceding)
+      order by version limit $3
     ) placed
     where starts_at < $4 order by placed.version`;
 }
-const forMember = { name: 'feed', text: nextRowsSql(['true']) };
-const forCustomer = {
-  name: 'feed_for_customer',
-  text: nextRowsSql(['ever_customer_id = $5', `ever_customer_id = '${EVERY_CUSTOMER}'`]),
-};
+const FOR_MEMBER = nextRowsSql(['true']);
+const FOR_CUSTOMER = nextRowsSql([
+  'ever_customer_id = $5',
+  `ever_customer_id = '${EVERY_CUSTOMER}'`,
+]);
 
 export interface Stretch {
   spaceId: string;
@@ -100,15 +88,16 @@ export interface Stretch {
   customerId?: string;
 }
 
-/** Rows after a position, oldest first, until their JSON fills `bytes`. */
+/** Rows after a position, oldest first, until their JSON fills `bytes`, and the version after them. */
 export async function readFeed(db: Database, { spaceId, after, bytes, customerId }: Stretch) {
-  const limit = Math.ceil(bytes / SMALL_RECORD_BYTES);
-  const values = [spaceId, after, limit, Math.ceil(bytes)];
-  const rows = await (customerId
-    ? plainQuery<FeedRow>(db, forCustomer, [...values, customerId])
-    : plainQuery<FeedRow>(db, forMember, values));
-  const size = sum(rows.map((row) => row.size));
-  return { rows, size, isAll: rows.length < limit && size < bytes };
+  const values = [spaceId, after, Math.ceil(bytes / SMALL_RECORD_BYTES), Math.ceil(bytes)];
+  const found = await plainQuery<Values>(
+    db,
+    customerId
+      ? { name: 'feed_for_customer', text: FOR_CUSTOMER, values: [...values, customerId] }
+      : { name: 'feed', text: FOR_MEMBER, values },
+  );
+  return { rows: found.map(toRow), nextVersion: found.at(-1)?.[10] ?? undefined };
 }
 
 /** Which of these spaces holds each of a customer's records, by the record's key. */
@@ -118,7 +107,10 @@ export async function locateForCustomer(
   spaceIds: string[],
   refs: Ref[],
 ) {
-  const rows = await findStamps(db, spaceIds, refs);
-  const theirs = rows.filter(({ everCustomerId }) => everCustomerId === customerId);
-  return new Map(theirs.map((row) => [keyOf(row), row.spaceId]));
+  const rows = await plainQuery<[Entity, string, string, string | null]>(db, {
+    text: 'select entity, id, space_id, ever_customer_id from feed where space_id = any($1) and id = any($2)',
+    values: [spaceIds, refs.map(({ id }) => id)],
+  });
+  const theirs = rows.filter(([, , , everCustomerId]) => everCustomerId === customerId);
+  return new Map(theirs.map(([entity, id, spaceId]) => [keyOf({ entity, id }), spaceId]));
 }

@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import pg from 'pg';
 import { memo } from '../memo';
 import { connectionSettings, plainQuery, type Database } from './connection';
@@ -5,13 +6,18 @@ import { connectionSettings, plainQuery, type Database } from './connection';
 const CHANNEL = 'space_changed';
 const RECONNECT_MS = 1000;
 const EVERY_SPACE = '*';
-const notify = { name: 'notify', text: `select pg_notify('${CHANNEL}', $1)` };
+const NOTIFY = `select pg_notify('${CHANNEL}', space_id) from unnest($1::text[]) space_id`;
+/** The changes that come this soon after an announcement share the next one. */
+const ANNOUNCE_EVERY_MS = 50;
 
 /**
  * Having woken a space's devices, the server gathers its further news for a while. A quiet
  * company hears at once, and a busy one does not cost a reply for each change and each device.
  */
 const gatheringMs = (devices: number) => Math.min(1400, 140 * devices);
+
+/** Resolves when a caller has waited long enough, or is gone. */
+export type Patience = Promise<'waited' | 'gone'>;
 
 interface Topic {
   waiting: Set<() => void>;
@@ -43,6 +49,8 @@ function hear(topic: Topic, leastMs = 0) {
 /** Tells every server on the database when a space has changed. */
 export class LiveUpdates {
   private readonly topics = new Map<string, Topic>();
+  private readonly unannounced = new Set<string>();
+  private announcing?: Promise<void>;
   private client?: pg.Client;
   private reconnect?: NodeJS.Timeout;
   private closed = false;
@@ -69,7 +77,8 @@ export class LiveUpdates {
 
   /** Call after the commit: a NOTIFY inside it would put all companies' commits in one line. */
   announce(spaceId: string) {
-    plainQuery(this.db, notify, [spaceId]).catch(this.onError);
+    this.unannounced.add(spaceId);
+    this.announcing ??= this.announceAll();
   }
 
   /** For news that a device has not had yet. It goes out with any that is being gathered. */
@@ -79,18 +88,17 @@ export class LiveUpdates {
     return busy !== undefined;
   }
 
-  /** Resolves once one of the spaces may have changed since `readAt`, or when `signal` aborts. */
-  nextChange(spaceIds: string[], readAt: number, signal: AbortSignal) {
-    return new Promise<void>((resolve) => {
+  /** Resolves once one of the spaces may have changed since `readAt`, or else as `patience` does. */
+  nextChange(spaceIds: string[], readAt: number, patience: Patience) {
+    return new Promise<'news' | Awaited<Patience>>((resolve) => {
       const topics = [EVERY_SPACE, ...spaceIds].map((id) => this.topic(id));
-      const answer = () => {
+      const answer = (end?: Awaited<Patience>) => {
         for (const { waiting } of topics) waiting.delete(answer);
-        resolve();
+        resolve(end ?? (this.closed ? 'waited' : 'news'));
       };
       for (const { waiting } of topics) waiting.add(answer);
-      signal.addEventListener('abort', answer);
-      const wasMissed = topics.some(({ wokenAt }) => wokenAt >= readAt);
-      if (wasMissed || this.closed || signal.aborted) answer();
+      void patience.then(answer);
+      if (this.closed || topics.some(({ wokenAt }) => wokenAt >= readAt)) answer();
     });
   }
 
@@ -99,6 +107,21 @@ export class LiveUpdates {
     clearTimeout(this.reconnect);
     wake(this.topic(EVERY_SPACE));
     await this.client?.end();
+  }
+
+  /** Await it before ending the pool, or other servers miss this one's last changes. */
+  async allAnnounced() {
+    await this.announcing;
+  }
+
+  private async announceAll() {
+    while (this.unannounced.size > 0) {
+      const values = [[...this.unannounced]];
+      this.unannounced.clear();
+      await plainQuery(this.db, { name: 'notify', text: NOTIFY, values }).catch(this.onError);
+      await sleep(ANNOUNCE_EVERY_MS);
+    }
+    this.announcing = undefined;
   }
 
   private topic(id: string) {

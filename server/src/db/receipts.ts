@@ -1,61 +1,27 @@
-import type { Ref } from '@standmark/domain';
-import { and, eq, sql } from 'drizzle-orm';
-import { isAnyOf } from './columns';
-import type { Database } from './connection';
-import { builtOnce, UNNAMED } from './reuse';
-import { receipts } from './systemTables';
-import { prepareUpsert } from './upsert';
+import type { Entity, Ref } from '@standmark/domain';
+import { plainQuery, type Database } from './connection';
 
-/** For each change that has been applied, by its id: the record that it was about. */
-export type Receipts = Map<string, Ref | undefined>;
+/** Says that a change has been applied, and which record it was about. */
+export interface Receipt {
+  userId: string;
+  changeId: string;
+  subject?: Ref;
+}
 
-const receiptsById = builtOnce((db) =>
-  db
-    .select()
-    .from(receipts)
-    .where(
-      and(
-        eq(receipts.spaceId, sql.placeholder('spaceId')),
-        eq(receipts.userId, sql.placeholder('userId')),
-        isAnyOf(receipts.changeId, sql.placeholder('changeIds')),
-      ),
-    )
-    .prepare(UNNAMED),
-);
-
-const upsertReceipts = builtOnce((db) =>
-  prepareUpsert(db, receipts, [receipts.spaceId, receipts.userId, receipts.changeId]),
-);
-
+/** The subjects of those of these changes that have been applied, by the change's id. */
 export async function findReceipts(
   db: Database,
   spaceId: string,
   userId: string,
   changeIds: string[],
-): Promise<Receipts> {
-  const rows = await receiptsById(db).execute({ spaceId, userId, changeIds });
-  return new Map(
-    rows.map(({ changeId, entity, recordId: id }) => [
-      changeId,
-      entity && id ? { entity, id } : undefined,
-    ]),
-  );
-}
-
-export async function storeReceipts(
-  db: Database,
-  spaceId: string,
-  userId: string,
-  issued: Receipts,
 ) {
-  if (issued.size === 0) return;
-  await upsertReceipts(db)(
-    [...issued].map(([changeId, subject]) => ({
-      spaceId,
-      userId,
-      changeId,
-      entity: subject?.entity,
-      recordId: subject?.id,
-    })),
+  const rows = await plainQuery<[string, Entity | null, string | null]>(db, {
+    text: `
+      select change_id, entity, record_id from receipts
+      where space_id = $1 and user_id = $2 and change_id = any($3)`,
+    values: [spaceId, userId, changeIds],
+  });
+  return new Map<string, Ref | undefined>(
+    rows.map(([changeId, entity, id]) => [changeId, entity && id ? { entity, id } : undefined]),
   );
 }

@@ -1,18 +1,12 @@
-import {
-  entities,
-  groupBy,
-  withoutNulls,
-  type Entity,
-  type RecordOf,
-  type Write,
-} from '@standmark/domain';
-import { and, eq, getTableColumns, gte, sql } from 'drizzle-orm';
+import { entities, groupBy, type Entity, type RecordOf, type Write } from '@standmark/domain';
+import { and, eq, getTableColumns, getTableName } from 'drizzle-orm';
+import { toSnakeCase } from 'drizzle-orm/casing';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
+import { memo } from '../memo';
 import { isAnyOf } from './columns';
 import { companies, customerLinks, invites, resources, users } from './companyTables';
-import { pipelined, type Database } from './connection';
-import { builtOnce, UNNAMED } from './reuse';
-import { prepareUpsert } from './upsert';
+import { statementOf, type Database, type Statement } from './connection';
+import { upsertSql } from './upsert';
 import * as work from './workTables';
 
 type RecordTable = PgTable & Record<'spaceId' | 'id', PgColumn>;
@@ -35,79 +29,75 @@ const tables: { [E in Entity]: RecordTable & Record<keyof RecordOf<E>, PgColumn>
   event: work.events,
 };
 
-function columnsOf(entity: Entity) {
-  const { spaceId: _spaceId, ...columns } = getTableColumns<RecordTable>(tables[entity]);
-  return columns;
+function describe(table: RecordTable) {
+  const fields = Object.keys(getTableColumns(table)).filter((field) => field !== 'spaceId');
+  return {
+    name: getTableName(table),
+    columns: new Map(fields.map((field) => [field, `"${toSnakeCase(field)}"`])),
+    upsert: upsertSql(table, [table.spaceId, table.id]),
+  };
+}
+
+const described = new Map<Entity, ReturnType<typeof describe>>();
+const tableOf = (entity: Entity) => memo(described, entity, () => describe(tables[entity]));
+
+function columnOf(entity: Entity, field: string) {
+  const column = tableOf(entity).columns.get(field);
+  if (!column) throw new Error(`${entity} has no field ${field}`);
+  return column;
 }
 
 /** The record as a device gets it: the fields that have a column, and no others. */
-export const jsonOf = (entity: Entity, record: Record<string, unknown>) =>
-  JSON.stringify(
-    Object.fromEntries(Object.keys(columnsOf(entity)).map((field) => [field, record[field]])),
-  );
+export function jsonOf(entity: Entity, record: Record<string, unknown>) {
+  const stored: typeof record = {};
+  for (const field of tableOf(entity).columns.keys()) stored[field] = record[field];
+  return JSON.stringify(stored);
+}
 
-/** In place of a field, to leave a filter out. */
-export const NO_FIELD = '';
-
-const recordsBy = builtOnce((db, entity: Entity, field: string, floorField: string) => {
-  const table: RecordTable = tables[entity];
-  const columns = columnsOf(entity);
-  const [column, floorColumn] = [columns[field], columns[floorField]];
-  if (field !== NO_FIELD && !column) throw new Error(`${entity} has no field ${field}`);
-  return db
-    .select(columns)
-    .from(table)
-    .where(
-      and(
-        eq(table.spaceId, sql.placeholder('spaceId')),
-        column && isAnyOf(column, sql.placeholder('values')),
-        floorColumn && gte(floorColumn, sql.placeholder('floor')),
-      ),
-    )
-    .prepare(UNNAMED);
-});
-
+/** The records whose `field` has one of `values`, or without a field, all of them. */
 export interface LookUp {
   entity: Entity;
-  field: string;
+  field?: string;
   values: string[];
   floor?: { field: string; value: string };
 }
 
-export async function selectRecords(db: Database, spaceId: string, lookUp: LookUp) {
-  const { entity, field, values, floor } = lookUp;
-  const query = recordsBy(db, entity, field, floor?.field ?? NO_FIELD);
-  const rows = await query.execute({ spaceId, values, floor: floor?.value });
-  return rows.map(withoutNulls) as RecordOf<Entity>[];
+/** SQL for an array of the ids that a look-up finds in the space `$1`. */
+export function idsSql(
+  { entity, field, values, floor }: LookUp,
+  parameter: (value: unknown) => string,
+) {
+  if (field === 'id') return `${parameter(values)}::uuid[]`;
+  const filters = ['space_id = $1'];
+  if (field) filters.push(`${columnOf(entity, field)} = any(${parameter(values)})`);
+  if (floor) filters.push(`${columnOf(entity, floor.field)} >= ${parameter(floor.value)}`);
+  return `array(select id from ${tableOf(entity).name} where ${filters.join(' and ')})`;
 }
 
-const upsertInto = builtOnce((db, entity: Entity) => {
-  const table = tables[entity];
-  return prepareUpsert(db, table, [table.spaceId, table.id]);
-});
-
 /** Parents are stored before their children, and deleted after them. */
-export function storeWrites(db: Database, spaceId: string, writes: readonly Write[]) {
+export function storing(db: Database, spaceId: string, writes: readonly Write[]): Statement[] {
   const byEntity = groupBy(writes, ({ entity }) => entity);
   const written = entities.filter((entity) => byEntity.has(entity));
-  const saving = written.map((entity) => {
+  const saving = written.flatMap((entity) => {
     const rows = byEntity
       .get(entity)
-      ?.flatMap(({ record }) => (record ? { ...record, spaceId } : []));
-    return rows?.length && upsertInto(db, entity)(rows);
+      ?.flatMap(({ record }) => (record ? { spaceId, ...record } : []));
+    if (!rows?.length) return [];
+    return {
+      name: `upsert_${entity}`,
+      text: tableOf(entity).upsert,
+      values: [JSON.stringify(rows)],
+    };
   });
-  const deleting = written.reverse().map((entity) => {
+  const deleting = written.reverse().flatMap((entity) => {
     const table = tables[entity];
     const ids = byEntity.get(entity)?.flatMap(({ id, record }) => (record ? [] : id));
-    return (
-      ids?.length &&
-      db
-        .delete(table)
-        .where(and(eq(table.spaceId, spaceId), isAnyOf(table.id, ids)))
-        .execute()
+    if (!ids?.length) return [];
+    return statementOf(
+      db.delete(table).where(and(eq(table.spaceId, spaceId), isAnyOf(table.id, ids))),
     );
   });
-  return pipelined([...saving, ...deleting]);
+  return [...saving, ...deleting];
 }
 
 export async function photoKeysIn(db: Database, spaceIds: string[]) {

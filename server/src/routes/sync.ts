@@ -1,6 +1,7 @@
 import { entities, idSchema, pageBytes, recordSchemas, type Entity } from '@standmark/domain';
 import type { FastifyReply } from 'fastify';
 import { z } from 'zod';
+import type { Patience } from '../db/liveUpdates';
 import { actorIn, withTags, type Api } from '../http/api';
 import type { Runtime } from '../runtime';
 import { noteSync } from '../services/sessions';
@@ -34,18 +35,15 @@ const schema = {
 /** A few records are not worth packing, and a harder squeeze would make a first sync wait for it. */
 const compress = { threshold: 4096, zlibOptions: { level: 2, chunkSize: 65_536 } };
 
-/** Aborts after `seconds`, or as soon as the caller has been answered or has left. */
-function patienceOf({ raw }: Pick<FastifyReply, 'raw'>, seconds: number) {
-  if (raw.destroyed) return AbortSignal.abort();
-  const controller = new AbortController();
-  // Without a reason, each abort would build an exception and its stack.
-  const timer = setTimeout(() => controller.abort('waited'), seconds * 1000);
-  raw.once('close', () => {
-    clearTimeout(timer);
-    controller.abort('closed');
+const patienceOf = ({ raw }: Pick<FastifyReply, 'raw'>, seconds: number): Patience =>
+  new Promise((resolve) => {
+    if (raw.destroyed) return resolve('gone');
+    const timer = setTimeout(resolve, seconds * 1000, 'waited');
+    raw.on('close', () => {
+      clearTimeout(timer);
+      resolve('gone');
+    });
   });
-  return controller.signal;
-}
 
 export function syncRoutes(api: Api, runtime: Runtime) {
   api.get('/sync', { schema, compress }, async (request, reply) => {

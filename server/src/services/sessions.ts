@@ -1,5 +1,5 @@
-import { createHash, randomBytes } from 'node:crypto';
-import { instantAfter, refusal, type CommitTags } from '@standmark/domain';
+import { hash as digest, randomBytes } from 'node:crypto';
+import { DAY_MS, instantAfter, refusal, type CommitTags } from '@standmark/domain';
 import { v5 as uuidFromName } from 'uuid';
 import * as accounts from '../db/accounts';
 import type { Runtime } from '../runtime';
@@ -10,7 +10,7 @@ const SESSION_DAYS = 90;
 const LAST_SYNC_PRECISION_MS = 60_000;
 const ACCOUNT_NAMESPACE = '6f1c0f0e-8d0b-4b57-9a53-3f5d1c7be2a4';
 
-const hash = (secret: string) => createHash('sha256').update(secret).digest('base64url');
+const hash = (secret: string) => digest('sha256', secret, 'base64url');
 
 export async function signIn({ db, identity, clock }: Runtime, idToken: string) {
   const now = clock();
@@ -37,7 +37,7 @@ export async function signIn({ db, identity, clock }: Runtime, idToken: string) 
 }
 
 export function checkSession(session: accounts.Session | undefined, now: Date) {
-  if (!session || new Date(session.expiresAt) <= now) throw refusal('signed_out');
+  if (!session || session.expiresMs <= now.getTime()) throw refusal('signed_out');
   if (session.endedByDeactivation)
     throw refusal(session.person.actor ? 'signed_out' : 'deactivated');
   return session;
@@ -54,14 +54,14 @@ export async function sessionWithToken(
     ? await accounts.findSession(db, { tokenHash: hash(token), seen })
     : undefined;
   const session = checkSession(found, now);
-  if (new Date(session.expiresAt) < new Date(instantAfter(now, SESSION_DAYS - 1)))
+  if (session.expiresMs < now.getTime() + (SESSION_DAYS - 1) * DAY_MS)
     await accounts.extendSession(db, session.tokenHash, instantAfter(now, SESSION_DAYS));
   return session;
 }
 
-export async function noteSync({ db, clock }: Runtime, { person, lastSyncAt }: accounts.Session) {
+export async function noteSync({ db, clock }: Runtime, { person, lastSyncMs }: accounts.Session) {
   const now = clock();
-  if (lastSyncAt && now.getTime() - Date.parse(lastSyncAt) < LAST_SYNC_PRECISION_MS) return;
+  if (lastSyncMs && now.getTime() - lastSyncMs < LAST_SYNC_PRECISION_MS) return;
   await accounts.setLastSync(db, person.account.id, now.toISOString());
 }
 

@@ -47,6 +47,11 @@ function madeBy(change: Change): Ref[] {
   return [change, ...photos].flatMap((made) => anchorOf({ ...made, op: 'update' }) ?? []);
 }
 
+export interface Run {
+  spaceId: string;
+  changes: Change[];
+}
+
 /** Splits changes, in their order, into runs that belong to the same space. */
 export async function runsBySpace(db: Database, actor: Actor, changes: Change[]) {
   const places = await locateElsewhere(
@@ -54,7 +59,7 @@ export async function runsBySpace(db: Database, actor: Actor, changes: Change[])
     actor,
     changes.flatMap((change) => anchorOf(change) ?? []),
   );
-  const runs: { spaceId: string; changes: Change[] }[] = [];
+  const runs: Run[] = [];
   for (const change of changes) {
     const anchor = anchorOf(change);
     const spaceId = (anchor && places.get(keyOf(anchor))) ?? actor.companyId;

@@ -14,33 +14,47 @@ import { formatCursor, type Cursor } from './cursor';
 
 /** A SyncPage as JSON. */
 export type Page = Tagged<string>;
-export type FeedReader = (stretch: Stretch) => ReturnType<typeof readFeed>;
+/** `latest` is the space's version when the reader's access was read. */
+export type FeedReader = (stretch: Stretch & { latest: number }) => ReturnType<typeof readFeed>;
+
+interface News {
+  rows: FeedRow[];
+  /** A later commit may have moved a row out of these, so the device must read on at once. */
+  isOvertaken: boolean;
+}
 
 /** In any of their modules, since a draft can move to one that is switched off. */
 const mayHaveSeen = (actor: Actor, row: FeedRow) =>
   isInAudience(actor, pastAudience(row), actor.ownModules);
 
-/** Reads on from `cursor.positions`, and moves them. */
+/**
+ * Reads on from `cursor.positions`, and moves them. It stops at the cursor's tags, which were read
+ * at one moment with the actor's access, so no row is filtered by access that is older than the row.
+ */
 export async function readNews(
   read: FeedReader,
   actor: Actor,
   { tags, positions }: Cursor,
   maxBytes: number,
-) {
-  const news: FeedRow[][] = [];
+): Promise<News> {
+  const news: News = { rows: [], isOvertaken: false };
   let bytes = maxBytes;
-  for (const [spaceId, latest] of Object.entries(tags)) {
+  for (const [spaceId, { version: latest }] of Object.entries(tags)) {
     const after = positions[spaceId] ?? 0;
-    if (bytes <= 0 || after >= latest.version) continue;
+    if (bytes <= 0 || after >= latest) continue;
     const customerId = spaceId === actor.companyId ? undefined : actor.companyId;
-    const { rows, size, isAll } = await read({ spaceId, after, bytes, customerId });
-    positions[spaceId] = isAll ? latest.version : (rows.at(-1)?.version ?? after);
+    const { rows, nextVersion } = await read({ spaceId, after, latest, bytes, customerId });
+    const last = rows.at(-1)?.version ?? after;
+    positions[spaceId] = nextVersion && nextVersion <= latest ? last : latest;
+    if ((nextVersion ?? last) > latest) news.isOvertaken = true;
     // A device that starts from nothing has nothing to remove.
     const concerns = after === 0 ? isInAudience : mayHaveSeen;
-    news.push(rows.filter((row) => concerns(actor, row)));
-    bytes -= size;
+    news.rows = news.rows.concat(
+      rows.filter((row) => row.version <= latest && concerns(actor, row)),
+    );
+    bytes -= sum(rows.map(({ size }) => size));
   }
-  return news.flat();
+  return news;
 }
 
 function recordFor(actor: Actor, { entity, json }: FeedRow) {
@@ -64,14 +78,16 @@ export function progressOf({ tags, positions }: Cursor) {
   return { more: read < total, progress: read / total };
 }
 
-export function pageAt(actor: Actor, cursor: Cursor, news: FeedRow[] = [], reset = false): Page {
-  const bySight = groupBy(news, (row) => isInAudience(actor, row));
+export function pageAt(actor: Actor, cursor: Cursor, news?: News, reset = false): Page {
+  const { more, progress } = progressOf(cursor);
+  const bySight = groupBy(news?.rows ?? [], (row) => isInAudience(actor, row));
   const records = listsByEntity(bySight.get(true), (row) => recordFor(actor, row));
   const removed = listsByEntity(bySight.get(false), ({ id }) => `"${id}"`);
   const rest: Omit<SyncPage, 'records' | 'removed'> = {
     cursor: formatCursor(cursor),
     reset,
-    ...progressOf(cursor),
+    more: more || Boolean(news?.isOvertaken),
+    progress,
   };
   return {
     body: `{"records":${records},"removed":${removed},${JSON.stringify(rest).slice(1)}`,

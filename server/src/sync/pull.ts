@@ -1,8 +1,8 @@
-import { formatTags, groupBy, scopeOf } from '@standmark/domain';
-import { activeActor, findSessions, type Session } from '../db/accounts';
-import { inSnapshot, type Database } from '../db/connection';
+import { formatTags, groupBy, scopeOf, type Actor } from '@standmark/domain';
+import { activeActor, findSession, type Session } from '../db/accounts';
 import { readFeed } from '../db/feed';
-import { readTogether } from '../db/reuse';
+import type { Patience } from '../db/liveUpdates';
+import { readTogether } from '../db/together';
 import { memo } from '../memo';
 import type { Runtime } from '../runtime';
 import { checkSession } from '../services/sessions';
@@ -17,28 +17,44 @@ export interface PullRequest {
 
 interface Pull extends PullRequest {
   previous: Cursor;
+  actor: Actor;
+  /** Read with the tags of `previous` as the commits seen. */
   session: Session;
-  now: Date;
 }
 
-/** Those at one position share a read of the feed, and those who also see alike share a page. */
-async function readPages(snapshot: Database, pulls: Pull[]) {
-  const claims = pulls.map(({ session, previous }) => ({
-    tokenHash: session.tokenHash,
-    seen: previous.tags,
-  }));
-  // Sessions are read again: the access that filters a page must be as new as the page.
-  const sessions = await findSessions(snapshot, claims);
-  const stretches = new Map<string, ReturnType<FeedReader>>();
-  const read: FeedReader = (stretch) =>
-    memo(stretches, JSON.stringify(stretch), () => readFeed(snapshot, stretch));
-  const shared = new Map<string, Promise<Page>>();
+type Wanted = Parameters<FeedReader>[0];
 
-  const pages = pulls.map(async ({ since, maxBytes, previous, now }, index) => {
-    const { person, latest: tags, knowsSeen } = checkSession(sessions[index], now);
-    const actor = activeActor(person);
+/** A device that lacks at most this many versions is following a space, rather than loading it. */
+const NEAR_THE_END = 100;
+const isNearTheEnd = ({ after, latest }: Wanted) => latest - after <= NEAR_THE_END;
+
+/** Those who follow one space share a read of its end, from the position of the one furthest back. */
+const readStretch = readTogether(async (pool, stretches: readonly Wanted[]) => {
+  const ends = new Map<Wanted, ReturnType<FeedReader>>();
+  for (const [spaceId, near] of groupBy(stretches.filter(isNearTheEnd), (one) => one.spaceId)) {
+    if (near.length === 1) continue;
+    const least = (field: 'after' | 'bytes') => Math.min(...near.map((one) => one[field]));
+    const end = readFeed(pool, { spaceId, after: least('after'), bytes: least('bytes') });
+    for (const stretch of near) ends.set(stretch, end);
+  }
+  return stretches.map(async (stretch): ReturnType<FeedReader> => {
+    const end = await ends.get(stretch);
+    if (!end || end.nextVersion) return readFeed(pool, stretch);
+    return {
+      rows: end.rows.filter(({ version }) => version > stretch.after),
+      nextVersion: undefined,
+    };
+  });
+});
+
+/** Those who are at one position and see alike share a page. No company waits for another's. */
+const readPage = readTogether(async (pool, pulls: readonly Pull[]) => {
+  const read: FeedReader = async (stretch) => readStretch(pool, stretch);
+  const shared = new Map<string, Promise<Page>>();
+  return pulls.map(({ since, maxBytes, previous, actor, session: { latest: tags, knowsSeen } }) => {
     const scope = scopeOf(actor);
-    return memo(shared, JSON.stringify([scope, actor.ownModules, since, maxBytes]), async () => {
+    const likeness = `${scope} ${actor.ownModules.join()} ${formatTags(tags)} ${maxBytes} ${since ?? ''}`;
+    return memo(shared, likeness, async () => {
       const stillHolds =
         knowsSeen &&
         previous.scope === scope &&
@@ -48,37 +64,35 @@ async function readPages(snapshot: Database, pulls: Pull[]) {
       return pageAt(actor, cursor, news, Boolean(since) && !stillHolds);
     });
   });
-  // One person's refusal is theirs alone.
-  await Promise.allSettled(pages);
-  return pages;
-}
-
-/** A company's pulls of one moment share a snapshot. No company waits for another's. */
-const readPage = readTogether(async (pool, pulls: readonly Pull[]) => {
-  const companyOf = ({ session }: Pull) => session.person.account.companyId;
-  const byCompany = groupBy(pulls, companyOf);
-  const readings = new Map<Pull[], ReturnType<typeof readPages>>();
-  return pulls.map(async (pull) => {
-    const group = byCompany.get(companyOf(pull)) ?? [];
-    const pages = await memo(readings, group, () => inSnapshot(pool, (db) => readPages(db, group)));
-    return pages[group.indexOf(pull)] as Promise<Page>;
-  });
 });
 
-/** The next page. If there is nothing new, it first waits for news until `patience` aborts. */
+/** The next page. If there is nothing new, it first waits for news until `patience` resolves. */
 export async function pull(
   { db, live, clock }: Runtime,
-  session: Session,
+  atArrival: Session,
   { since, maxBytes }: PullRequest,
-  patience?: AbortSignal,
+  patience?: Patience,
 ) {
-  const actor = activeActor(session.person);
-  const spaceIds = Object.keys(session.latest);
-  const cursor = parseCursor(since ?? '');
-  const hadCaughtUp = cursor.scope === scopeOf(actor) && !progressOf(cursor).more;
-  const isUpToDate = hadCaughtUp && formatTags(cursor.tags) === formatTags(session.latest);
-  if (patience && (isUpToDate || (hadCaughtUp && live.joinGathering(spaceIds))))
-    await live.nextChange(spaceIds, session.readAt, patience);
-  if (isUpToDate && (!patience || patience.aborted)) return pageAt(actor, cursor);
-  return readPage(db, { since, maxBytes, previous: cursor, session, now: clock() });
+  const previous = parseCursor(since ?? '');
+  const wasAtEnd = !progressOf(previous).more;
+  const hadCaughtUp = ({ person }: Session) =>
+    wasAtEnd && previous.scope === scopeOf(activeActor(person));
+  const seenTags = formatTags(previous.tags);
+  const isUpToDate = (session: Session) =>
+    hadCaughtUp(session) && formatTags(session.latest) === seenTags;
+  const emptyPage = () => pageAt(activeActor(atArrival.person), previous);
+
+  let session = atArrival;
+  let hasNews = !isUpToDate(session);
+  do {
+    const spaceIds = Object.keys(session.latest);
+    const waits = patience && (!hasNews || (hadCaughtUp(session) && live.joinGathering(spaceIds)));
+    const end = waits ? await live.nextChange(spaceIds, session.readAt, patience) : 'waited';
+    if (end === 'gone' || (end === 'waited' && !hasNews)) return emptyPage();
+    // The caller may have lost their access meanwhile, or been woken for what they already have.
+    const claim = { tokenHash: session.tokenHash, seen: previous.tags };
+    session = checkSession(await findSession(db, claim), clock());
+    hasNews = !isUpToDate(session);
+  } while (!hasNews);
+  return readPage(db, { since, maxBytes, previous, session, actor: activeActor(session.person) });
 }

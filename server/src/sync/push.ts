@@ -2,87 +2,114 @@ import {
   applyChange,
   Overlay,
   Refusal,
+  refusal,
   replyFor,
   type Actor,
   type Change,
   type ChangeResult,
-  type CommitTags,
   type ErrorBody,
   type Tagged,
 } from '@standmark/domain';
-import { pipelined } from '../db/connection';
-import { findReceipts, storeReceipts, type Receipts } from '../db/receipts';
+import { isRefusedData, pipelined } from '../db/connection';
+import { findReceipts } from '../db/receipts';
 import type { Runtime } from '../runtime';
-import { runsBySpace } from './locate';
-import type { SpaceWriter } from './spaceWriter';
+import { runsBySpace, type Run } from './locate';
+import { RuleFault, type SpaceRecords } from './spaceRecords';
+import { situationIn } from './spaceWriter';
 import { actorNow, transact, type Transaction } from './transaction';
 
 /** A dry run of a backlog loads its records in a few queries, instead of a few for each change. */
-const preload = (writer: SpaceWriter, actor: Actor, changes: Change[]) =>
-  writer.read((records) => {
-    const trial = new Overlay(records);
-    for (const change of changes) {
-      const outcome = applyChange(trial, writer.situation(actor), change);
-      if (outcome.refusal) continue;
-      trial.apply(outcome.writes);
-      replyFor(trial, actor, outcome.subject);
-    }
-  });
+const dryRun = (actor: Actor, changes: Change[], now: Date) => (stored: SpaceRecords) => {
+  const trial = new Overlay(stored);
+  const situation = situationIn(stored, actor, now.toISOString());
+  for (const change of changes) {
+    const outcome = applyChange(trial, situation, change);
+    if (outcome.refusal) continue;
+    trial.apply(outcome.writes);
+    replyFor(trial, actor, outcome.subject);
+  }
+};
+
+const refused = ({ id }: Change, { status, body }: Refusal): ChangeResult => ({ id, status, body });
 
 async function applyRun(
   transaction: Transaction,
   caller: Actor,
-  spaceId: string,
-  changes: Change[],
+  { spaceId, changes }: Run,
+  now: Date,
 ) {
   const { db, open } = transaction;
   const changeIds = changes.map(({ id }) => id);
-  // The lock comes first, so that the actor and the receipts are read under it.
-  const [writer, actor, receipts] = await pipelined([
-    open(spaceId, caller.companyId),
+  // The lock comes first, so that the records, the actor and the receipts are read under it.
+  const [writer, actor, subjects] = await pipelined([
+    open(spaceId, { homeSpaceId: caller.companyId, rehearse: dryRun(caller, changes, now) }),
     actorNow(transaction, caller),
     findReceipts(db, spaceId, caller.id, changeIds),
   ]);
-  const issued: Receipts = new Map();
   const results: ChangeResult[] = [];
-  if (changes.length > 1) await preload(writer, actor, changes);
   for (const change of changes) {
-    if (!receipts.has(change.id)) {
+    if (!subjects.has(change.id)) {
       const outcome = await writer.read((records) =>
         applyChange(records, writer.situation(actor), change),
       );
       if (outcome.refusal) {
-        results.push({ id: change.id, status: outcome.refusal.status, body: outcome.refusal.body });
+        results.push(refused(change, outcome.refusal));
         continue;
       }
       writer.apply(outcome.writes);
-      receipts.set(change.id, outcome.subject);
-      issued.set(change.id, outcome.subject);
+      writer.receipts.push({ userId: actor.id, changeId: change.id, subject: outcome.subject });
+      subjects.set(change.id, outcome.subject);
     }
-    const body = await writer.read((records) => replyFor(records, actor, receipts.get(change.id)));
+    const body = await writer.read((records) => replyFor(records, actor, subjects.get(change.id)));
     results.push({ id: change.id, status: 200, body });
   }
-  await storeReceipts(db, spaceId, actor.id, issued);
   return results;
 }
 
-/** Applies changes in order. A refused one does not stop those behind it. */
-export async function pushChanges(
-  runtime: Runtime,
-  actor: Actor,
-  changes: Change[],
-): Promise<Tagged<ChangeResult[]>> {
-  const results: ChangeResult[] = [];
-  const tags: CommitTags = {};
-  for (const run of await runsBySpace(runtime.db, actor, changes)) {
-    const applied = await transact(runtime, (transaction) =>
-      applyRun(transaction, actor, run.spaceId, run.changes),
+type Results = Tagged<ChangeResult[]>;
+
+/**
+ * A change that would fail every time must get a final answer, or it would hold its device's queue
+ * back for good. Halving the run finds it, and lets the others through.
+ */
+async function pushRun(runtime: Runtime, actor: Actor, run: Run): Promise<Results> {
+  try {
+    return await transact(runtime, (transaction) =>
+      applyRun(transaction, actor, run, runtime.clock()),
     );
-    results.push(...applied.body);
-    Object.assign(tags, applied.tags);
+  } catch (error) {
+    if (!(error instanceof RuleFault || isRefusedData(error))) throw error;
+    const { spaceId, changes } = run;
+    if (changes.length > 1) {
+      const middle = Math.ceil(changes.length / 2);
+      const halves = [changes.slice(0, middle), changes.slice(middle)];
+      return pushRuns(
+        runtime,
+        actor,
+        halves.map((half) => ({ spaceId, changes: half })),
+      );
+    }
+    runtime.log.error({ err: error, userId: actor.id }, 'A change cannot be stored');
+    const reason = refusal('unsupported_change', {
+      message: 'The server cannot store this as it is. Check its values, or send it again later',
+    });
+    return { body: changes.map((change) => refused(change, reason)), tags: {} };
   }
-  return { body: results, tags };
 }
+
+async function pushRuns(runtime: Runtime, actor: Actor, runs: Run[]) {
+  const all: Results = { body: [], tags: {} };
+  for (const run of runs) {
+    const { body, tags } = await pushRun(runtime, actor, run);
+    all.body.push(...body);
+    Object.assign(all.tags, tags);
+  }
+  return all;
+}
+
+/** Applies changes in order. A refused one does not stop those behind it. */
+export const pushChanges = async (runtime: Runtime, actor: Actor, changes: Change[]) =>
+  pushRuns(runtime, actor, await runsBySpace(runtime.db, actor, changes));
 
 export async function pushChange(
   runtime: Runtime,

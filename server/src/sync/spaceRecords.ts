@@ -1,6 +1,22 @@
-import { RecordSet, type Entity, type FieldOf, type Floor, type Records } from '@standmark/domain';
+import {
+  keyOf,
+  RecordSet,
+  Refusal,
+  type Audience,
+  type Entity,
+  type FieldOf,
+  type Floor,
+  type Records,
+  type Ref,
+} from '@standmark/domain';
 import { pipelined, type Database } from '../db/connection';
-import { NO_FIELD, selectRecords, type LookUp } from '../db/records';
+import { findRecords } from '../db/feed';
+import type { LookUp } from '../db/records';
+
+/** A pure function has failed with all its records at hand, as it will every time. */
+export class RuleFault extends Error {}
+
+const isPhoto = ({ entity }: { entity: Entity }) => entity === 'photo';
 
 /**
  * A space's records for the domain's synchronous functions. A look-up that has not been loaded
@@ -9,6 +25,7 @@ import { NO_FIELD, selectRecords, type LookUp } from '../db/records';
  */
 export class SpaceRecords implements Records {
   private readonly loaded = new RecordSet();
+  private readonly pastAudiences = new Map<string, Audience>();
   private readonly asked = new Set<string>();
   private readonly unused = new Set<string>();
   private wanted = new Map<string, LookUp>();
@@ -32,8 +49,13 @@ export class SpaceRecords implements Records {
   }
 
   all<E extends Entity>(entity: E) {
-    this.want(entity, NO_FIELD, '');
+    this.want(entity);
     return this.loaded.all(entity);
+  }
+
+  /** Everyone who has ever seen a record that has been looked up, also if it is deleted. */
+  pastAudienceOf(ref: Ref) {
+    return this.pastAudiences.get(keyOf(ref));
   }
 
   /** An id that needs no look-up. */
@@ -50,13 +72,14 @@ export class SpaceRecords implements Records {
         const result = compute();
         if (this.wanted.size === 0) return result;
       } catch (error) {
-        if (this.wanted.size === 0) throw error;
+        if (this.wanted.size === 0)
+          throw error instanceof Refusal ? error : new RuleFault('A rule failed', { cause: error });
       }
       await this.loadWanted();
     }
   }
 
-  private want(entity: Entity, field: string, value: string, floor?: LookUp['floor']) {
+  private want(entity: Entity, field?: string, value = '', floor?: LookUp['floor']) {
     const column = floor
       ? `${entity}.${field} ${floor.field}>=${floor.value}`
       : `${entity}.${field}`;
@@ -70,14 +93,13 @@ export class SpaceRecords implements Records {
   private async loadWanted() {
     const lookUps = [...this.wanted.values()];
     this.wanted = new Map();
-    const isAway = this.homeSpaceId !== this.spaceId;
-    const atHome = lookUps.filter(({ entity }) => isAway && entity === 'photo');
-    await pipelined(atHome.map((lookUp) => this.load(this.homeSpaceId, lookUp)));
-    await pipelined(lookUps.map((lookUp) => this.load(this.spaceId, lookUp)));
-  }
-
-  private async load(spaceId: string, lookUp: LookUp) {
-    for (const record of await selectRecords(this.db, spaceId, lookUp))
-      this.loaded.set(lookUp.entity, record.id, record);
+    const atHome = this.homeSpaceId === this.spaceId ? [] : lookUps.filter(isPhoto);
+    const [fromHome, rows] = await pipelined([
+      findRecords(this.db, this.homeSpaceId, atHome),
+      findRecords(this.db, this.spaceId, lookUps),
+    ]);
+    for (const { entity, id, json } of [...fromHome.filter(isPhoto), ...rows])
+      if (json) this.loaded.set(entity, id, JSON.parse(json));
+    for (const row of rows) this.pastAudiences.set(keyOf(row), row.pastAudience);
   }
 }

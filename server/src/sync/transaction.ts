@@ -1,14 +1,21 @@
 import { copyCustomer, refusal, type Actor, type Tagged } from '@standmark/domain';
 import { activeActor, findPerson } from '../db/accounts';
-import { inTransaction, sqlStateOf, type Database } from '../db/connection';
+import { inTransaction, pipelined, sqlStateOf, type Database } from '../db/connection';
 import { contractorsOf, lockSpace } from '../db/spaces';
 import type { Runtime } from '../runtime';
+import { SpaceRecords } from './spaceRecords';
 import { SpaceWriter } from './spaceWriter';
+
+interface Opening {
+  homeSpaceId?: string;
+  /** Reads what the work will. Its first look-ups follow the lock in one round trip. */
+  rehearse?(stored: SpaceRecords): void;
+}
 
 export interface Transaction {
   db: Database;
   /** Locks a space. To rule out deadlocks, open a customer's before its contractors'. */
-  open(spaceId: string, homeSpaceId?: string): Promise<SpaceWriter>;
+  open(spaceId: string, opening?: Opening): Promise<SpaceWriter>;
 }
 
 type Work<Body> = (transaction: Transaction) => Promise<Body>;
@@ -23,38 +30,37 @@ export async function actorNow({ db }: Transaction, caller: Actor) {
 }
 
 /** When a customer edits its company, each of its contractors' copies follows. */
-async function updateCopies({ db, open }: Transaction, writer: SpaceWriter) {
-  for (const { entity, record } of await writer.read((records) => records.writes())) {
-    if (entity !== 'company' || record?.id !== writer.space.id || record.kind !== 'customer')
-      continue;
-    for (const contractorId of await contractorsOf(db, record.id)) {
-      await (await open(contractorId)).edit((records) => copyCustomer(records, record));
-    }
-  }
+async function updateCopies({ db, open }: Transaction, { editedCompany }: SpaceWriter) {
+  if (editedCompany?.kind !== 'customer') return;
+  for (const contractorId of await contractorsOf(db, editedCompany.id))
+    await (await open(contractorId)).edit((records) => copyCustomer(records, editedCompany));
 }
 
 async function attempt<Body>(runtime: Runtime, work: Work<Body>): Promise<Tagged<Body>> {
   const writers = new Map<string, SpaceWriter>();
   let hasChanged = false;
-  const body = await inTransaction(runtime.db, async (db) => {
+  const body = await inTransaction(runtime.db, async (db, lastWrites) => {
+    async function lock(spaceId: string, { homeSpaceId, rehearse }: Opening = {}) {
+      const stored = new SpaceRecords(db, spaceId, homeSpaceId);
+      const [space] = await pipelined([
+        lockSpace(db, spaceId),
+        stored.settle(() => rehearse?.(stored)),
+      ]);
+      const writer = new SpaceWriter(space, stored, runtime.clock().toISOString());
+      writers.set(spaceId, writer);
+      return writer;
+    }
     const transaction: Transaction = {
       db,
-      async open(spaceId, homeSpaceId) {
-        const writer =
-          writers.get(spaceId) ??
-          new SpaceWriter(
-            db,
-            await lockSpace(db, spaceId),
-            runtime.clock().toISOString(),
-            homeSpaceId,
-          );
-        writers.set(spaceId, writer);
-        return writer;
-      },
+      open: async (spaceId, opening) => writers.get(spaceId) ?? lock(spaceId, opening),
     };
     const result = await work(transaction);
     for (const writer of writers.values()) await updateCopies(transaction, writer);
-    for (const writer of writers.values()) if (await writer.store()) hasChanged = true;
+    for (const writer of writers.values()) {
+      const finished = await writer.finish(db);
+      lastWrites.push(...finished.statements);
+      hasChanged ||= finished.hasChanged;
+    }
     return result;
   });
   // Unchanged ones too: a newly linked customer does not listen to its contractor's space yet.
