@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, before, beforeEach, describe, it } from 'node:test';
 import { gzipSync } from 'node:zlib';
-import { limits } from '@standmark/domain';
+import { limits, pageBytes } from '@standmark/domain';
 import { aLog, aResource, idOf, setUpCompanies, setUpJob } from '../support/builders';
 import { startTestServer } from '../support/testServer';
 import { call, outcome, until, update } from './support/calls';
@@ -37,6 +37,22 @@ describe('Calls that the server answers together', { timeout: 120_000 }, () => {
       [2, 2, 1, 3, 3, undefined],
     );
     assert.deepEqual(await Promise.all(everyone.map((person) => pageOf(person))), alone);
+  });
+
+  it('share a read of the latest changes, whatever their positions and page sizes', async () => {
+    const { blockId } = await setUpJob(team, 'in_progress');
+    const pulls = [];
+    for (const person of [...people, ...people]) {
+      pulls.push([person, (await pageOf(person)).cursor]);
+      await team.admin.save(aLog({ blockId }), aResource());
+    }
+    for (const maxBytes of [pageBytes.usual, pageBytes.least]) {
+      const ask = ([person, since]) => pageOf(person, { since, maxBytes });
+      const alone = [];
+      for (const pull of pulls) alone.push(await ask(pull));
+      assert.equal(alone[0].more, maxBytes === pageBytes.least);
+      assert.deepEqual(await Promise.all(pulls.map(ask)), alone);
+    }
   });
 
   it('gain nothing from another’s cursor or commit', async () => {

@@ -1,9 +1,20 @@
 import assert from 'node:assert/strict';
 import { after, before, beforeEach, describe, it } from 'node:test';
+import { applyChange } from '@standmark/domain';
 import { found, hire } from '../../dev/demo/member';
-import { anAssessment, aResource, newPerson, setUpCompanies } from '../support/builders';
+import { findPerson } from '../../server/src/db/accounts';
+import { createPool } from '../../server/src/db/connection';
+import { transact } from '../../server/src/sync/transaction';
+import {
+  anAssessment,
+  anOrder,
+  aResource,
+  idOf,
+  newPerson,
+  setUpCompanies,
+} from '../support/builders';
 import { startTestServer } from '../support/testServer';
-import { call, change, holdCompany, outcome, post, update } from './support/calls';
+import { call, change, holdCompany, outcome, post, untilWaiting, update } from './support/calls';
 import { setUpAssessableJob, setUpStrangers } from './support/world';
 
 describe('Calls that race', { timeout: 120_000 }, () => {
@@ -89,6 +100,47 @@ describe('Calls that race', { timeout: 120_000 }, () => {
     const waiting = api.pull({ since: (await api.pull({})).body.cursor, wait: 30 });
     await race([[team.admin, post('/customer-links', { linkCode })]]);
     assert.equal((await waiting).body.records.customerLink[0].contractorId, team.admin.companyId);
+  });
+
+  it('keep a commit out of a page that it overtakes, and tell the reader to go on', async (t) => {
+    const { planner, admin } = team;
+    const { cursor } = (await planner.api.pull({})).body;
+    const [kept, renamed] = [aResource({ name: 'Kept' }), aResource()];
+    await admin.save(renamed, kept);
+    const overtaking = [
+      update('resource', { id: idOf(renamed), name: 'Renamed' }),
+      update('user', { id: planner.id, role: 'field' }),
+      anOrder({ customerId: team.buyer.companyId }),
+    ];
+
+    const pool = createPool(server.databaseUrl, () => {});
+    t.after(() => pool.$client.end());
+    let pulling;
+    const runtime = { db: pool, clock: () => new Date(), live: { announce() {} } };
+    await transact(runtime, async ({ db, open }) => {
+      // The pull reads the planner's access, and then waits for the feed.
+      await db.$client.query('lock table feed');
+      pulling = planner.api.pull({ since: cursor });
+      await untilWaiting(db.$client, 1);
+      const writer = await open(admin.companyId);
+      const situation = writer.situation((await findPerson(db, admin.id)).actor);
+      for (const edit of overtaking)
+        writer.apply(
+          (await writer.read((records) => applyChange(records, situation, edit))).writes,
+        );
+    });
+
+    const first = (await pulling).body;
+    assert.deepEqual([Object.keys(first.records), first.more], [['resource'], true]);
+    assert.deepEqual(
+      first.records.resource.map(({ name }) => name),
+      ['Kept'],
+    );
+    const { records, more } = (await planner.api.pull({ since: first.cursor })).body;
+    assert.deepEqual(
+      [records.resource.at(-1).name, records.order, more],
+      ['Renamed', undefined, false],
+    );
   });
 
   it('let two seasonal workers swap companies', async () => {

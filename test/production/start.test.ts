@@ -56,12 +56,17 @@ describe('The production server', { timeout: 300_000 }, () => {
   it('answers over TLS alone, with HSTS and a content policy', async () => {
     const { data, headers } = await server.http.call({ url: '/health' });
     assert.deepEqual(data, { status: 'ok' });
-    assert.match(headers['strict-transport-security'], /max-age=31536000/);
+    const page = await server.http.call({ url: '/more', headers: { accept: 'text/html' } });
+    assert.match(headers['content-security-policy'], /^default-src 'none';/);
     assert.match(
-      headers['content-security-policy'],
+      page.headers['content-security-policy'],
       /^default-src 'self';script-src 'self' https:\/\/maps.googleapis.com https:\/\/maps.gstatic.com;/,
     );
-    assert.match(headers['content-security-policy'], /frame-ancestors 'none'/);
+    for (const either of [headers, page.headers]) {
+      assert.equal(either['strict-transport-security'], 'max-age=31536000; includeSubDomains');
+      assert.equal(either['x-content-type-options'], 'nosniff');
+      assert.match(either['content-security-policy'], /frame-ancestors 'none'/);
+    }
     assert.equal(headers['cache-control'], 'no-store');
     await assert.rejects(fetch(`${server.url.replace('https', 'http')}/health`));
   });

@@ -46,6 +46,18 @@ function hear(topic: Topic, leastMs = 0) {
   wake(topic);
 }
 
+/** Gives nothing when one of the topics is woken first. */
+async function waitOn(topics: Topic[], patience: Patience) {
+  let answer: (() => void) | undefined;
+  const end = await new Promise<Awaited<Patience> | void>((resolve) => {
+    answer = resolve;
+    for (const { waiting } of topics) waiting.add(answer);
+    void patience.then(resolve);
+  });
+  if (answer) for (const { waiting } of topics) waiting.delete(answer);
+  return end;
+}
+
 /** Tells every server on the database when a space has changed. */
 export class LiveUpdates {
   private readonly topics = new Map<string, Topic>();
@@ -89,17 +101,13 @@ export class LiveUpdates {
   }
 
   /** Resolves once one of the spaces may have changed since `readAt`, or else as `patience` does. */
-  nextChange(spaceIds: string[], readAt: number, patience: Patience) {
-    return new Promise<'news' | Awaited<Patience>>((resolve) => {
-      const topics = [EVERY_SPACE, ...spaceIds].map((id) => this.topic(id));
-      const answer = (end?: Awaited<Patience>) => {
-        for (const { waiting } of topics) waiting.delete(answer);
-        resolve(end ?? (this.closed ? 'waited' : 'news'));
-      };
-      for (const { waiting } of topics) waiting.add(answer);
-      void patience.then(answer);
-      if (this.closed || topics.some(({ wokenAt }) => wokenAt >= readAt)) answer();
-    });
+  async nextChange(spaceIds: string[], readAt: number, patience: Patience) {
+    const topics = [EVERY_SPACE, ...spaceIds].map((id) => this.topic(id));
+    if (!this.closed && topics.every(({ wokenAt }) => wokenAt < readAt)) {
+      const end = await waitOn(topics, patience);
+      if (end) return end;
+    }
+    return this.closed ? 'waited' : 'news';
   }
 
   async close() {

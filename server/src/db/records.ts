@@ -60,18 +60,21 @@ export interface LookUp {
   field?: string;
   values: string[];
   floor?: { field: string; value: string };
+  /** Finds what this field of theirs points to instead. */
+  follow?: string;
 }
 
 /** SQL for an array of the ids that a look-up finds in the space `$1`. */
 export function idsSql(
-  { entity, field, values, floor }: LookUp,
+  { entity, field, values, floor, follow }: LookUp,
   parameter: (value: unknown) => string,
 ) {
-  if (field === 'id') return `${parameter(values)}::uuid[]`;
+  if (field === 'id' && !follow) return `${parameter(values)}::uuid[]`;
   const filters = ['space_id = $1'];
   if (field) filters.push(`${columnOf(entity, field)} = any(${parameter(values)})`);
   if (floor) filters.push(`${columnOf(entity, floor.field)} >= ${parameter(floor.value)}`);
-  return `array(select id from ${tableOf(entity).name} where ${filters.join(' and ')})`;
+  const id = columnOf(entity, follow ?? 'id');
+  return `array(select ${id} from ${tableOf(entity).name} where ${filters.join(' and ')})`;
 }
 
 /** Parents are stored before their children, and deleted after them. */

@@ -3,27 +3,25 @@ import type { FastifyInstance } from 'fastify';
 import type { z } from 'zod';
 
 /** Checking a million wrong items one by one would take seconds, so they are counted first. */
-function checkOutline(body: unknown) {
-  let listItems = 0;
-  function visit(value: unknown, depth: number) {
-    if (typeof value !== 'object' || value === null) return;
-    if (depth > limits.jsonDepth) throw refusal('too_deep');
-    if (Array.isArray(value)) listItems += value.length;
-    if (listItems > limits.listItemsPerBody) throw refusal('too_large');
-    for (const inner of Object.values(value)) visit(inner, depth + 1);
-  }
-  visit(body, 1);
+function countListItems(value: unknown, depth = 1, before = 0) {
+  if (typeof value !== 'object' || value === null) return before;
+  if (depth > limits.jsonDepth) throw refusal('too_deep');
+  let count = before + (Array.isArray(value) ? value.length : 0);
+  if (count > limits.listItemsPerBody) throw refusal('too_large');
+  for (const inner of Object.values(value)) count = countListItems(inner, depth + 1, count);
+  return count;
 }
 
 /** A null field counts as left out, and so does an empty body of any stated type. */
 export function checkBodies(server: FastifyInstance) {
-  server.addHook('onRequest', async ({ raw: { headers } }) => {
+  server.addHook('onRequest', ({ raw: { headers } }, _reply, done) => {
     if (!headers['transfer-encoding'] && !Number(headers['content-length']))
       delete headers['content-type'];
+    done();
   });
   server.setValidatorCompiler<z.ZodType>(({ schema }) => (data: unknown) => {
     try {
-      checkOutline(data);
+      countListItems(data);
       const isObject = typeof data === 'object' && !Array.isArray(data);
       return { value: parseOrRefuse(schema, isObject ? withoutNulls(data ?? {}) : data) };
     } catch (error) {

@@ -10,6 +10,12 @@ export const countCalls = (server: FastifyInstance) =>
   server.register(rateLimit, {
     global: false,
     timeWindow: '1 minute',
+    // Only a refusal tells of the allowance.
+    addHeadersOnExceeding: {
+      'x-ratelimit-limit': false,
+      'x-ratelimit-remaining': false,
+      'x-ratelimit-reset': false,
+    },
     errorResponseBuilder: () => refusal('too_many_requests'),
   });
 

@@ -14,24 +14,17 @@ import { reportRoutes } from './reports';
 import { publicRoutes, sessionRoutes } from './sessions';
 import { syncRoutes } from './sync';
 
-const signedInRoutes = [
-  sessionRoutes,
-  companyRoutes,
-  changeRoutes,
-  syncRoutes,
-  photoRoutes,
-  importRoutes,
-  reportRoutes,
-];
+const signedInRoutes = [sessionRoutes, companyRoutes, changeRoutes, syncRoutes, reportRoutes];
+const uploadRoutes = [photoRoutes, importRoutes];
 
 export async function addApi(server: FastifyInstance, runtime: Runtime) {
   checkBodies(server);
   server.setErrorHandler(answerError);
-  await server.register(multipart);
   await countCalls(server);
   await server.register(async (everyCall) => {
-    everyCall.addHook('onRequest', async (_request, reply) => {
+    everyCall.addHook('onRequest', (_request, reply, done) => {
       reply.header('cache-control', 'no-store');
+      done();
     });
     await everyCall.register(async (api: Api) => {
       limitByAddress(api);
@@ -41,6 +34,11 @@ export async function addApi(server: FastifyInstance, runtime: Runtime) {
       requireSession(api, runtime);
       limitByPerson(api);
       for (const addRoutes of signedInRoutes) addRoutes(api, runtime);
+      // In a scope of their own, so that the other calls are spared the plugin's hooks.
+      await api.register(async (uploads: Api) => {
+        await uploads.register(multipart);
+        for (const addRoutes of uploadRoutes) addRoutes(uploads, runtime);
+      });
     });
   });
 }

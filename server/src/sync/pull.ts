@@ -66,6 +66,12 @@ const readPage = readTogether(async (pool, pulls: readonly Pull[]) => {
   });
 });
 
+const hadCaughtUp = (cursor: Cursor, { person }: Session) =>
+  cursor.scope === scopeOf(activeActor(person)) && !progressOf(cursor).more;
+
+const isUpToDate = (cursor: Cursor, session: Session) =>
+  formatTags(cursor.tags) === formatTags(session.latest) && hadCaughtUp(cursor, session);
+
 /** The next page. If there is nothing new, it first waits for news until `patience` resolves. */
 export async function pull(
   { db, live, clock }: Runtime,
@@ -74,25 +80,19 @@ export async function pull(
   patience?: Patience,
 ) {
   const previous = parseCursor(since ?? '');
-  const wasAtEnd = !progressOf(previous).more;
-  const hadCaughtUp = ({ person }: Session) =>
-    wasAtEnd && previous.scope === scopeOf(activeActor(person));
-  const seenTags = formatTags(previous.tags);
-  const isUpToDate = (session: Session) =>
-    hadCaughtUp(session) && formatTags(session.latest) === seenTags;
-  const emptyPage = () => pageAt(activeActor(atArrival.person), previous);
-
   let session = atArrival;
-  let hasNews = !isUpToDate(session);
+  let hasNews = !isUpToDate(previous, session);
   do {
     const spaceIds = Object.keys(session.latest);
-    const waits = patience && (!hasNews || (hadCaughtUp(session) && live.joinGathering(spaceIds)));
+    const waits =
+      patience && (!hasNews || (hadCaughtUp(previous, session) && live.joinGathering(spaceIds)));
     const end = waits ? await live.nextChange(spaceIds, session.readAt, patience) : 'waited';
-    if (end === 'gone' || (end === 'waited' && !hasNews)) return emptyPage();
+    if (end === 'gone' || (end === 'waited' && !hasNews))
+      return pageAt(activeActor(session.person), previous);
     // The caller may have lost their access meanwhile, or been woken for what they already have.
     const claim = { tokenHash: session.tokenHash, seen: previous.tags };
     session = checkSession(await findSession(db, claim), clock());
-    hasNews = !isUpToDate(session);
+    hasNews = !isUpToDate(previous, session);
   } while (!hasNews);
   return readPage(db, { since, maxBytes, previous, session, actor: activeActor(session.person) });
 }

@@ -8,27 +8,28 @@ import {
   type Change,
   type ChangeResult,
   type ErrorBody,
+  type Records,
+  type Situation,
   type Tagged,
 } from '@standmark/domain';
 import { isRefusedData, pipelined } from '../db/connection';
 import { findReceipts } from '../db/receipts';
 import type { Runtime } from '../runtime';
 import { runsBySpace, type Run } from './locate';
-import { RuleFault, type SpaceRecords } from './spaceRecords';
+import { RuleFault } from './spaceRecords';
 import { situationIn } from './spaceWriter';
 import { actorNow, transact, type Transaction } from './transaction';
 
-/** A dry run of a backlog loads its records in a few queries, instead of a few for each change. */
-const dryRun = (actor: Actor, changes: Change[], now: Date) => (stored: SpaceRecords) => {
-  const trial = new Overlay(stored);
-  const situation = situationIn(stored, actor, now.toISOString());
+/** Asks for the records that these changes need, and writes nothing. */
+function dryRun(records: Records, situation: Situation, changes: Change[]) {
+  const trial = new Overlay(records);
   for (const change of changes) {
     const outcome = applyChange(trial, situation, change);
     if (outcome.refusal) continue;
     trial.apply(outcome.writes);
-    replyFor(trial, actor, outcome.subject);
+    replyFor(trial, situation.actor, outcome.subject);
   }
-};
+}
 
 const refused = ({ id }: Change, { status, body }: Refusal): ChangeResult => ({ id, status, body });
 
@@ -42,10 +43,18 @@ async function applyRun(
   const changeIds = changes.map(({ id }) => id);
   // The lock comes first, so that the records, the actor and the receipts are read under it.
   const [writer, actor, subjects] = await pipelined([
-    open(spaceId, { homeSpaceId: caller.companyId, rehearse: dryRun(caller, changes, now) }),
+    open(spaceId, {
+      homeSpaceId: caller.companyId,
+      rehearse(stored) {
+        dryRun(stored, situationIn(stored, caller, now.toISOString()), changes);
+      },
+    }),
     actorNow(transaction, caller),
     findReceipts(db, spaceId, caller.id, changeIds),
   ]);
+  // This loads a backlog's records in a few queries, instead of a few for each change.
+  if (changes.length > 1)
+    await writer.read((records) => dryRun(records, writer.situation(actor), changes));
   const results: ChangeResult[] = [];
   for (const change of changes) {
     if (!subjects.has(change.id)) {

@@ -12,6 +12,7 @@ import {
 import { pipelined, type Database } from '../db/connection';
 import { findRecords } from '../db/feed';
 import type { LookUp } from '../db/records';
+import { memo } from '../memo';
 
 /** A pure function has failed with all its records at hand, as it will every time. */
 export class RuleFault extends Error {}
@@ -26,7 +27,7 @@ const isPhoto = ({ entity }: { entity: Entity }) => entity === 'photo';
 export class SpaceRecords implements Records {
   private readonly loaded = new RecordSet();
   private readonly pastAudiences = new Map<string, Audience>();
-  private readonly asked = new Set<string>();
+  private readonly asked = new Map<string, Set<string>>();
   private readonly unused = new Set<string>();
   private wanted = new Map<string, LookUp>();
 
@@ -39,17 +40,23 @@ export class SpaceRecords implements Records {
 
   get<E extends Entity>(entity: E, id: string | undefined) {
     const record = this.loaded.get(entity, id);
-    if (!record && id && !this.unused.has(id)) this.want(entity, 'id', id);
-    return record;
+    if (record || !id || this.unused.has(id)) return record;
+    this.want({ entity, field: 'id' }, id);
+    // These decide who sees a block, so they would be asked for in the next round.
+    if (entity === 'block') {
+      this.want({ entity, field: 'id', follow: 'orderId' }, id);
+      this.want({ entity: 'assignment', field: 'blockId' }, id);
+    }
+    return undefined;
   }
 
   where<E extends Entity>(entity: E, field: FieldOf<E>, value: string, floor?: Floor<E>) {
-    this.want(entity, field, value, floor);
+    this.want({ entity, field, floor }, value);
     return this.loaded.where(entity, field, value);
   }
 
   all<E extends Entity>(entity: E) {
-    this.want(entity);
+    this.want({ entity });
     return this.loaded.all(entity);
   }
 
@@ -63,6 +70,14 @@ export class SpaceRecords implements Records {
     const id = crypto.randomUUID();
     this.unused.add(id);
     return id;
+  }
+
+  /** Loads what a pure function asks for first. Its failure is left for `settle` to judge. */
+  async lookAhead(compute: () => void) {
+    try {
+      compute();
+    } catch {}
+    await this.loadWanted();
   }
 
   /** The result of a pure function, or what it throws, once all that it reads is loaded. */
@@ -79,15 +94,18 @@ export class SpaceRecords implements Records {
     }
   }
 
-  private want(entity: Entity, field?: string, value = '', floor?: LookUp['floor']) {
-    const column = floor
-      ? `${entity}.${field} ${floor.field}>=${floor.value}`
-      : `${entity}.${field}`;
-    if (this.asked.has(`${column}=${value}`)) return;
-    this.asked.add(`${column}=${value}`);
-    const lookUp = this.wanted.get(column) ?? { entity, field, values: [], floor };
-    lookUp.values.push(value);
-    this.wanted.set(column, lookUp);
+  private want({ entity, field, floor, follow }: Omit<LookUp, 'values'>, value = '') {
+    const kind = [entity, field, follow, floor?.field, floor?.value].join();
+    const asked = memo(this.asked, kind, () => new Set<string>());
+    if (asked.has(value)) return;
+    asked.add(value);
+    memo(this.wanted, kind, (): LookUp => ({
+      entity,
+      field,
+      floor,
+      follow,
+      values: [],
+    })).values.push(value);
   }
 
   private async loadWanted() {

@@ -44,7 +44,7 @@ async function attempt<Body>(runtime: Runtime, work: Work<Body>): Promise<Tagged
       const stored = new SpaceRecords(db, spaceId, homeSpaceId);
       const [space] = await pipelined([
         lockSpace(db, spaceId),
-        stored.settle(() => rehearse?.(stored)),
+        stored.lookAhead(() => rehearse?.(stored)),
       ]);
       const writer = new SpaceWriter(space, stored, runtime.clock().toISOString());
       writers.set(spaceId, writer);

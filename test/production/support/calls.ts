@@ -59,21 +59,21 @@ export async function until(condition) {
   while (!(await condition())) await setTimeout(10);
 }
 
+/** Until this many queries in the client's database are waiting for a lock. */
+export const untilWaiting = (client, count) =>
+  until(async () => {
+    await client.query('select pg_stat_clear_snapshot()');
+    const { rowCount } = await client.query(
+      `select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`,
+    );
+    return rowCount >= count;
+  });
+
 /** Takes a company's write lock, so that calls line up behind it until it is released. */
 export async function holdCompany(databaseUrl, companyId) {
   const client = new Client(databaseUrl);
   await client.connect();
   await client.query('begin');
   await client.query('select from spaces where id = $1 for no key update', [companyId]);
-  async function waiting() {
-    await client.query('select pg_stat_clear_snapshot()');
-    const { rowCount } = await client.query(
-      `select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`,
-    );
-    return rowCount;
-  }
-  return {
-    untilWaiting: (count) => until(async () => (await waiting()) >= count),
-    release: () => client.end(),
-  };
+  return { untilWaiting: (count) => untilWaiting(client, count), release: () => client.end() };
 }
