@@ -9,7 +9,7 @@ import {
   productionPreview,
   typedLogsOf,
 } from '@standmark/domain';
-import { atOnce, createAdmission } from '../../server/src/imports/admission';
+import { atOnce, createAdmission } from '../../server/src/processes/admission';
 import { readerCaps, runReader } from '../../server/src/imports/runReader';
 import { aLog, setUpCompanies, setUpJob } from '../support/builders';
 import { startTestServer } from '../support/testServer';

@@ -1,5 +1,5 @@
 // What every route file uses.
-import { COMMIT_TAGS_HEADER, formatTags, type Tagged } from '@standmark/domain';
+import { COMMIT_TAGS_HEADER, formatTags, refusal, type Tagged } from '@standmark/domain';
 import type {
   FastifyBaseLogger,
   FastifyInstance,
@@ -38,4 +38,19 @@ export const actorIn = ({ person }: FastifyRequest) => activeActor(person);
 export function withTags<Body>(reply: Pick<FastifyReply, 'header'>, { body, tags }: Tagged<Body>) {
   reply.header(COMMIT_TAGS_HEADER, formatTags(tags));
   return body;
+}
+
+/** Runs work whose signal aborts when the caller has left. */
+export async function whileCallerWaits<Result>(
+  { raw }: Pick<FastifyReply, 'raw'>,
+  work: (signal: AbortSignal) => Promise<Result>,
+) {
+  const caller = new AbortController();
+  raw.on('close', () => caller.abort());
+  try {
+    return await work(caller.signal);
+  } catch (error) {
+    // A caller who gave up is no fault of the server's.
+    throw caller.signal.aborted ? refusal('bad_request') : error;
+  }
 }

@@ -1,4 +1,4 @@
 import { readBoundaries } from './boundaries/readBoundaries';
-import { answerJob } from './protocol';
+import { answerWithPreview } from './protocol';
 
-void answerJob(readBoundaries);
+void answerWithPreview(readBoundaries);

@@ -1,4 +1,7 @@
+import { askServer } from '../processes/protocol';
 import { readProduction } from './production/readProduction';
-import { answerJob, askLoggedKeys } from './protocol';
+import { answerWithPreview } from './protocol';
 
-void answerJob(({ path }) => readProduction(path, askLoggedKeys));
+const loggedKeysOf = (machineKey: string) => askServer<string[]>(machineKey);
+
+void answerWithPreview(({ path }) => readProduction(path, loggedKeysOf));

@@ -9,11 +9,11 @@ import {
   type Actor,
 } from '@standmark/domain';
 import { z } from 'zod';
-import { actorIn, type Api } from '../http/api';
+import { actorIn, whileCallerWaits, type Api } from '../http/api';
 import { MULTIPART, uploadedFile } from '../http/upload';
-import { createAdmission } from '../imports/admission';
 import { receiveFile } from '../imports/receiveFile';
 import { runReader } from '../imports/runReader';
+import { createAdmission } from '../processes/admission';
 import type { Runtime } from '../runtime';
 import { readAround } from '../sync/locate';
 
@@ -42,23 +42,17 @@ export function importRoutes(api: Api, { db }: Runtime) {
     api.post(`/imports/${kind}`, { schema }, async (request, reply) => {
       const actor = actorIn(request);
       if (!isFor(actor)) throw refusal('forbidden');
-      const caller = new AbortController();
-      reply.raw.on('close', () => caller.abort());
       const company = { entity: 'company', id: actor.companyId } as const;
-      const options = {
-        signal: caller.signal,
-        loggedKeys: (machineKey: string) =>
-          readAround(db, actor, company, (records) => loggedKeys(records, machineKey)),
-      };
-      try {
-        const json = await admit(actor.companyId, () =>
-          receiveFile(request, kind, (job) => inTurn(() => runReader(kind, job, options))),
-        );
-        return reply.type('application/json; charset=utf-8').send(json);
-      } catch (error) {
-        // A caller who gave up is no fault of the server's.
-        throw caller.signal.aborted ? refusal('bad_request') : error;
-      }
+      const keysOf = (machineKey: string) =>
+        readAround(db, actor, company, (records) => loggedKeys(records, machineKey));
+      const json = await whileCallerWaits(reply, (signal) =>
+        admit(actor.companyId, () =>
+          receiveFile(request, kind, (job) =>
+            inTurn(() => runReader(kind, job, { signal, loggedKeys: keysOf })),
+          ),
+        ),
+      );
+      return reply.type('application/json; charset=utf-8').send(json);
     });
   }
 }

@@ -1,9 +1,10 @@
 import { byId, mediaTypes, period, type ReportFormat } from '@standmark/domain';
 import type { FastifyReply } from 'fastify';
 import { z } from 'zod';
-import { actorIn, fileReply, type Api } from '../http/api';
-import { createFileMaker } from '../reports/fileMaker';
+import { actorIn, fileReply, whileCallerWaits, type Api } from '../http/api';
+import { createAdmission } from '../processes/admission';
 import type { Subject } from '../reports/job';
+import { makeFile } from '../reports/makeFile';
 import type { Runtime } from '../runtime';
 
 function isTimeZone(timeZone: string) {
@@ -37,14 +38,16 @@ const described = (kind: Subject['kind']) => ({
 });
 
 export function reportRoutes(api: Api, { db, photoDir, clock }: Runtime) {
-  const maker = createFileMaker();
+  const { admit, inTurn } = createAdmission();
   const databaseUrl = String(db.$client.options.connectionString);
-  api.addHook('onClose', maker.close);
 
   async function send(reply: FastifyReply, subject: Subject, timeZone = 'UTC') {
-    const occasion = { actor: actorIn(reply.request), now: clock().toISOString(), timeZone };
-    const { size, contents } = await maker.make({ ...occasion, subject, databaseUrl, photoDir });
+    const actor = actorIn(reply.request);
+    const job = { subject, actor, now: clock().toISOString(), timeZone, databaseUrl, photoDir };
     const { name, format } = files[subject.kind];
+    const { size, contents } = await whileCallerWaits(reply, (signal) =>
+      admit(actor.companyId, () => inTurn(() => makeFile(format, job, signal))),
+    );
     return reply
       .type(mediaTypes[format])
       .header('content-disposition', `attachment; filename="${name}.${format}"`)

@@ -1,7 +1,0 @@
-// A worker thread does not inherit the main thread's TypeScript loader.
-import { register } from 'tsx/esm/api';
-
-register();
-const { runJob } = await import('./runJob.ts');
-
-export default runJob;
