@@ -6,25 +6,26 @@ import { after, before, describe, it } from 'node:test';
 import { Client } from 'pg';
 import { atOnce } from '../../server/src/processes/admission';
 import { fileCaps } from '../../server/src/reports/makeFile';
+import { MOST_OPEN_PAGES } from '../../server/src/reports/pdf/page';
 import { BLOCKS_AT_ONCE } from '../../server/src/reports/walk';
 import { call, get, outcome } from '../production/support/calls';
 import { aLog, aPlot, setUpCompanies, setUpJob } from '../support/builders';
 import { startTestServer } from '../support/testServer';
-import { readWorkbook } from './files';
+import { readPdf, readWorkbook } from './files';
 
 const DAYS = ['2026-03-01', '2026-03-02'];
 const ALWAYS = 'start=2000-01-01&end=2199-12-31';
 const blockNames = Array.from({ length: BLOCKS_AT_ONCE + 30 }, (_, at) => `Ridge ${at + 1}`);
 
 describe('Large and many files', { timeout: 120_000 }, () => {
-  let server, team, scratch;
+  let server, team, job, scratch;
   before(async () => {
     server = await startTestServer();
     team = await setUpCompanies(server.signIn);
     const blocks = blockNames.toReversed().map((name) => ({ name }));
-    const { blockIds } = await setUpJob(team, 'received', { blocks });
+    job = await setUpJob(team, 'received', { blocks });
     await team.planner.save(
-      ...blockIds.flatMap((blockId) => [
+      ...job.blockIds.flatMap((blockId) => [
         aPlot({ blockId }),
         ...DAYS.map((date) => aLog({ blockId, date, hours: 2 })),
       ]),
@@ -35,11 +36,12 @@ describe('Large and many files', { timeout: 120_000 }, () => {
 
   const geoJson = (who = team.planner) => call(server, who, get('/reports/geojson'));
 
-  async function workbook(name) {
+  async function download(path) {
     const headers = { authorization: `Bearer ${team.planner.token}` };
-    const response = await fetch(`${server.url}/reports/${name}?${ALWAYS}`, { headers });
-    return readWorkbook(Buffer.from(await response.arrayBuffer()));
+    const response = await fetch(`${server.url}/reports/${path}`, { headers });
+    return Buffer.from(await response.arrayBuffer());
   }
+  const workbook = (name) => download(`${name}?${ALWAYS}`).then(readWorkbook);
 
   /** Makes every file wait for its records. Gives the way to let them go on. */
   async function holdFiles() {
@@ -75,6 +77,16 @@ describe('Large and many files', { timeout: 120_000 }, () => {
       logs['By block'].map((row) => [row.Block, row.Hours]),
       [...blockNames.map((name) => [name, 4]), [undefined, 4 * blockNames.length]],
     );
+  });
+
+  it('number every page of a report that is too long to keep open', async () => {
+    const { pages } = await readPdf(await download(`orders/${job.orderId}`));
+    assert.ok(pages.length > 2 * MOST_OPEN_PAGES);
+    assert.deepEqual(
+      pages.map((page) => Number(/Order 1 (\d+)$/.exec(page.trim())?.[1])),
+      pages.map((_, at) => at + 1),
+    );
+    assert.equal(pages.join().match(/Ridge \d+/g).at(-1), blockNames.at(-1));
   });
 
   it('get 429 past a company’s share, while those in hand and another company’s are made', async () => {

@@ -11,6 +11,8 @@ export const LEFT = 44;
 export const WIDTH = 595.28 - 2 * LEFT;
 export const CORNER = 8;
 const FOOT = 56;
+/** A page stays in memory until its footer is written. */
+export const MOST_OPEN_PAGES = 100;
 
 const { resolve } = createRequire(import.meta.url);
 const inter = (weight: string) => resolve(`@expo-google-fonts/inter/${weight}/Inter_${weight}.ttf`);
@@ -80,21 +82,32 @@ export function createPdf(title: string, footer: string) {
   pdf.lineGap(1.5);
   const bytes = buffer(pdf);
 
-  function finish() {
-    const { count } = pdf.bufferedPageRange();
-    for (let page = 0; page < count; page++) {
+  function writeFooters(ofTotal = '') {
+    const { start, count } = pdf.bufferedPageRange();
+    for (let page = start; page < start + count; page++) {
       pdf.switchToPage(page);
       const place = { ...oneLine, y: pdf.page.height - FOOT + 20 };
       write(pdf, { text: footer, style: 'caption' }, { ...place, width: WIDTH - 60 });
-      write(
-        pdf,
-        { text: `${page + 1} / ${count}`, style: 'caption' },
-        { ...place, align: 'right' },
-      );
+      write(pdf, { text: `${page + 1}${ofTotal}`, style: 'caption' }, { ...place, align: 'right' });
     }
+  }
+
+  /** Starts a part of the report on a new page, with a bookmark. */
+  function startPart(name: string) {
+    if (pdf.bufferedPageRange().count >= MOST_OPEN_PAGES) {
+      writeFooters();
+      pdf.flushPages();
+    }
+    pdf.addPage().outline.addItem(name);
+  }
+
+  /** The pages of a long report are numbered without their total, which comes too late. */
+  function finish() {
+    const { start, count } = pdf.bufferedPageRange();
+    writeFooters(start === 0 ? ` / ${count}` : '');
     pdf.end();
     return bytes;
   }
 
-  return { pdf, finish };
+  return { pdf, startPart, finish };
 }

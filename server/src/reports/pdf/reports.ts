@@ -139,7 +139,7 @@ export async function orderReport(source: Source, orderId: string) {
   const order = records.get('order', orderId);
   if (!order) throw refusal('not_found');
   const sites = sitesIn(records);
-  const { pdf, finish } = startReport(source, orderName(order));
+  const { pdf, startPart, finish } = startReport(source, orderName(order));
   const facts = listed(
     wordFor(order.workType),
     countOf(sites.length, 'block'),
@@ -154,7 +154,7 @@ export async function orderReport(source: Source, orderId: string) {
 
   const withPhotos = new Set(records.all('photo').map(({ blockId }) => blockId)).size;
   for (const site of sites) {
-    pdf.addPage().outline.addItem(site.block.name);
+    startPart(site.block.name);
     drawBlockTitle(pdf, records, site);
     await drawBlock(pdf, source, site, Math.floor(MOST_PHOTOS / withPhotos));
   }
