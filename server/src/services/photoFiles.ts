@@ -1,5 +1,6 @@
 // The photo folder. It has a folder for each space, and a photo's key is `<space id>/<random id>`.
 import { randomUUID } from 'node:crypto';
+import { existsSync } from 'node:fs';
 import { mkdir, readdir, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { daysBetween, groupBy, photoSizes, type PhotoSize } from '@standmark/domain';
@@ -55,8 +56,8 @@ async function sweepSpace({ db, photoDir, clock }: PhotoStore, spaceId: string) 
  * that were cut short, and of photos that a restore undid. Servers may sweep at the same time.
  */
 export async function sweepPhotoFiles(store: PhotoStore, signal?: AbortSignal) {
-  const folders = new Set(await readdir(store.photoDir));
   // Going by the database's spaces, a server that is started on the wrong one removes nothing.
   for (const spaceId of await allSpaceIds(store.db))
-    if (folders.has(spaceId) && !signal?.aborted) await sweepSpace(store, spaceId);
+    if (!signal?.aborted && existsSync(join(store.photoDir, spaceId)))
+      await sweepSpace(store, spaceId);
 }
