@@ -86,7 +86,13 @@ describe('Large and many files', { timeout: 120_000 }, () => {
       pages.map((page) => Number(/Order 1 (\d+)$/.exec(page.trim())?.[1])),
       pages.map((_, at) => at + 1),
     );
-    assert.equal(pages.join().match(/Ridge \d+/g).at(-1), blockNames.at(-1));
+    assert.equal(
+      pages
+        .join()
+        .match(/Ridge \d+/g)
+        .at(-1),
+      blockNames.at(-1),
+    );
   });
 
   it('get 429 past a company’s share, while those in hand and another company’s are made', async () => {
