@@ -8,6 +8,8 @@ export const dayFromNumber = (days: number) => new Date(days * DAY_MS).toISOStri
 export const addDays = (day: string, days: number) => dayFromNumber(dayNumber(day) + days);
 export const instantAfter = (time: Date, days: number) =>
   new Date(time.getTime() + days * DAY_MS).toISOString();
+export const dayAtOffset = (instant: string, utcOffsetMinutes: number) =>
+  new Date(Date.parse(instant) + utcOffsetMinutes * 60_000).toISOString().slice(0, 10);
 export const daysBetween = (from: string, to: string) => dayNumber(to) - dayNumber(from);
 /** Monday is 1, Sunday 7. */
 export const isoWeekday = (day: string) => new Date(day).getUTCDay() || 7;

@@ -57,7 +57,7 @@ function subjectNameOf(change: Change, records: Records) {
 /** Throws the rules' refusal, or else lays the change over `trial` for the next one to build on. */
 export function admit(
   request: ChangeRequest,
-  stamp: Pick<Change, 'id' | 'madeAt'>,
+  stamp: Pick<Change, 'id' | 'madeAt' | 'utcOffsetMinutes'>,
   trial: LocalView,
 ): Omit<PendingChange, 'position'> {
   // Through JSON, so that the change is the same now as after a restart or on the server.

@@ -97,9 +97,12 @@ export class Replica {
     return this.updateOutbox((entries) => {
       this.view.update(entries, this.cache.takeChanged());
       const trial = new LocalView(this.view.records, this.userId, clock);
+      const utcOffsetMinutes = -clock().getTimezoneOffset();
       const added = requests
         .flatMap((request) => withoutRepeat(request, entries, trial.records, newId))
-        .map((request) => admit(request, { id: newId(), madeAt: clock().toISOString() }, trial));
+        .map((request) =>
+          admit(request, { id: newId(), madeAt: clock().toISOString(), utcOffsetMinutes }, trial),
+        );
       const refused = findRefused(entries, replacing);
       return { entries: refused ? replaced(entries, refused, added) : atTheEnd(entries, added) };
     });

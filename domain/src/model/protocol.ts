@@ -14,6 +14,8 @@ export const changeSchema = z.object({
   /** The values that the device had for what it changes. */
   base: values.nullish(),
   madeAt: v.instant.nullish(),
+  /** How far the sender's time zone is ahead of UTC, which decides what day it is for them. */
+  utcOffsetMinutes: z.int().min(-720).max(840).nullish(),
 });
 export type Change = z.infer<typeof changeSchema>;
 /** A change before the queue has given it an id and a time. */

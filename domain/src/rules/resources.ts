@@ -1,4 +1,5 @@
 import { isPlanner } from '../access/actor';
+import { dayAtOffset } from '../calendar';
 import { hasReached, type Module, type Unit } from '../model/enums';
 import { resourceFields } from '../model/inputs';
 import { newResource } from '../model/payloads';
@@ -50,7 +51,9 @@ export const resourceRules: Rules = {
 
   delete(context, change) {
     const { resource, assignments } = resourceToEdit(context, change);
-    if (assignments.some((assignment) => isFutureAssignment(assignment, context.today)))
+    const offset = change.utcOffsetMinutes;
+    const today = offset == null ? context.today : dayAtOffset(context.now, offset);
+    if (assignments.some((assignment) => isFutureAssignment(assignment, today)))
       throw refusal('resource_has_work');
     return context.records.remove('resource', resource.id);
   },
