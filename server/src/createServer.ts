@@ -2,6 +2,7 @@ import compress from '@fastify/compress';
 import cors from '@fastify/cors';
 import { COMMIT_TAGS_HEADER, limits } from '@standmark/domain';
 import Fastify, { type FastifyInstance } from 'fastify';
+import { runDaily } from './daily';
 import { createPool, runMigrations } from './db/connection';
 import { LiveUpdates } from './db/liveUpdates';
 import { drainOnClose } from './http/draining';
@@ -11,6 +12,7 @@ import { addSecurityHeaders, requireTls } from './http/security';
 import { serveWebApp } from './http/webApp';
 import { addApi } from './routes';
 import type { IdentityProvider } from './services/identity';
+import { sweepPhotoFiles } from './services/photoFiles';
 
 export interface ServerOptions {
   databaseUrl: string;
@@ -55,8 +57,9 @@ export async function createServer(options: ServerOptions) {
   const live = new LiveUpdates(databaseUrl, db, warn);
   await live.listen();
   server.addHook('preClose', () => live.close());
-  server.addHook('onClose', () => db.$client.end());
+  server.addHook('onClose', () => live.allAnnounced().then(() => db.$client.end()));
   drainOnClose(server);
+  runDaily(server, (signal) => sweepPhotoFiles({ db, photoDir, clock }, signal));
 
   addSecurityHeaders(server);
   if (options.tls) requireTls(server);
@@ -67,7 +70,7 @@ export async function createServer(options: ServerOptions) {
     maxAge: 7200,
   });
   await server.register(compress, { encodings: ['gzip'], globalDecompression: false });
-  await addApi(server, { db, live, identity, photoDir, clock });
+  await addApi(server, { db, live, identity, photoDir, clock, log: server.log });
   await serveWebApp(server, options.webRoot);
   return server;
 }
