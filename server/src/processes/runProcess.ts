@@ -1,21 +1,12 @@
-// Each file is read or made in a process of its own. A worker thread would not do: its memory adds
-// to the server's, and its limit leaves out WebAssembly, which GDAL runs in.
-import { spawn } from 'node:child_process';
-import { createRequire } from 'node:module';
 import { Refusal } from '@standmark/domain';
 import type { Message } from './protocol';
+import { startProcess, type MemoryCaps } from './startProcess';
 
-const require = createRequire(import.meta.url);
-
-const WASM_PAGES_PER_MB = 16;
 const OUT_OF_MEMORY = /out of memory|Cannot enlarge memory/i;
 const KEPT_LOG_LENGTH = 8000;
 
-export interface Caps {
+export interface Caps extends MemoryCaps {
   seconds: number;
-  heapMb: number;
-  youngMb: number;
-  wasmMb: number;
 }
 
 interface Options {
@@ -26,38 +17,26 @@ interface Options {
   /** The refusal of a job that takes, say, "too much memory". */
   tooLarge(takes: string): Refusal;
   answer?(question: string): Promise<object>;
+  start?: typeof startProcess;
 }
 
 /** Runs a module of `server/src/` that calls `answerJob`. It settles only once the process is gone. */
 export async function runProcess<Result>(
   module: string,
   job: object,
-  { caps, env, signal, tooLarge, answer }: Options,
+  { caps, env, signal, tooLarge, answer, start = startProcess }: Options,
 ) {
   signal.throwIfAborted();
-  const flags = [
-    `--max-old-space-size=${caps.heapMb}`,
-    `--max-semi-space-size=${caps.youngMb}`,
-    `--wasm-max-mem-pages=${caps.wasmMb * WASM_PAGES_PER_MB}`,
-    // Optimising all of GDAL's warm code costs more than one file gains from it.
-    '--wasm-tiering-budget=100000000',
-    // As CommonJS, tsx needs no loader thread, so the process starts sooner and smaller.
-    `--require=${require.resolve('tsx/cjs')}`,
-    `--eval=require(${JSON.stringify(require.resolve(`../${module}`))})`,
-  ];
-  const child = spawn(process.execPath, flags, {
-    env,
-    stdio: ['ignore', 'ignore', 'pipe', 'ipc'],
-    serialization: 'advanced',
-    timeout: caps.seconds * 1000,
-    killSignal: 'SIGKILL',
-    signal,
-  });
+  const child = start(module, caps, env);
+  const kill = () => child.kill('SIGKILL');
+  const deadline = setTimeout(kill, caps.seconds * 1000);
+  signal.addEventListener('abort', kill);
   let log = '';
   child.stderr?.on('data', (text) => (log = (log + text).slice(-KEPT_LOG_LENGTH)));
   const closed = new Promise((resolve) => child.on('close', resolve));
 
   function causeOfDeath() {
+    if (signal.aborted) return signal.reason;
     if (child.killed) return tooLarge(`more than ${caps.seconds} s`);
     if (OUT_OF_MEMORY.test(log)) return tooLarge('too much memory');
     return new Error(`${module} stopped: ${log}`);
@@ -74,7 +53,8 @@ export async function runProcess<Result>(
       child.send(job);
     });
   } finally {
-    child.kill('SIGKILL');
+    clearTimeout(deadline);
+    kill();
     await closed;
   }
 }

@@ -4,6 +4,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { refusal, type ReportFormat } from '@standmark/domain';
 import { runProcess, type Caps } from '../processes/runProcess';
+import type { startProcess } from '../processes/startProcess';
 import type { Job } from './job';
 
 export const fileCaps: Caps = { seconds: 100, heapMb: 256, youngMb: 16, wasmMb: 64 };
@@ -13,7 +14,12 @@ const tooLarge = (takes: string) =>
     message: `Making this file takes ${takes}. Try a shorter period or a single block`,
   });
 
-export async function makeFile(format: ReportFormat, job: Omit<Job, 'path'>, signal: AbortSignal) {
+export async function makeFile(
+  format: ReportFormat,
+  job: Omit<Job, 'path'>,
+  signal: AbortSignal,
+  start: typeof startProcess,
+) {
   const folder = await mkdtemp(join(tmpdir(), 'standmark-report-'));
   try {
     const path = join(folder, 'file');
@@ -21,7 +27,7 @@ export async function makeFile(format: ReportFormat, job: Omit<Job, 'path'>, sig
     await runProcess(
       `reports/${format}Process.ts`,
       { ...job, path },
-      { caps: fileCaps, env: process.env, signal, tooLarge },
+      { caps: fileCaps, env: process.env, signal, tooLarge, start },
     );
     const { size } = await stat(path);
     return { size, contents: (await open(path)).createReadStream() };

@@ -3,6 +3,7 @@ import type { FastifyReply } from 'fastify';
 import { z } from 'zod';
 import { actorIn, fileReply, whileCallerWaits, type Api } from '../http/api';
 import { createAdmission } from '../processes/admission';
+import { createSpare } from '../processes/startProcess';
 import type { Subject } from '../reports/job';
 import { makeFile } from '../reports/makeFile';
 import type { Runtime } from '../runtime';
@@ -39,6 +40,8 @@ const described = (kind: Subject['kind']) => ({
 
 export function reportRoutes(api: Api, { db, photoDir, clock }: Runtime) {
   const { admit, inTurn } = createAdmission();
+  const spare = createSpare();
+  api.addHook('onClose', async () => spare.dismiss());
   const databaseUrl = String(db.$client.options.connectionString);
 
   async function send(reply: FastifyReply, subject: Subject, timeZone = 'UTC') {
@@ -46,7 +49,7 @@ export function reportRoutes(api: Api, { db, photoDir, clock }: Runtime) {
     const job = { subject, actor, now: clock().toISOString(), timeZone, databaseUrl, photoDir };
     const { name, format } = files[subject.kind];
     const { size, contents } = await whileCallerWaits(reply, (signal) =>
-      admit(actor.companyId, () => inTurn(() => makeFile(format, job, signal))),
+      admit(actor.companyId, () => inTurn(() => makeFile(format, job, signal, spare.start))),
     );
     return reply
       .type(mediaTypes[format])
