@@ -33,7 +33,6 @@ export { markPhotoUploaded, ownPhoto } from './rules/entries';
 export * from './rules/membership';
 export { unassignedBlocks } from './rules/orderMoves';
 export * from './rules/requests';
-export { isFutureAssignment } from './rules/resources';
 export { needsRework } from './rules/rework';
 export * from './fieldwork';
 export * from './geometry';

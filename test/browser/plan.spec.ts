@@ -70,6 +70,8 @@ test('work is reordered by mouse, touch and keyboard, and started work stays', a
       ].sort(),
     );
 
+  // The list takes no drag until it has measured and placed its cards, a few frames after they show.
+  await expect(page.locator('[style*="position: absolute"]', { has: handle(3) })).toBeVisible();
   for (const [drag, lower, upper] of [
     [dragByMouse, 3, 2],
     [dragByTouch, 2, 3],

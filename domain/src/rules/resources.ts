@@ -4,13 +4,9 @@ import { hasReached, type Module, type Unit } from '../model/enums';
 import { resourceFields } from '../model/inputs';
 import { newResource } from '../model/payloads';
 import type { Change } from '../model/protocol';
-import type { Assignment } from '../model/records';
 import { fieldRefusal, refusal } from '../model/refusal';
 import { outputUnitsOf } from '../planning/durations';
 import { allow, creating, find, merge, subjectId, type Context, type Rules } from './context';
-
-export const isFutureAssignment = (assignment: Assignment, today: string) =>
-  assignment.end >= today;
 
 function checkOutputUnit({ module, outputUnit }: { module: Module; outputUnit?: Unit | null }) {
   if (outputUnit && !outputUnitsOf[module].includes(outputUnit))
@@ -53,7 +49,7 @@ export const resourceRules: Rules = {
     const { resource, assignments } = resourceToEdit(context, change);
     const offset = change.utcOffsetMinutes;
     const today = offset == null ? context.today : dayAtOffset(context.now, offset);
-    if (assignments.some((assignment) => isFutureAssignment(assignment, today)))
+    if (assignments.some(({ end }) => end >= today))
       throw refusal('resource_has_work');
     return context.records.remove('resource', resource.id);
   },

@@ -23,7 +23,7 @@ import type { MapHandle, MapLine, MapPin, MapShape } from './types';
 import { useLocate } from './useLocate';
 import { useViewport } from './useViewport';
 
-export type { MapLine, MapPin, MapShape } from './types';
+export type { MapShape } from './types';
 
 export interface MapControl {
   fit(): void;
