@@ -49,8 +49,7 @@ export const resourceRules: Rules = {
     const { resource, assignments } = resourceToEdit(context, change);
     const offset = change.utcOffsetMinutes;
     const today = offset == null ? context.today : dayAtOffset(context.now, offset);
-    if (assignments.some(({ end }) => end >= today))
-      throw refusal('resource_has_work');
+    if (assignments.some(({ end }) => end >= today)) throw refusal('resource_has_work');
     return context.records.remove('resource', resource.id);
   },
 };
