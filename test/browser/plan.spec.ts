@@ -102,6 +102,19 @@ test('work is reordered by mouse, touch and keyboard, and started work stays', a
   await expect(shown(page, 'Pinned')).toBeVisible();
 });
 
+test('a long line of work is drawn whole, one card under another', async ({ team, device }) => {
+  await setUpJob(team, 'planned', { blocks: Array.from({ length: 7 }, () => ({})) });
+  const page = await device(team.planner, { path: '/plan' });
+  const gaps = () =>
+    page.getByTestId('work').evaluateAll((cards) => {
+      const boxes = cards.map((card) => card.getBoundingClientRect());
+      return boxes.slice(1).map(({ top }, above) => Math.round(top - boxes[above].bottom));
+    });
+  await expect.poll(gaps).toEqual(Array(6).fill(8));
+  await button(page, /^Ridge 7/).click();
+  await expect(page).toHaveURL(/assign/);
+});
+
 test('bars on the timeline are moved, stretched, handed over and dragged in', async ({
   team,
   device,

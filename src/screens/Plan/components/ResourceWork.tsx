@@ -11,11 +11,13 @@ import {
 import { outageText, outputText } from '@components/plan/planText';
 import { ShortList } from '@components/shared/ShortList';
 import { Banner } from '@components/shared/Banner';
+import { BelowTheFold } from '@components/shared/BelowTheFold';
 import { Card, Divided } from '@components/shared/Card';
 import { EmptyState } from '@components/shared/EmptyState';
 import { dotted, ListRow } from '@components/shared/ListRow';
 import { SectionHeading } from '@components/shared/SectionHeading';
 import { Text } from '@components/shared/Text';
+import { useAfterFirstFrame } from '@hooks/useAfterFirstFrame';
 import { useRecords } from '@hooks/useRecords';
 import { useToday } from '@hooks/useToday';
 import { go } from '@services/navigator';
@@ -25,12 +27,16 @@ import { DatesOffer } from './DatesOffer';
 import { SortableWork } from './SortableWork';
 import { WorkCard } from './WorkCard';
 
+/** On a phone. The rest are drawn just after them. */
+const CARDS_IN_VIEW = 4;
+
 /** One resource's work: what it is doing, what waits in line, and what it has finished. */
 export function ResourceWork({ resource }: { resource: Resource }) {
   const { t } = useTranslation(['plan', 'resources']);
   const records = useRecords();
   const today = useToday();
   const scroller = useAnimatedRef<Animated.ScrollView>();
+  const isDrawn = useAfterFirstFrame();
   const { id, name } = resource;
   const { started, waiting } = workQueue(records, id);
   const finished = plannedWork(records, id).filter((work) => isWorkFinished(records, work));
@@ -67,7 +73,12 @@ export function ResourceWork({ resource }: { resource: Resource }) {
           <WorkCard key={work.id} work={work} />
         ))}
         <ShortList items={waiting} first={15}>
-          {(shown) => <SortableWork data={shown} scrollableRef={scroller} />}
+          {(shown) => (
+            <SortableWork
+              data={isDrawn ? shown : shown.slice(0, CARDS_IN_VIEW)}
+              scrollableRef={scroller}
+            />
+          )}
         </ShortList>
         {waiting.length > 1 && (
           <Text variant="caption" style={styles.aside}>
@@ -84,9 +95,11 @@ export function ResourceWork({ resource }: { resource: Resource }) {
         {finished.length > 0 && (
           <SectionHeading title={dotted(t('queue.finished'), String(finished.length))} />
         )}
-        <ShortList items={finished.reverse()} first={2}>
-          {(shown) => shown.map((work) => <WorkCard key={work.id} work={work} />)}
-        </ShortList>
+        <BelowTheFold>
+          <ShortList items={finished.reverse()} first={2}>
+            {(shown) => shown.map((work) => <WorkCard key={work.id} work={work} />)}
+          </ShortList>
+        </BelowTheFold>
       </Animated.ScrollView>
       <DatesOffer resource={resource} />
     </>
