@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useState } from 'react';
+import { Platform } from 'react-native';
 import { Notices } from '@components/status/Notices';
 import { useIsWide } from '@hooks/useIsWide';
 import { useActor } from '@hooks/useRecords';
@@ -14,6 +15,9 @@ import { TabStack } from './TabStack';
 
 const Tab = createBottomTabNavigator();
 
+/** A browser's Back retraces every step. Android's passes each tab once on its way out of the app. */
+const backBehavior = Platform.OS === 'web' ? 'fullHistory' : 'history';
+
 /** Once it `hasScreens`, the tabs that are not open mount in the background. */
 export function Tabs({ hasScreens }: { hasScreens: boolean }) {
   const actor = useActor();
@@ -23,7 +27,7 @@ export function Tabs({ hasScreens }: { hasScreens: boolean }) {
     <Container linking={linking} {...reopening}>
       <Notices />
       <Tab.Navigator
-        backBehavior="fullHistory"
+        backBehavior={backBehavior}
         screenLayout={({ children }) => <ScreenFrame>{children}</ScreenFrame>}
         tabBar={(props) => <TabBar {...props} />}
         screenOptions={{

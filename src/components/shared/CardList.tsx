@@ -24,10 +24,11 @@ export function CardList<Item extends { id: string }>({
   empty,
   getItemType,
 }: Props<Item>) {
+  const isWide = useIsWide();
   return (
     <FlashList
       // When the tab bar changes sides, a browser scrolls a list to its start without telling it.
-      key={String(useIsWide())}
+      key={String(isWide)}
       data={items}
       keyExtractor={({ id }) => id}
       getItemType={getItemType}
