@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { orderTitle } from '@components/orders/orderTitle';
+import { Card, Divided } from '@components/shared/Card';
 import { useActor, useRecords } from '@hooks/useRecords';
 import { FileRow } from './FileRow';
 
@@ -24,3 +25,11 @@ export function ReportRow({ blockId, orderId }: Props) {
     />
   );
 }
+
+export const ReportCard = (props: Props) => (
+  <Card>
+    <Divided>
+      <ReportRow {...props} />
+    </Divided>
+  </Card>
+);

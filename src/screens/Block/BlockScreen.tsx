@@ -7,10 +7,9 @@ import { History } from '@components/history/History';
 import { partyName } from '@components/orders/orderTitle';
 import { PlanNotice } from '@components/plan/PlanNotice';
 import { BlockPlots } from '@components/quality/BlockPlots';
-import { ReportRow } from '@components/reports/ReportRow';
+import { ReportCard } from '@components/reports/ReportRow';
 import { Banner } from '@components/shared/Banner';
 import { BelowTheFold } from '@components/shared/BelowTheFold';
-import { Card, Divided } from '@components/shared/Card';
 import { dotted } from '@components/shared/ListRow';
 import { MapBeside, useRoomForMap } from '@components/shared/MapBeside';
 import { GoneScreen, Screen } from '@components/shared/Screen';
@@ -65,13 +64,7 @@ export function BlockScreen({ blockId }: ScreenParams['Block']) {
             {!isAtWork && <WorkLogs {...site} />}
             <Notes {...site} />
             <BlockInfo {...site} />
-            {isLiveOrder(order) && (
-              <Card>
-                <Divided>
-                  <ReportRow blockId={blockId} />
-                </Divided>
-              </Card>
-            )}
+            {isLiveOrder(order) && <ReportCard blockId={blockId} />}
             <History orderId={order.id} blockId={blockId} />
           </BelowTheFold>
         </BelowTheFold>

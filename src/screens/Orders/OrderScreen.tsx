@@ -11,9 +11,8 @@ import type { ScreenParams } from '@app-types/navigation';
 import { History } from '@components/history/History';
 import { orderNumber, partyName } from '@components/orders/orderTitle';
 import { PlanNotice } from '@components/plan/PlanNotice';
-import { ReportRow } from '@components/reports/ReportRow';
+import { ReportCard } from '@components/reports/ReportRow';
 import { BelowTheFold } from '@components/shared/BelowTheFold';
-import { Card, Divided } from '@components/shared/Card';
 import { dotted } from '@components/shared/ListRow';
 import { GoneScreen, Screen } from '@components/shared/Screen';
 import { useActor, useRecords } from '@hooks/useRecords';
@@ -67,13 +66,7 @@ export function OrderScreen({ orderId, fixChangeId }: ScreenParams['Order']) {
       <OrderFacts summary={summary} />
       <BelowTheFold>
         <FoldedBlockList orderId={orderId} onPressBlock={openBlock} />
-        {isAccepted(order) && (
-          <Card>
-            <Divided>
-              <ReportRow orderId={orderId} />
-            </Divided>
-          </Card>
-        )}
+        {isAccepted(order) && <ReportCard orderId={orderId} />}
         <History orderId={orderId} />
       </BelowTheFold>
     </Screen>

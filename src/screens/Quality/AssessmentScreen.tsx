@@ -9,10 +9,9 @@ import {
 } from '@standmark/domain';
 import type { ScreenParams } from '@app-types/navigation';
 import { useEvidence } from '@components/quality/useEvidence';
-import { ReportRow } from '@components/reports/ReportRow';
+import { ReportCard } from '@components/reports/ReportRow';
 import { Banner } from '@components/shared/Banner';
 import { Button } from '@components/shared/Button';
-import { Card, Divided } from '@components/shared/Card';
 import { EmptyState } from '@components/shared/EmptyState';
 import { dotted } from '@components/shared/ListRow';
 import { GoneScreen, Screen } from '@components/shared/Screen';
@@ -69,11 +68,7 @@ function BlockAssessment({ block, fixChangeId }: { block: Block; fixChangeId?: s
         <VerdictCard assessment={assessment} />
         {results}
         <PlotsBySide evidence={evidence} />
-        <Card>
-          <Divided>
-            <ReportRow blockId={block.id} />
-          </Divided>
-        </Card>
+        <ReportCard blockId={block.id} />
       </Screen>
     );
   }
